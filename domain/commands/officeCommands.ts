@@ -1,0 +1,23 @@
+import { createCategoryCommand, updateCategoryCommand } from './catalog/categoryCommands';
+import { createProductCommand, updateProductCommand } from './catalog/productCommands';
+import type { Command } from './command';
+import { createRouteCommand, updateRouteCommand } from './routes/routeCommands';
+import { receiveStockCommand } from './stock/receiveStock';
+import { transferStockCommand } from './stock/transferStock';
+import { createTruckCommand, updateTruckCommand } from './stock/truckCommands';
+import { createWarehouseCommand, updateWarehouseCommand } from './stock/warehouseCommands';
+
+export const officeCommands: Command[] = [
+  createCategoryCommand,
+  updateCategoryCommand,
+  createProductCommand,
+  updateProductCommand,
+  createWarehouseCommand,
+  updateWarehouseCommand,
+  createTruckCommand,
+  updateTruckCommand,
+  receiveStockCommand,
+  transferStockCommand,
+  createRouteCommand,
+  updateRouteCommand,
+];

@@ -1,0 +1,16 @@
+import type { Command } from './command';
+import { customerCommands } from './customers/customerCommands';
+import { officeCommands } from './officeCommands';
+import { routeRunCommands } from './routeRuns/routeRunCommands';
+import { salesCommands } from './sales/salesCommands';
+
+export const ALL_COMMANDS: readonly Command[] = [
+  ...customerCommands,
+  ...officeCommands,
+  ...routeRunCommands,
+  ...salesCommands,
+];
+
+export function findCommand(type: string): Command | undefined {
+  return ALL_COMMANDS.find((command) => command.type === type);
+}

@@ -1,0 +1,4 @@
+import { startRouteRunCommand } from './startRouteRun';
+import type { Command } from '../command';
+
+export const routeRunCommands: Command[] = [startRouteRunCommand];

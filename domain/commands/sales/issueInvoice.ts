@@ -1,0 +1,113 @@
+import { calculateFinancedCents, invoicePayloadSchema, type InvoicePayload } from './invoicePayload';
+import { allocateCustomerCredit, allocateToInvoices, changeCustomerBalance } from './receivables';
+import { verifyInvoice } from './verifyInvoice';
+import type { Order, OrderLine } from '../../models/order';
+import type { Payment } from '../../models/payment';
+import { addDays } from '../../rules/dates';
+import { calculateTotals } from '../../rules/lineAmounts';
+import { defineCommand, type CommandContext } from '../command';
+import { buildDocumentHeader } from '../documentOrigin';
+import { markStopVisited } from '../routeRuns/visits';
+import { recordMoveCostsAtAverage } from '../stock/costs';
+import { recordStockMoves, type StockMoveInput } from '../stock/stockMoves';
+
+function buildOrder(context: CommandContext, invoice: InvoicePayload): Order {
+  const totals = calculateTotals(invoice.lines);
+  const isCredit = invoice.terms === 'credit';
+  return {
+    id: invoice.id,
+    number: invoice.number,
+    kind: 'invoice',
+    status: isCredit ? 'open' : 'paid',
+    terms: invoice.terms,
+    customerId: invoice.customerId,
+    customerName: invoice.receiver && (invoice.receiver.tradeName ?? invoice.receiver.name),
+    issuer: JSON.stringify(invoice.issuer),
+    receiver: invoice.receiver && JSON.stringify(invoice.receiver),
+    exchangeRate: '1',
+    ...buildDocumentHeader(context, invoice.origin),
+    ...totals,
+    balanceDueCents: isCredit ? totals.totalCents : 0,
+    creditDays: invoice.creditDays,
+    dueDate: addDays(context.businessDate, invoice.creditDays),
+    deliveryDate: null,
+    preorderId: null,
+    note: invoice.note,
+    voidedAt: null,
+    voidReason: null,
+  };
+}
+
+function buildLines(invoice: InvoicePayload): OrderLine[] {
+  return invoice.lines.map((line, position) => ({
+    ...line,
+    id: `${invoice.id}:${position}`,
+    orderId: invoice.id,
+    position,
+    returnedQuantity: 0,
+    creditedCents: 0,
+  }));
+}
+
+function buildSaleMoves(invoice: InvoicePayload): StockMoveInput[] {
+  return buildLines(invoice).map(({ id, productId, quantity }) => ({
+    id,
+    kind: 'sale',
+    productId,
+    fromLocationId: invoice.origin.truckId,
+    toLocationId: null,
+    quantity,
+  }));
+}
+
+function buildPayments(context: CommandContext, invoice: InvoicePayload, order: Order): Payment[] {
+  return invoice.tenders.map((tender, index) => ({
+    id: `${order.id}:tender:${index}`,
+    number: order.number,
+    kind: 'sale',
+    documentId: order.id,
+    customerId: order.customerId,
+    customerName: order.customerName,
+    ...buildDocumentHeader(context, invoice.origin),
+    ...tender,
+    unallocatedCents: 0,
+    reversedAt: null,
+    reversalDate: null,
+    reversalReason: null,
+  }));
+}
+
+async function applyInvoice(context: CommandContext, invoice: InvoicePayload): Promise<void> {
+  const { id: orderId, number, customerId } = invoice;
+  const order = buildOrder(context, invoice);
+  const payments = buildPayments(context, invoice, order);
+  await context.store.insertRows('orders', [order]);
+  await context.store.insertRows('orderLines', buildLines(invoice));
+  await context.store.insertRows('payments', payments);
+  await recordStockMoves(
+    context,
+    { referenceId: orderId, referenceNumber: number, reason: null },
+    buildSaleMoves(invoice),
+  );
+  await markStopVisited(context, invoice.origin.routeRunId, customerId);
+
+  // A cash invoice never enters the receivables, so its payments have no allocations.
+  if (invoice.terms === 'credit' && customerId !== null) {
+    for (const { id: sourceId, amountCents } of payments) {
+      await allocateToInvoices(context, { sourceType: 'payment', sourceId, customerId }, [
+        { orderId, amountCents },
+      ]);
+    }
+    await changeCustomerBalance(context, customerId, calculateFinancedCents(invoice));
+    await allocateCustomerCredit(context, customerId);
+  }
+}
+
+export const issueInvoiceCommand = defineCommand({
+  type: 'issueInvoice',
+  roles: ['admin', 'seller'],
+  payloadSchema: invoicePayloadSchema,
+  verify: verifyInvoice,
+  apply: applyInvoice,
+  applyCosts: (context, invoice) => recordMoveCostsAtAverage(context, buildSaleMoves(invoice)),
+});

@@ -1,0 +1,78 @@
+import type { Reader } from '../../database/store';
+import { getNegativeStockReviewId } from '../../models/reviewItem';
+import { getStockLevelId, type StockLevel, type StockMove } from '../../models/stock';
+import type { CommandContext } from '../command';
+
+export type StockMoveInput = Pick<
+  StockMove,
+  'id' | 'kind' | 'productId' | 'fromLocationId' | 'toLocationId' | 'quantity'
+>;
+
+export type StockMoveReference = Pick<StockMove, 'referenceId' | 'referenceNumber' | 'reason'>;
+
+export async function getLocationType(reader: Reader, locationId: string): Promise<'warehouse' | 'truck'> {
+  if (await reader.findRow('warehouses', locationId)) {
+    return 'warehouse';
+  }
+  await reader.getRow('trucks', locationId);
+  return 'truck';
+}
+
+/** The net change that the moves make to each stock level. */
+function calculateLevelChanges(moves: readonly StockMoveInput[]): StockLevel[] {
+  const changes = new Map<string, StockLevel>();
+  function addChange(locationId: string | null, productId: string, quantity: number): void {
+    if (locationId !== null) {
+      const id = getStockLevelId(locationId, productId);
+      changes.set(id, { id, locationId, productId, quantity: (changes.get(id)?.quantity ?? 0) + quantity });
+    }
+  }
+  for (const move of moves) {
+    addChange(move.fromLocationId, move.productId, -move.quantity);
+    addChange(move.toLocationId, move.productId, move.quantity);
+  }
+  return [...changes.values()];
+}
+
+/**
+ * Records moves and adds them to the stock levels. A level may become negative, because two offline
+ * phones can sell the same goods; it is then flagged until a later move covers it.
+ */
+export async function recordStockMoves(
+  context: CommandContext,
+  reference: StockMoveReference,
+  moves: readonly StockMoveInput[],
+): Promise<void> {
+  const { store, user, occurredAt, businessDate } = context;
+  await store.insertRows(
+    'stockMoves',
+    moves.map((move) => ({ ...move, ...reference, userId: user.id, occurredAt, businessDate })),
+  );
+
+  const changes = calculateLevelChanges(moves);
+  const previousLevels = await store.findRows(
+    'stockLevels',
+    changes.map((change) => change.id),
+  );
+  const levels: StockLevel[] = [];
+  for (const { id, locationId, productId, quantity: changeQuantity } of changes) {
+    const previousQuantity = previousLevels.get(id)?.quantity ?? 0;
+    const quantity = previousQuantity + changeQuantity;
+    levels.push({ id, locationId, productId, quantity });
+    if (quantity < 0 && changeQuantity < 0) {
+      const { referenceId, referenceNumber } = reference;
+      context.flagForReview({
+        kind: 'negative_stock',
+        referenceId,
+        referenceNumber,
+        locationId,
+        productId,
+        quantity,
+      });
+    } else if (previousQuantity < 0) {
+      const reviewChanges = quantity >= 0 ? { resolvedAt: occurredAt } : { quantity };
+      await store.updateRow('reviewItems', getNegativeStockReviewId(locationId, productId), reviewChanges);
+    }
+  }
+  await store.upsertRows('stockLevels', levels);
+}

@@ -1,0 +1,14 @@
+import type { BusinessDate, Instant } from './primitives';
+
+/** One seller's working day on one truck. */
+export interface RouteRun {
+  id: string;
+  /** Null on a day without a planned route. */
+  routeId: string | null;
+  sellerId: string;
+  truckId: string;
+  openingCashCents: number;
+  startedAt: Instant;
+  closedAt: Instant | null;
+  businessDate: BusinessDate;
+}

@@ -1,0 +1,36 @@
+import type { BusinessDate, Instant, Quantity } from './primitives';
+
+/** A projection of the stock moves. A location is a warehouse or a truck. */
+export interface StockLevel {
+  id: string;
+  locationId: string;
+  productId: string;
+  quantity: Quantity;
+}
+
+export type StockMoveKind =
+  'receive' | 'adjust' | 'load' | 'unload' | 'transfer' | 'sale' | 'return' | 'loss';
+
+export interface StockMove {
+  /** The move of a document line has that line's id. */
+  id: string;
+  kind: StockMoveKind;
+  productId: string;
+  /** Null for goods that enter the company. */
+  fromLocationId: string | null;
+  /** Null for goods that leave the company. */
+  toLocationId: string | null;
+  /** Negative only in a reversal, which repeats the kind and locations of the reversed move. */
+  quantity: Quantity;
+  /** The document or operation that made the move. */
+  referenceId: string;
+  referenceNumber: string | null;
+  reason: string | null;
+  userId: string;
+  occurredAt: Instant;
+  businessDate: BusinessDate;
+}
+
+export function getStockLevelId(locationId: string, productId: string): string {
+  return `${locationId}:${productId}`;
+}

@@ -1,0 +1,47 @@
+import type { Reader } from '../database/store';
+import type { SyncedTableName, TableQuery } from '../database/tables';
+import type { User } from '../models/user';
+
+type IdQuery<Table extends SyncedTableName> = TableQuery<Table, { id: string }>;
+
+export function selectSellerRouteIds(reader: Reader, sellerId: string): IdQuery<'routes'> {
+  return reader
+    .selectFrom('routes')
+    .select('id')
+    .where('sellerId', '=', sellerId)
+    .where('archivedAt', 'is', null);
+}
+
+/** The trucks assigned to the seller, directly or through a route. */
+export function selectSellerTruckIds(reader: Reader, sellerId: string): IdQuery<'trucks'> {
+  const routeTruckIds = selectSellerRouteIds(reader, sellerId).clearSelect().select('truckId');
+  return reader
+    .selectFrom('trucks')
+    .select('id')
+    .where((eb) => eb.or([eb('sellerId', '=', sellerId), eb('id', 'in', routeTruckIds)]));
+}
+
+/** The customers on the seller's routes, and those that the seller added and that are on no route. */
+export function selectSellerCustomerIds(reader: Reader, sellerId: string): IdQuery<'customers'> {
+  const stops = reader.selectFrom('routeStops').select('customerId').where('removedAt', 'is', null);
+  const sellerStops = stops.where('routeId', 'in', selectSellerRouteIds(reader, sellerId));
+  return reader
+    .selectFrom('customers')
+    .select('id')
+    .where((eb) =>
+      eb.or([
+        eb('id', 'in', sellerStops),
+        eb.and([eb('createdBy', '=', sellerId), eb('id', 'not in', stops)]),
+      ]),
+    );
+}
+
+export async function canAccessCustomer(reader: Reader, user: User, customerId: string): Promise<boolean> {
+  const query = selectSellerCustomerIds(reader, user.id).where('id', '=', customerId);
+  return user.role === 'admin' || (await query.executeTakeFirst()) !== undefined;
+}
+
+export async function canAccessTruck(reader: Reader, user: User, truckId: string): Promise<boolean> {
+  const query = selectSellerTruckIds(reader, user.id).where('id', '=', truckId);
+  return user.role === 'admin' || (await query.executeTakeFirst()) !== undefined;
+}
