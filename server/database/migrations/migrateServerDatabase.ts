@@ -1,0 +1,50 @@
+import { bindSyncedMigrations, type Migrations } from '@carreta/domain/database/migrations/migrationList';
+import {
+  addColumns,
+  getIndexName,
+  integer,
+  text,
+  type SyncedSchemaBuilder,
+} from '@carreta/domain/database/migrations/schemaBuilder';
+import type { Kysely } from 'kysely';
+import { Migrator } from 'kysely/migration';
+import { createSyncTables } from './001-server-sync';
+import type { ServerDatabase } from '../serverDatabase';
+
+function createSchemaBuilder({ schema }: Kysely<unknown>): SyncedSchemaBuilder {
+  function createIndex(table: string, columns: string[]): Promise<void> {
+    return schema
+      .createIndex(getIndexName(table, columns))
+      .on(table)
+      .columns(['companyId', ...columns])
+      .execute();
+  }
+
+  return {
+    createIndex,
+    async createTable(table, columns) {
+      await addColumns(schema.createTable(table), { id: text, companyId: text, version: integer, ...columns })
+        .addPrimaryKeyConstraint(`${table}_pkey`, ['id', 'companyId'])
+        .execute();
+      await createIndex(table, ['version']);
+    },
+  };
+}
+
+const MIGRATIONS: Migrations = {
+  ...bindSyncedMigrations(createSchemaBuilder),
+  '001-server-sync': createSyncTables,
+};
+
+/** Runs the pending migrations. On PostgreSQL they share one transaction and an advisory lock. */
+export async function migrateServerDatabase({ connection }: ServerDatabase): Promise<void> {
+  const migrations = Object.fromEntries(Object.entries(MIGRATIONS).map(([name, up]) => [name, { up }]));
+  const migrator = new Migrator({
+    db: connection,
+    provider: { getMigrations: () => Promise.resolve(migrations) },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) {
+    throw new Error('database migration failed', { cause: error });
+  }
+}

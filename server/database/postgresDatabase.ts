@@ -1,0 +1,36 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Pool, TypeOverrides, types } from 'pg';
+import type { ServerDatabase } from './serverDatabase';
+import type { ServerTables } from './tables';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+function logConnectionError(error: Error): void {
+  console.error(`PostgreSQL connection lost: ${error.message}`);
+}
+
+export function createPostgresDatabase(connectionString: string): ServerDatabase {
+  // pg returns bigint, count and sum as strings. Cents and quantities stay far below 2^53.
+  const typeParsers = new TypeOverrides();
+  typeParsers.setTypeParser(types.builtins.INT8, Number);
+  typeParsers.setTypeParser(types.builtins.NUMERIC, Number);
+
+  const pool = new Pool({
+    connectionString,
+    types: typeParsers,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without listeners a lost connection ends the process. The pool opens a new one on demand.
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+
+  const connection = new Kysely<ServerTables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+  return {
+    connection,
+    readSnapshot: (read) =>
+      connection.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(read),
+  };
+}

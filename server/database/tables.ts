@@ -1,0 +1,70 @@
+import type { CommandOutcome } from '@carreta/domain/api/sync';
+import type { SyncedTableName, SyncedTables } from '@carreta/domain/database/tables';
+import type { Instant } from '@carreta/domain/models/primitives';
+
+/** One row per company. Every write transaction locks it. */
+interface CompanyCounters {
+  companyId: string;
+  version: number;
+  historyToken: string;
+  nextDeviceNumber: number;
+}
+
+/** Every history token that a company has had. */
+interface HistoryToken {
+  companyId: string;
+  token: string;
+  createdAt: Instant;
+}
+
+/** One email can have an account in several companies. The password tells them apart. */
+export interface Account {
+  userId: string;
+  companyId: string;
+  email: string;
+  passwordHash: string;
+  createdAt: Instant;
+}
+
+interface Session {
+  tokenHash: string;
+  userId: string;
+  companyId: string;
+  deviceNumber: number | null;
+  lastUsedAt: Instant;
+}
+
+interface Device {
+  companyId: string;
+  deviceNumber: number;
+  userId: string;
+  /** Null for a device that was registered again after a server restore. */
+  name: string | null;
+  createdAt: Instant;
+  revokedAt: Instant | null;
+}
+
+export interface CommandLogEntry extends CommandOutcome {
+  companyId: string;
+  version: number;
+  userId: string;
+  deviceNumber: number;
+  sequence: number;
+  type: string;
+  /** The CommandEnvelope as JSON. It is text because jsonb refuses NUL and unpaired surrogates. */
+  envelope: string;
+  receivedAt: Instant;
+}
+
+type VersionedTables = {
+  [Table in SyncedTableName]: SyncedTables[Table] & { companyId: string; version: number };
+};
+
+export interface ServerTables extends VersionedTables {
+  accounts: Account;
+  commandLog: CommandLogEntry;
+  companyCounters: CompanyCounters;
+  devices: Device;
+  historyTokens: HistoryToken;
+  sessions: Session;
+}

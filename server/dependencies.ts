@@ -1,0 +1,18 @@
+import type { ServerDatabase } from './database/serverDatabase';
+import type { JobQueue } from './jobs/jobQueue';
+import type { Mailer } from './mail/mailer';
+
+export interface Clock {
+  getTime(): Date;
+}
+
+/** Everything outside the server's own code. main.ts passes the real services. */
+export interface ServerDependencies {
+  database: ServerDatabase;
+  jobQueue: JobQueue;
+  mailer: Mailer;
+  clock: Clock;
+  /** 32 bytes that encrypt stored secrets. */
+  encryptionKey: Buffer;
+  logLevel: 'silent' | 'error' | 'warn' | 'info' | 'debug';
+}

@@ -1,0 +1,4 @@
+import type { Job } from './jobQueue';
+import { sendMailJob } from '../mail/sendMailJob';
+
+export const ALL_JOBS: readonly Job[] = [sendMailJob];

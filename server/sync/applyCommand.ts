@@ -1,0 +1,122 @@
+import type { CommandEnvelope, CommandOutcome } from '@carreta/domain/api/sync';
+import { CommandRejectedError } from '@carreta/domain/commands/command';
+import { findCommand } from '@carreta/domain/commands/registry';
+import { UnknownReferenceError } from '@carreta/domain/database/store';
+import type { Instant } from '@carreta/domain/models/primitives';
+import {
+  getNegativeStockReviewId,
+  type ReviewFlag,
+  type ReviewItem,
+} from '@carreta/domain/models/reviewItem';
+import type { User } from '@carreta/domain/models/user';
+import { indexById } from '@carreta/domain/rules/collections';
+import { sql } from 'kysely';
+import type { CompanyTransaction } from '../database/companyTransaction';
+import type { ServerContext } from '../serverContext';
+
+export interface ReceivedCommand {
+  envelope: CommandEnvelope;
+  user: User;
+  receivedAt: Instant;
+}
+
+function buildReviewItem({ envelope, user }: ReceivedCommand, flag: ReviewFlag, index: number): ReviewItem {
+  const {
+    customerId = null,
+    productId = null,
+    locationId = null,
+    amountCents = null,
+    quantity = null,
+  } = flag;
+  const isStockLevel = flag.kind === 'negative_stock' && locationId !== null && productId !== null;
+  return {
+    id: isStockLevel ? getNegativeStockReviewId(locationId, productId) : `${envelope.commandId}:${index}`,
+    kind: flag.kind,
+    referenceId: flag.referenceId,
+    referenceNumber: flag.referenceNumber,
+    customerId,
+    productId,
+    locationId,
+    amountCents,
+    quantity,
+    userId: user.id,
+    resolvedAt: null,
+    resolvedBy: null,
+    occurredAt: envelope.occurredAt,
+    businessDate: envelope.businessDate,
+  };
+}
+
+async function executeCommand(
+  { store }: CompanyTransaction,
+  received: ReceivedCommand,
+): Promise<'applied' | 'flagged'> {
+  const { envelope, user, receivedAt } = received;
+  const { commandId, type, occurredAt, businessDate, payload } = envelope;
+  const command = findCommand(type);
+  if (!command) {
+    throw new CommandRejectedError('malformed', `unknown command type "${type}"`);
+  }
+
+  const flags: ReviewFlag[] = [];
+  const editedAt = occurredAt < receivedAt ? occurredAt : receivedAt;
+  const flagForReview = (flag: ReviewFlag): void => void flags.push(flag);
+  await command.execute(
+    { store, user, commandId, occurredAt, businessDate, editedAt, flagForReview },
+    payload,
+    'server',
+  );
+
+  const reviewItemsById = indexById(flags.map((flag, index) => buildReviewItem(received, flag, index)));
+  await store.upsertRows('reviewItems', [...reviewItemsById.values()]);
+  return flags.length === 0 ? 'applied' : 'flagged';
+}
+
+async function belongsToOtherCompany(
+  { connection, companyId }: CompanyTransaction,
+  { table, id }: UnknownReferenceError,
+): Promise<boolean> {
+  const { rows } =
+    await sql`select 1 from ${sql.table(table)} where id = ${id} and company_id != ${companyId}`.execute(
+      connection,
+    );
+  return rows.length > 0;
+}
+
+async function classifyFailure(
+  transaction: CompanyTransaction,
+  error: unknown,
+): Promise<Omit<CommandOutcome, 'commandId'>> {
+  if (error instanceof CommandRejectedError) {
+    return { status: 'rejected', reason: error.reason };
+  }
+  if (!(error instanceof UnknownReferenceError)) {
+    return { status: 'deferred', reason: 'server_error' };
+  }
+  if (await belongsToOtherCompany(transaction, error)) {
+    return { status: 'rejected', reason: 'forbidden' };
+  }
+  return { status: 'deferred', reason: 'unknown_reference' };
+}
+
+/** Applies one command in a savepoint, so that its failure leaves the rest of the batch intact. */
+export async function applyCommand(
+  context: ServerContext,
+  transaction: CompanyTransaction,
+  received: ReceivedCommand,
+): Promise<CommandOutcome> {
+  const { commandId, type } = received.envelope;
+  await sql`savepoint command`.execute(transaction.connection);
+  try {
+    return { commandId, status: await executeCommand(transaction, received), reason: null };
+  } catch (error) {
+    await sql`rollback to savepoint command`.execute(transaction.connection);
+    const failure = await classifyFailure(transaction, error);
+    if (failure.reason === 'server_error') {
+      context.log.error({ err: error, commandId, type }, 'command failed');
+    }
+    return { commandId, ...failure };
+  } finally {
+    await sql`release savepoint command`.execute(transaction.connection);
+  }
+}

@@ -1,0 +1,36 @@
+import type { Reader } from '@carreta/domain/database/store';
+import type { SyncedTableName } from '@carreta/domain/database/tables';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { SnapshotWindow } from './cursor';
+
+/** The rows that a snapshot takes from the tables that grow with time. It takes other tables whole. */
+export function buildHistoryFilters(
+  reader: Reader,
+  window: SnapshotWindow,
+): Partial<Record<SyncedTableName, RawBuilder<SqlBool>>> {
+  // A row that changes between pages is always sent, because an earlier page may hold its old state.
+  const isChanged = sql`version > ${window.startVersion}`;
+  const isRecent = sql<SqlBool>`(business_date >= ${window.historyStartDate} or ${isChanged})`;
+  const isRecentOrOpen = sql<SqlBool>`(${isRecent} or status = 'open')`;
+  const orderIds = reader.selectFrom('orders').select('id').where(isRecentOrOpen);
+  const creditNoteIds = reader.selectFrom('creditNotes').select('id').where(isRecentOrOpen);
+
+  return {
+    allocations: sql`(${isRecent} or order_id in ${orderIds})`,
+    costChanges: isRecent,
+    creditNoteLines: sql`credit_note_id in ${creditNoteIds}`,
+    creditNotes: isRecentOrOpen,
+    creditOverrides: sql`(${isRecent} or status in ('requested', 'granted'))`,
+    expenses: isRecent,
+    orderLines: sql`(${isChanged} or order_id in ${orderIds})`,
+    orders: isRecentOrOpen,
+    payments: sql`(${isRecent} or unallocated_cents > 0 or reversal_date >= ${window.historyStartDate})`,
+    reviewItems: sql`(${isRecent} or resolved_at is null)`,
+    routeRuns: sql`(${isRecent} or closed_at is null)`,
+    routeSettlements: sql`(${isRecent} or approved_at is null)`,
+    stockCounts: isRecent,
+    stockMoveCosts: isRecent,
+    stockMoves: isRecent,
+    visits: isRecent,
+  };
+}

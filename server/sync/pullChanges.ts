@@ -1,0 +1,91 @@
+import type { PullRequest, PullResponse } from '@carreta/domain/api/sync';
+import type { Reader } from '@carreta/domain/database/store';
+import { getCompany } from '@carreta/domain/queries/company';
+import { addDays, getBusinessDate } from '@carreta/domain/rules/dates';
+import { readChangePage } from './changePage';
+import { formatCursor, parseCursor, type Cursor, type SnapshotWindow } from './cursor';
+import { bindSessionToDevice, findDevice } from './devices';
+import { getCompanyHistory, verifyHistoryToken } from './history';
+import { calculateScopeToken } from './scopeToken';
+import { createAccessRevokedError, type Caller } from '../auth/authentication';
+import { createCompanyReader } from '../database/companyScope';
+import type { Connection } from '../database/serverDatabase';
+import type { ServerContext } from '../serverContext';
+
+const SNAPSHOT_HISTORY_DAYS = 35;
+
+async function createSnapshotWindow(
+  reader: Reader,
+  now: Date,
+  startVersion: number,
+): Promise<SnapshotWindow> {
+  const { timeZone } = await getCompany(reader);
+  return { startVersion, historyStartDate: addDays(getBusinessDate(now, timeZone), -SNAPSHOT_HISTORY_DAYS) };
+}
+
+async function readPage(
+  connection: Connection,
+  caller: Caller,
+  request: PullRequest,
+  now: Date,
+): Promise<PullResponse> {
+  const { version: companyVersion, historyToken } = await getCompanyHistory(connection, caller.companyId);
+  if (request.historyToken !== historyToken) {
+    await verifyHistoryToken(connection, caller.companyId, request.historyToken);
+  }
+  const serverState = { historyToken, serverTime: now.toISOString() };
+  const requestCursor = request.since ? parseCursor(request.since) : null;
+  if (requestCursor?.version === companyVersion) {
+    const cursor = formatCursor({ ...requestCursor, window: null });
+    return { ...serverState, cursor, changes: [], hasMore: false, progress: 1, snapshot: null };
+  }
+
+  const reader = createCompanyReader(connection, caller.companyId);
+  const scopeToken = await calculateScopeToken(reader, caller);
+  const isSameScope = requestCursor?.scopeToken === scopeToken;
+  const cursor: Cursor = isSameScope
+    ? requestCursor
+    : { version: 0, scopeToken, window: await createSnapshotWindow(reader, now, companyVersion) };
+
+  const { changes, lastVersion } = await readChangePage(connection, caller, cursor);
+  const hasMore = lastVersion !== null;
+  const nextCursor = hasMore
+    ? { ...cursor, version: lastVersion }
+    : { scopeToken, version: companyVersion, window: null };
+  return {
+    ...serverState,
+    changes,
+    hasMore,
+    cursor: formatCursor(nextCursor),
+    progress: nextCursor.version / companyVersion,
+    snapshot: isSameScope ? null : cursor.window,
+  };
+}
+
+/** A user who signs in again on a known device gets a session that is not yet bound to it. */
+async function verifyDevice(
+  connection: Connection,
+  caller: Caller,
+  deviceNumber: number | undefined,
+): Promise<void> {
+  if (deviceNumber === undefined || deviceNumber === caller.deviceNumber) {
+    return;
+  }
+  const device = await findDevice(connection, caller.companyId, deviceNumber);
+  if (device?.userId !== caller.userId) {
+    return;
+  }
+  await bindSessionToDevice(connection, caller, deviceNumber);
+  if (device.revokedAt !== null) {
+    throw createAccessRevokedError();
+  }
+}
+
+export async function pullChanges(
+  { database, clock }: ServerContext,
+  caller: Caller,
+  request: PullRequest,
+): Promise<PullResponse> {
+  await verifyDevice(database.connection, caller, request.deviceNumber);
+  return database.readSnapshot((connection) => readPage(connection, caller, request, clock.getTime()));
+}

@@ -1,0 +1,17 @@
+import { pullEndpoint, pushEndpoint, registerDeviceEndpoint } from '@carreta/domain/api/sync';
+import { registerDevice } from './devices';
+import { pullChanges } from './pullChanges';
+import { pushCommands } from './pushCommands';
+import { writeCompanyData } from '../database/companyTransaction';
+import type { Router } from '../http/router';
+import type { ServerContext } from '../serverContext';
+
+export function registerSyncRoutes(router: Router, context: ServerContext): void {
+  router.addRoute(registerDeviceEndpoint, ({ name }, caller) =>
+    writeCompanyData(context, caller.companyId, async (transaction) => ({
+      deviceNumber: await registerDevice(context, transaction, caller, name),
+    })),
+  );
+  router.addRoute(pushEndpoint, (request, caller) => pushCommands(context, caller, request));
+  router.addRoute(pullEndpoint, (request, caller) => pullChanges(context, caller, request));
+}
