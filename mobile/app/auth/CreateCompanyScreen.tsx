@@ -1,0 +1,129 @@
+import { createCompanyEndpoint, type NewCompany } from '@carreta/domain/api/auth';
+import {
+  COUNTRY_DEFAULTS,
+  countryCodeSchema,
+  CURRENCY_SYMBOLS,
+  currencyCodeSchema,
+  getTaxIdTypes,
+  type CountryCode,
+} from '@carreta/domain/countries/countries';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { OfflineBanner } from '../../components/cards/Banner';
+import { FieldRow } from '../../components/forms/FieldFrame';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { SelectField } from '../../components/forms/Select';
+import { EmailField, PasswordField, TextField } from '../../components/forms/TextField';
+import { SectionHeader } from '../../components/layout/Section';
+import { useAuthActions } from '../../hooks/auth/useAuthActions';
+import { useZodForm } from '../../hooks/core/useZodForm';
+
+const CURRENCY_OPTIONS = currencyCodeSchema.options.map((code) => ({
+  value: code,
+  label: `${code} (${CURRENCY_SYMBOLS[code]})`,
+}));
+
+export function CreateCompanyScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { createCompany } = useAuthActions();
+  const form = useZodForm(createCompanyEndpoint.input, {
+    name: '',
+    country: 'CR',
+    currency: 'CRC',
+    taxIdType: 'legal',
+    taxId: '',
+    userName: '',
+    email: '',
+    password: '',
+  });
+  const { control } = form;
+  const country = useWatch({ control, name: 'country' });
+  const countryOptions = countryCodeSchema.options.map((code) => ({
+    value: code,
+    label: t(`auth.countries.${code}`),
+  }));
+  const taxIdTypeOptions = getTaxIdTypes(country)
+    .filter((type) => type !== 'foreign')
+    .map((type) => ({ value: type, label: t(`common.taxIdTypes.${type}`) }));
+
+  function applyCountryDefaults(code: CountryCode): void {
+    form.setValue('currency', COUNTRY_DEFAULTS[code].currency);
+    form.setValue('taxIdType', 'legal');
+  }
+
+  async function submitCompany(company: NewCompany): Promise<void> {
+    if (await createCompany(company)) {
+      form.setError('password', { message: t('auth.accountExists') }, { shouldFocus: true });
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t('auth.company.title')}
+      form={form}
+      submitLabel={t('auth.company.submit')}
+      onSubmit={submitCompany}
+    >
+      <OfflineBanner />
+      <SectionHeader title={t('auth.company.companySection')} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('auth.company.name')}
+        autoCapitalize="words"
+        autoComplete="organization"
+      />
+      <FieldRow>
+        <SelectField
+          control={control}
+          name="country"
+          label={t('auth.company.country')}
+          options={countryOptions}
+          onChange={applyCountryDefaults}
+          isFlexible
+        />
+        <SelectField
+          control={control}
+          name="currency"
+          label={t('auth.company.currency')}
+          options={CURRENCY_OPTIONS}
+          isFlexible
+        />
+      </FieldRow>
+      <FieldRow>
+        <SelectField
+          control={control}
+          name="taxIdType"
+          label={t('common.fields.taxIdType')}
+          options={taxIdTypeOptions}
+          isFlexible
+        />
+        <TextField
+          control={control}
+          name="taxId"
+          label={t('common.fields.taxId')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          isFlexible
+        />
+      </FieldRow>
+      <SectionHeader title={t('auth.company.accountSection')} />
+      <TextField
+        control={control}
+        name="userName"
+        label={t('auth.company.userName')}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
+      <EmailField control={control} name="email" label={t('common.fields.email')} autoComplete="email" />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('auth.password')}
+        hint={t('auth.passwordHint')}
+        autoComplete="new-password"
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import type { AuthParamList } from '../auth/authParamList';
+import { CreateCompanyScreen } from '../auth/CreateCompanyScreen';
+import { SignInScreen } from '../auth/SignInScreen';
+
+const Stack = createNativeStackNavigator<AuthParamList>();
+
+export function AuthNavigator(): ReactElement {
+  return (
+    <ThemedNavigationContainer>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="CreateCompany" component={CreateCompanyScreen} />
+      </Stack.Navigator>
+    </ThemedNavigationContainer>
+  );
+}

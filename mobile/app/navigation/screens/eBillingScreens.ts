@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from '../types';
+
+export type EBillingParamList = {
+  EBilling: undefined;
+};
+
+export const eBillingScreens: ScreenDefinition<EBillingParamList>[] = [];

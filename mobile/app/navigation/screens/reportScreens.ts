@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from '../types';
+
+export type ReportParamList = {
+  ReportList: undefined;
+};
+
+export const reportScreens: ScreenDefinition<ReportParamList>[] = [];

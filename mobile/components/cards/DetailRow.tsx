@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ColorName } from '../../styles/colors';
+import { Row } from '../layout/Row';
+import { AppText } from '../text/AppText';
+
+interface DetailRowProps {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  isTotal?: boolean;
+}
+
+/** A labelled value in a Card. */
+export function DetailRow({ label, value, valueColor, isTotal }: DetailRowProps): ReactElement {
+  return (
+    <Row gap="lg" align="baseline">
+      <AppText
+        variant={isTotal ? 'bodyStrong' : 'body'}
+        color={isTotal ? 'onSurface' : 'onSurfaceVariant'}
+        isFlexible
+      >
+        {label}
+      </AppText>
+      <AppText
+        variant={isTotal ? 'title' : 'bodyMedium'}
+        color={valueColor}
+        align="right"
+        isNumeric
+        style={styles.value}
+      >
+        {value}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { maxWidth: '68%' },
+});

@@ -1,0 +1,71 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { BareInput } from './BareInput';
+import { FieldMessage } from './FieldFrame';
+import type { FormBinding } from './TextField';
+import { useFormatters } from '../../hooks/core/useFormatters';
+import { useColors } from '../../styles/theme';
+import { TOUCH_TARGET_SIZE } from '../../styles/tokens';
+import type { ButtonAction } from '../buttons/Button';
+import { LinkButton } from '../buttons/LinkButton';
+import { Card } from '../cards/Card';
+import { Column, Row } from '../layout/Row';
+import { AppText } from '../text/AppText';
+
+const MAX_DISPLAY_LENGTH = 11;
+
+interface AmountFieldProps extends PropsWithChildren {
+  label: string;
+  action?: ButtonAction;
+  autoFocus?: boolean;
+}
+
+/** The dominant amount of a screen, typed in large figures. Its children are shortcuts below it. */
+export function AmountField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  action,
+  autoFocus,
+  children,
+}: FormBinding<Values, Output> & AmountFieldProps): ReactElement {
+  const colors = useColors();
+  const { currencySymbol } = useFormatters();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  const variant = String(value).length > MAX_DISPLAY_LENGTH ? 'headline' : 'display';
+  return (
+    <Column gap="xs">
+      <Card isEmphasized style={[styles.card, error && { borderColor: colors.error }]}>
+        <Row>
+          <AppText variant="caption" color="onSurfaceVariant" isFlexible aria-hidden>
+            {label}
+          </AppText>
+          {action && <LinkButton {...action} />}
+        </Row>
+        <Row gap="none">
+          <AppText variant={variant}>{currencySymbol}</AppText>
+          <BareInput
+            {...{ ref, label, variant, value, autoFocus, onBlur }}
+            onChangeText={onChange}
+            placeholder="0"
+            inputMode="decimal"
+            maxLength={20}
+            selectTextOnFocus
+            style={styles.input}
+          />
+        </Row>
+        {children}
+      </Card>
+      <FieldMessage error={error?.message} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  input: { minHeight: TOUCH_TARGET_SIZE },
+});

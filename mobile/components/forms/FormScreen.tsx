@@ -1,0 +1,49 @@
+import { useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useServices } from '../../context/ServicesContext';
+import { Button } from '../buttons/Button';
+import { DiscardGuard } from '../dialogs/DiscardGuard';
+import { Screen } from '../layout/Screen';
+import type { HeaderProps } from '../layout/ScreenHeader';
+import { ScrollContent } from '../layout/ScrollContent';
+
+interface FormScreenProps<Values extends FieldValues, Output> extends HeaderProps, PropsWithChildren {
+  form: UseFormReturn<Values, unknown, Output>;
+  submitLabel: string;
+  /** Shown in the footer, above the button. */
+  summary?: ReactNode;
+  /** Receives valid values. It may close the screen, or report a refusal with form.setError. */
+  onSubmit(values: Output): Promise<void>;
+}
+
+/** A form with a fixed submit button. It focuses the first invalid field and guards unsaved input. */
+export function FormScreen<Values extends FieldValues, Output>(
+  props: FormScreenProps<Values, Output>,
+): ReactElement {
+  const { form, submitLabel, summary, onSubmit, children, ...header } = props;
+  const { haptics } = useServices();
+  const { isDirty } = useFormState({ control: form.control });
+  const isSavingRef = useRef(false);
+
+  async function submitForm(): Promise<void> {
+    isSavingRef.current = true;
+    try {
+      await form.handleSubmit(onSubmit, () => haptics.playFeedback('error'))();
+    } finally {
+      isSavingRef.current = false;
+    }
+  }
+
+  const footer = (
+    <>
+      {summary}
+      <Button label={submitLabel} onPress={submitForm} />
+    </>
+  );
+  return (
+    <Screen {...header} footer={footer}>
+      <ScrollContent>{children}</ScrollContent>
+      <DiscardGuard hasUnsavedInput={isDirty} isSavingRef={isSavingRef} />
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { tones, type Tone } from '../../styles/colors';
+import { useColors } from '../../styles/theme';
+import { radius, spacing } from '../../styles/tokens';
+import { Button, type ButtonAction } from '../buttons/Button';
+import { Column } from '../layout/Row';
+import { AppText } from '../text/AppText';
+import { Icon, type IconName } from '../text/Icon';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+  action?: ButtonAction;
+  secondaryAction?: ButtonAction;
+}
+
+export function Illustration({ icon, tone = 'info' }: Pick<EmptyStateProps, 'icon' | 'tone'>): ReactElement {
+  const colors = useColors();
+  const foreground = tone === 'info' ? 'primary' : tones[tone].foreground;
+  return (
+    <View style={styles.illustration}>
+      <View style={[styles.outerCircle, { backgroundColor: colors[foreground] }]} />
+      <View style={[styles.innerCircle, { backgroundColor: colors[foreground] }]} />
+      <Icon name={icon} size={52} color={foreground} />
+    </View>
+  );
+}
+
+/** Fills a screen that has nothing to list, and says what to do next. */
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <Illustration icon={icon} tone={tone} />
+      <Column gap="sm">
+        <AppText variant="figure" align="center" role="heading">
+          {title}
+        </AppText>
+        <AppText color="onSurfaceVariant" align="center">
+          {message}
+        </AppText>
+      </Column>
+      <Column>
+        {action && <Button {...action} />}
+        {secondaryAction && <Button variant="tonal" {...secondaryAction} />}
+      </Column>
+    </ScrollView>
+  );
+}
+
+export function NoResults({ onClear }: { onClear(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="magnify"
+      tone="neutral"
+      title={t('common.noResults')}
+      message={t('common.noResultsMessage')}
+      secondaryAction={{ label: t('common.clearSearch'), onPress: onClear }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.xxxl,
+    paddingVertical: spacing.xxl,
+  },
+  illustration: {
+    alignSelf: 'center',
+    width: 148,
+    height: 148,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  outerCircle: { position: 'absolute', width: 148, height: 148, borderRadius: radius.full, opacity: 0.06 },
+  innerCircle: { position: 'absolute', width: 104, height: 104, borderRadius: radius.full, opacity: 0.12 },
+});

@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PagedQuery } from '../../hooks/core/useLocalQuery';
+import { useSyncRefresh } from '../../hooks/sync/useSyncStatus';
+import { useColors } from '../../styles/theme';
+import { radius, SCREEN_MARGIN, spacing } from '../../styles/tokens';
+import { QueryView } from '../layout/QueryView';
+import { Column } from '../layout/Row';
+
+const ADD_BUTTON_CLEARANCE = 88;
+
+interface VirtualListProps<Item> {
+  items: readonly Item[];
+  renderItem(item: Item, index: number): ReactElement;
+  /** "rows" joins the items into one card; "cards" spaces items that are cards themselves. */
+  layout?: 'rows' | 'cards';
+  /** Scrolls with the items. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  emptyState: ReactElement | null;
+  onEndReached?(): void;
+}
+
+/** A virtualized list that syncs when it is pulled down. Item components are recycled, so they hold no state. */
+export function VirtualList<Item extends { id: string }>(props: VirtualListProps<Item>): ReactNode {
+  const { items, renderItem, layout = 'rows', header, footer, emptyState, onEndReached } = props;
+  const colors = useColors();
+  const refresh = useSyncRefresh();
+  if (items.length === 0 && !header && !footer) {
+    return emptyState;
+  }
+
+  function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
+    const rowStyle = [
+      styles.row,
+      { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+      index === 0 && styles.firstRow,
+      index === items.length - 1 && styles.lastRow,
+    ];
+    return <View style={layout === 'rows' ? rowStyle : styles.card}>{renderItem(item, index)}</View>;
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderCell}
+      keyExtractor={(item) => item.id}
+      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+      ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+      {...refresh}
+    />
+  );
+}
+
+type PagedListProps<Item> = Omit<VirtualListProps<Item>, 'items' | 'onEndReached'> & {
+  list: PagedQuery<Item>;
+};
+
+export function PagedList<Item extends { id: string }>({
+  list,
+  ...props
+}: PagedListProps<Item>): ReactElement {
+  return (
+    <QueryView query={list.query} skeleton={props.layout ?? 'rows'}>
+      {(items) => <VirtualList items={items} onEndReached={list.loadMore} {...props} />}
+    </QueryView>
+  );
+}
+
+/** The search field and filters that stay fixed above a list. */
+export function ListControls({ children }: PropsWithChildren): ReactElement {
+  return <Column style={styles.controls}>{children}</Column>;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: ADD_BUTTON_CLEARANCE },
+  controls: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
+  header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.md },
+  card: { paddingBottom: spacing.md },
+  row: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
+  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.control, borderTopRightRadius: radius.control },
+  lastRow: { borderBottomLeftRadius: radius.control, borderBottomRightRadius: radius.control },
+});

@@ -1,0 +1,52 @@
+import { QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
+import { findProfile, type Profile } from '../../services/session/profile';
+import type { ActiveSession } from '../../services/session/sessionManager';
+
+function createQueryClient(): QueryClient {
+  // SQLite answers offline and within a frame, so nothing is retried or kept after its screen closes.
+  return new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: 0, staleTime: Infinity } },
+  });
+}
+
+/** Refreshes queries when the data changes, and syncs on reconnection and on return to the foreground. */
+export function useSessionLifecycle({ session, syncScheduler }: ActiveSession): {
+  queryClient: QueryClient;
+  profileQuery: UseQueryResult<Profile | null>;
+} {
+  const { network } = useServices();
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(() => {
+    async function refreshQueries(): Promise<void> {
+      // Invalidation alone would keep the result of a first load that began before the change.
+      await queryClient.cancelQueries({ queryKey: ['local'] });
+      await queryClient.invalidateQueries({ queryKey: ['local'] });
+    }
+    return session.dataChanges.subscribe(() => void refreshQueries());
+  }, [session, queryClient]);
+
+  useEffect(() => {
+    const unsubscribeFromNetwork = network.subscribe(() => void syncScheduler.requestSync());
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') {
+        // The business date may have changed while the app was in the background.
+        void queryClient.invalidateQueries({ queryKey: ['local'] });
+        void syncScheduler.requestSync();
+      }
+    });
+    return () => {
+      unsubscribeFromNetwork();
+      appStateSubscription.remove();
+    };
+  }, [network, syncScheduler, queryClient]);
+
+  const profileQuery = useQuery(
+    { queryKey: ['local', 'profile'], queryFn: () => findProfile(session), throwOnError: true },
+    queryClient,
+  );
+  return { queryClient, profileQuery };
+}

@@ -1,0 +1,20 @@
+export const validation = {
+  required: 'Fill in this field.',
+  invalid: 'Check this value.',
+  email: 'Enter an email such as name@example.com.',
+  notPositive: 'Enter a number greater than zero.',
+  tooLarge: 'This number is too large.',
+  tooSmall: 'Enter {{minimum}} or more.',
+  tooLong: 'Use at most {{count}} characters.',
+  tooShort: 'Use at least {{count}} characters.',
+  codes: {
+    ambiguous_number: 'Thousands or decimals? Leave out the separator, or add a fourth decimal.',
+    credit_days_required: 'A customer with credit needs at least 1 day to pay.',
+    invalid_number: 'Enter a number such as 1250.50.',
+    invalid_percent: 'Enter a percentage from 0 to 100.',
+    invalid_tax_id: 'This number does not fit the ID type. Check its digits.',
+    not_integer: 'Enter a whole number.',
+    too_large: 'This number is too large.',
+    too_many_decimals: 'Use at most {{maxDecimals}} decimals.',
+  },
+};

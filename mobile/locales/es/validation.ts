@@ -1,0 +1,20 @@
+export const validation = {
+  required: 'Complete este campo.',
+  invalid: 'Revise este dato.',
+  email: 'Escriba un correo como nombre@ejemplo.com.',
+  notPositive: 'Escriba un número mayor que cero.',
+  tooLarge: 'Este número es demasiado grande.',
+  tooSmall: 'Escriba {{minimum}} o más.',
+  tooLong: 'Use {{count}} caracteres como máximo.',
+  tooShort: 'Use al menos {{count}} caracteres.',
+  codes: {
+    ambiguous_number: '¿Miles o decimales? Quite el separador o agregue un cuarto decimal.',
+    credit_days_required: 'Un cliente con crédito necesita al menos 1 día de plazo.',
+    invalid_number: 'Escriba un número como 1250,50.',
+    invalid_percent: 'Escriba un porcentaje de 0 a 100.',
+    invalid_tax_id: 'El número no corresponde al tipo de identificación. Revise los dígitos.',
+    not_integer: 'Escriba un número entero.',
+    too_large: 'Este número es demasiado grande.',
+    too_many_decimals: 'Use {{maxDecimals}} decimales como máximo.',
+  },
+};

@@ -1,0 +1,98 @@
+import type { CommandEnvelope } from '@carreta/domain/api/sync';
+import type { Command } from '@carreta/domain/commands/command';
+import type { Reader } from '@carreta/domain/database/store';
+import type { Company } from '@carreta/domain/models/company';
+import type { BusinessDate, Instant } from '@carreta/domain/models/primitives';
+import type { User } from '@carreta/domain/models/user';
+import { getCompany } from '@carreta/domain/queries/company';
+import { getBusinessDate } from '@carreta/domain/rules/dates';
+import { incrementCounter } from './counters';
+import { createLocalStore } from '../database/localDatabase';
+import { getSyncState } from '../database/syncState';
+import type { ChangeSummary, LocalDatabase } from '../database/tables';
+import type { Session } from '../session/session';
+
+/**
+ * One user action's SQLite transaction. Inside it, query through its reader and database:
+ * the session's would wait for the transaction to end.
+ */
+export interface Transaction {
+  database: LocalDatabase;
+  reader: Reader;
+  user: User;
+  company: Company;
+  deviceNumber: number;
+  /** Device time corrected by the last known offset from the server's clock. */
+  occurredAt: Instant;
+  businessDate: BusinessDate;
+  createId(): string;
+}
+
+export async function runTransaction<Value>(
+  session: Session,
+  run: (transaction: Transaction) => Promise<Value>,
+): Promise<Value> {
+  const value = await session.database.transaction().execute(async (database) => {
+    const { deviceNumber, clockOffsetMs } = await getSyncState(database);
+    if (deviceNumber === null) {
+      throw new Error('syncState.deviceNumber is null: commands need a completed first sync');
+    }
+    const reader = createLocalStore(database);
+    const company = await getCompany(reader);
+    const time = new Date(session.runtime.getTime().getTime() + clockOffsetMs);
+    return run({
+      database,
+      reader,
+      user: await reader.getRow('users', session.userId),
+      company,
+      deviceNumber,
+      occurredAt: time.toISOString(),
+      businessDate: getBusinessDate(time, company.timeZone),
+      createId: () => session.runtime.createId(),
+    });
+  });
+  session.dataChanges.emit('command');
+  return value;
+}
+
+/** Only the server creates review items, because it alone sees every phone's commands. */
+function ignoreFlag(): void {}
+
+/** Applies a command to the local data and appends it to the outbox. */
+export async function submitCommand<Payload>(
+  transaction: Transaction,
+  command: Command<Payload>,
+  payload: NoInfer<Payload>,
+  summary: ChangeSummary,
+): Promise<void> {
+  const { database, user, deviceNumber, occurredAt, businessDate } = transaction;
+  const commandId = transaction.createId();
+  const store = createLocalStore(database);
+  await command.execute(
+    { store, user, commandId, occurredAt, businessDate, editedAt: occurredAt, flagForReview: ignoreFlag },
+    payload,
+    'phone',
+  );
+
+  const sequence = await incrementCounter(database, 'command');
+  const envelope: CommandEnvelope = {
+    commandId,
+    deviceNumber,
+    sequence,
+    type: command.type,
+    occurredAt,
+    businessDate,
+    payload,
+  };
+  await database
+    .insertInto('outbox')
+    .values({
+      ...summary,
+      sequence,
+      commandId,
+      envelope: JSON.stringify(envelope),
+      status: 'pending',
+      occurredAt,
+    })
+    .execute();
+}

@@ -1,0 +1,37 @@
+import { bindSyncedMigrations } from '@carreta/domain/database/migrations/migrationList';
+import {
+  addColumns,
+  getIndexName,
+  text,
+  type SyncedSchemaBuilder,
+} from '@carreta/domain/database/migrations/schemaBuilder';
+import { createStore, type Store } from '@carreta/domain/database/store';
+import type { SyncedTableName } from '@carreta/domain/database/tables';
+import type { Kysely } from 'kysely';
+import { createLocalSyncTables } from './migrations/001-local-sync';
+import { runMigrations } from './runMigrations';
+import { createSqliteDatabase, type SqliteConnection } from './sqliteDialect';
+import type { LocalDatabase, LocalTables } from './tables';
+
+function createSchemaBuilder({ schema }: Kysely<unknown>): SyncedSchemaBuilder {
+  return {
+    createTable: (table, columns) =>
+      addColumns(schema.createTable(table), { id: text, ...columns })
+        .addPrimaryKeyConstraint(`${table}_pkey`, ['id'])
+        .execute(),
+    createIndex: (table, columns) =>
+      schema.createIndex(getIndexName(table, columns)).on(table).columns(columns).execute(),
+  };
+}
+
+export async function openLocalDatabase(sqlite: SqliteConnection): Promise<LocalDatabase> {
+  await runMigrations(sqlite, {
+    ...bindSyncedMigrations(createSchemaBuilder),
+    '001-local-sync': createLocalSyncTables,
+  });
+  return createSqliteDatabase<LocalTables>(sqlite);
+}
+
+export function createLocalStore(database: LocalDatabase): Store {
+  return createStore(database.$pickTables<SyncedTableName>(), { key: {}, createWriteColumns: () => ({}) });
+}

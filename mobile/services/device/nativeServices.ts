@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { nativeFiles } from './nativeFiles';
+import { NativeDatePicker } from './NativeDatePicker';
+import { nativeRuntime, nativeSessionManager } from './nativeRuntime';
+import { nativeBackButton, nativeHaptics, nativeLinks, nativeNetwork } from './nativeSystem';
+import type { DeviceServices } from './deviceServices';
+
+export const nativeServices: DeviceServices = {
+  runtime: nativeRuntime,
+  sessionManager: nativeSessionManager,
+  settingsStorage: AsyncStorage,
+  languageCode: getLocales()[0].languageCode,
+  network: nativeNetwork,
+  haptics: nativeHaptics,
+  backButton: nativeBackButton,
+  links: nativeLinks,
+  files: nativeFiles,
+  DatePicker: NativeDatePicker,
+};

@@ -1,0 +1,18 @@
+import type { Session } from '../session/session';
+
+export type NamedTable = 'categories' | 'priceLists' | 'routes' | 'trucks' | 'warehouses';
+
+export interface NamedRow {
+  id: string;
+  name: string;
+}
+
+/** The rows that a picker offers: all but the archived ones, by name. */
+export function listNamedRows({ reader }: Session, table: NamedTable): Promise<NamedRow[]> {
+  return reader
+    .selectFrom(table)
+    .select(['id', 'name'])
+    .where('archivedAt', 'is', null)
+    .orderBy('name')
+    .execute();
+}

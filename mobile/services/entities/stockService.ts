@@ -1,0 +1,45 @@
+import { receiveStockCommand, type ReceiveStockPayload } from '@carreta/domain/commands/stock/receiveStock';
+import {
+  transferStockCommand,
+  type TransferStockPayload,
+} from '@carreta/domain/commands/stock/transferStock';
+import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
+import { getStockByProductId } from '@carreta/domain/queries/stockLevels';
+import { checkStock, type InsufficientStockError } from '@carreta/domain/rules/stockCheck';
+import { runTransaction, submitCommand } from '../commands/transaction';
+import type { Session } from '../session/session';
+
+export function receiveStock(session: Session, receipt: Omit<ReceiveStockPayload, 'id'>): Promise<void> {
+  return runTransaction(session, async (transaction) => {
+    const { name } = await transaction.reader.getRow('warehouses', receipt.warehouseId);
+    await submitCommand(
+      transaction,
+      receiveStockCommand,
+      { id: transaction.createId(), ...receipt },
+      { subject: 'stockReceipt', name },
+    );
+  });
+}
+
+export function transferStock(
+  session: Session,
+  transfer: Omit<TransferStockPayload, 'id'>,
+): Promise<Result<null, InsufficientStockError>> {
+  return runTransaction(session, async (transaction) => {
+    const { reader } = transaction;
+    const stockError = checkStock(transfer.lines, await getStockByProductId(reader, transfer.fromLocationId));
+    if (stockError) {
+      return createFailure(stockError);
+    }
+    const { name } =
+      (await reader.findRow('trucks', transfer.toLocationId)) ??
+      (await reader.getRow('warehouses', transfer.toLocationId));
+    await submitCommand(
+      transaction,
+      transferStockCommand,
+      { id: transaction.createId(), ...transfer },
+      { subject: 'stockTransfer', name },
+    );
+    return createSuccess(null);
+  });
+}

@@ -1,0 +1,77 @@
+import { syncedTableNameSchema, type TableChanges } from '@carreta/domain/api/sync';
+import { SYNCED_TABLE_NAMES } from '@carreta/domain/database/tables';
+import { sql, type Expression } from 'kysely';
+import { getSyncState, updateSyncState } from '../database/syncState';
+import type { LocalDatabase } from '../database/tables';
+
+export async function stageChanges(database: LocalDatabase, changes: readonly TableChanges[]): Promise<void> {
+  for (const { table, columns, rows } of changes) {
+    await database
+      .insertInto('stagedChanges')
+      .values({ tableName: table, columns: columns.join(), rows })
+      .execute();
+  }
+}
+
+/** Compares a column's camelCase and snake_case spellings. */
+function normalizeColumnName(name: string): string {
+  return name.replaceAll('_', '').toLowerCase();
+}
+
+/**
+ * Copies a JSON array of rows into a table with one statement, so that no row passes through JavaScript.
+ * Tables and columns that only a newer server has are skipped.
+ */
+async function importRows(
+  database: LocalDatabase,
+  table: string,
+  columns: string[],
+  rowsJson: Expression<unknown>,
+): Promise<void> {
+  if (!syncedTableNameSchema.safeParse(table).success) {
+    return;
+  }
+  const { rows: localColumns } = await sql<{ name: string }>`pragma table_info(${sql.table(table)})`.execute(
+    database,
+  );
+  const localNames = new Set(localColumns.map((column) => normalizeColumnName(column.name)));
+  const knownColumns = columns.filter((column) => localNames.has(normalizeColumnName(column)));
+  const names = knownColumns.map((column) => sql.ref(column));
+  const values = knownColumns.map((column) => sql`value ->> ${sql.lit(columns.indexOf(column))}`);
+  await sql`insert or replace into ${sql.table(table)} (${sql.join(names)})
+    select ${sql.join(values)} from json_each(${rowsJson})`.execute(database);
+}
+
+/** Empties the synced tables for a snapshot. The outbox, drafts and counters stay. */
+async function replaceLocalData(database: LocalDatabase, historyStartDate: string): Promise<void> {
+  for (const table of SYNCED_TABLE_NAMES) {
+    await sql`delete from ${sql.table(table)}`.execute(database);
+  }
+  await updateSyncState(database, { historyStartDate, stagedHistoryStartDate: null });
+}
+
+/** Overwrites the local rows with the staged pages and then the last page. No command may be pending. */
+export async function publishChanges(
+  database: LocalDatabase,
+  lastPage: readonly TableChanges[],
+): Promise<void> {
+  const { stagedHistoryStartDate } = await getSyncState(database);
+  if (stagedHistoryStartDate !== null) {
+    await replaceLocalData(database, stagedHistoryStartDate);
+  }
+
+  const staged = await database
+    .selectFrom('stagedChanges')
+    .select(['position', 'tableName', 'columns'])
+    .orderBy('position')
+    .execute();
+  for (const { position, tableName, columns } of staged) {
+    const rowsJson = database.selectFrom('stagedChanges').select('rows').where('position', '=', position);
+    await importRows(database, tableName, columns.split(','), rowsJson);
+  }
+  await database.deleteFrom('stagedChanges').execute();
+
+  for (const { table, columns, rows } of lastPage) {
+    await importRows(database, table, columns, sql.val(rows));
+  }
+}

@@ -1,0 +1,101 @@
+import type { Language } from '@carreta/domain/api/auth';
+import { CURRENCY_SYMBOLS, type CurrencyCode } from '@carreta/domain/countries/countries';
+import {
+  QUANTITY_SCALE,
+  type BusinessDate,
+  type Decimal,
+  type Instant,
+  type Quantity,
+} from '@carreta/domain/models/primitives';
+import { getBusinessDate } from '@carreta/domain/rules/dates';
+import { roundToCents } from '@carreta/domain/rules/money';
+import dayjs from 'dayjs';
+import 'dayjs/locale/es';
+
+const LOCALES: Record<Language, string> = { es: 'es-CR', en: 'en-US' };
+const LONG_DATE_PATTERNS: Record<Language, string> = { es: 'dddd D [de] MMMM', en: 'dddd, D MMMM' };
+
+interface FormatSettings {
+  language: Language;
+  currency: CurrencyCode;
+  timeZone: string;
+  today: BusinessDate;
+}
+
+export interface Formatters {
+  currencySymbol: string;
+  /** ₡1,250.00 */
+  formatMoney(cents: number): string;
+  /** ₡1,250 or ₡1,250.50: zero cents are left out, and nothing is rounded. */
+  formatShortMoney(cents: number): string;
+  formatUnitPrice(price: Decimal): string;
+  formatQuantity(quantity: Quantity): string;
+  formatNumber(value: number): string;
+  formatPercent(percent: Decimal | number): string;
+  /** A decimal as the text of an input field, which parseDecimalInput reads back unchanged. */
+  formatInput(value: Decimal): string;
+  /** 12 Jan, with the year when it is not the current one. */
+  formatDate(date: BusinessDate): string;
+  /** Tuesday, 12 January */
+  formatLongDate(date: BusinessDate): string;
+  formatTime(instant: Instant): string;
+  /** The time alone for today, otherwise the date and time. */
+  formatDateTime(instant: Instant): string;
+}
+
+function createFormatters({ language, currency, timeZone, today }: FormatSettings): Formatters {
+  const locale = LOCALES[language];
+  const currencySymbol = CURRENCY_SYMBOLS[currency];
+  const moneyFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 2, maximumFractionDigits: 2 });
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
+  const timeFormat = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', timeZone });
+
+  function formatCents(cents: number, format: Intl.NumberFormat): string {
+    return `${cents < 0 ? '−' : ''}${currencySymbol}${format.format(Math.abs(cents) / 100)}`;
+  }
+
+  function formatDate(date: BusinessDate): string {
+    return dayjs(date)
+      .locale(language)
+      .format(dayjs(date).isSame(today, 'year') ? 'D MMM' : 'D MMM YYYY');
+  }
+
+  function formatTime(instant: Instant): string {
+    return timeFormat.format(new Date(instant));
+  }
+
+  return {
+    currencySymbol,
+    formatDate,
+    formatTime,
+    formatMoney: (cents) => formatCents(cents, moneyFormat),
+    formatShortMoney: (cents) => formatCents(cents, cents % 100 === 0 ? numberFormat : moneyFormat),
+    formatUnitPrice: (price) => formatCents(roundToCents(price), moneyFormat),
+    formatQuantity: (quantity) => numberFormat.format(quantity / QUANTITY_SCALE).replace('-', '−'),
+    formatNumber: (value) => numberFormat.format(value),
+    formatPercent: (percent) => `${numberFormat.format(Number(percent))}%`,
+    formatInput(value) {
+      // A fourth decimal keeps three decimals from reading as a thousands group.
+      const text = value.replace(/\.0+$/, '').replace(/\.\d{3}$/, '$&0');
+      return language === 'es' ? text.replace('.', ',') : text;
+    },
+    formatLongDate(date) {
+      const text = dayjs(date).locale(language).format(LONG_DATE_PATTERNS[language]);
+      return text.charAt(0).toUpperCase() + text.slice(1);
+    },
+    formatDateTime(instant) {
+      const date = getBusinessDate(instant, timeZone);
+      return date === today ? formatTime(instant) : `${formatDate(date)}, ${formatTime(instant)}`;
+    },
+  };
+}
+
+const formattersBySettings = new Map<string, Formatters>();
+
+/** Cached, because every list row asks and constructing an Intl format is slow on Hermes. */
+export function getFormatters(settings: FormatSettings): Formatters {
+  const key = Object.values(settings).join();
+  const formatters = formattersBySettings.get(key) ?? createFormatters(settings);
+  formattersBySettings.set(key, formatters);
+  return formatters;
+}
