@@ -1,0 +1,68 @@
+import type { DeviceServices } from '@carreta/mobile/services/device/deviceServices';
+import type { Runtime } from '@carreta/mobile/services/session/session';
+import { createSessionManager, type KeyValueStorage } from '@carreta/mobile/services/session/sessionManager';
+import { createObservable } from '@carreta/mobile/utils/emitter';
+import { FakeDatePicker } from './FakeDatePicker';
+
+/** What differs between the browser preview and the screen tests. */
+interface FakeDeviceHost extends Pick<DeviceServices, 'files' | 'languageCode'> {
+  runtime: Runtime;
+  storage: KeyValueStorage;
+}
+
+/** How a test plays the phone's surroundings. The preview exposes it as window.device. */
+export interface DeviceControls {
+  setConnected(isConnected: boolean): void;
+  pressBackButton(): void;
+  openedUrls: string[];
+}
+
+export interface FakeDevice {
+  services: DeviceServices;
+  controls: DeviceControls;
+}
+
+export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
+  const connection = createObservable(true);
+  const backButtonListeners: (() => void)[] = [];
+  const openedUrls: string[] = [];
+  const { api } = host.runtime;
+  const runtime: Runtime = {
+    ...host.runtime,
+    api: {
+      ...api,
+      fetch: (url, request) =>
+        connection.getValue()
+          ? api.fetch(url, request)
+          : Promise.reject(new TypeError('Network request failed')),
+    },
+  };
+
+  return {
+    services: {
+      runtime,
+      sessionManager: createSessionManager(runtime, host.storage),
+      settingsStorage: host.storage,
+      languageCode: host.languageCode,
+      network: { isConnected: async () => connection.getValue(), subscribe: connection.subscribe },
+      haptics: { playFeedback() {} },
+      backButton: {
+        intercept(listener) {
+          backButtonListeners.push(listener);
+          return () => backButtonListeners.splice(backButtonListeners.indexOf(listener), 1);
+        },
+      },
+      links: {
+        openUrl: async (url) => void openedUrls.push(url),
+        openSystemSettings: async () => void openedUrls.push('app-settings:'),
+      },
+      files: host.files,
+      DatePicker: FakeDatePicker,
+    },
+    controls: {
+      setConnected: connection.setValue,
+      pressBackButton: () => backButtonListeners.at(-1)?.(),
+      openedUrls,
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { createFakeDevice } from '@carreta/dev/fakes/device/fakeDevice';
+import { App } from '@carreta/mobile/app/App';
+import { registerRootComponent } from 'expo';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { browserFiles } from './browserFiles';
+
+const { services, controls } = createFakeDevice({
+  runtime: {
+    // The end-to-end tests serve the exported preview from the API's own origin.
+    api: {
+      baseUrl: process.env.EXPO_PUBLIC_API_URL ?? location.origin,
+      fetch: (url, request) => fetch(url, request),
+    },
+    deviceName: 'Browser preview',
+    getTime: () => new Date(),
+    createId: () => crypto.randomUUID(),
+    openDatabase: openDatabaseAsync,
+    deleteDatabase: deleteDatabaseAsync,
+  },
+  storage: {
+    getItem: async (key) => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    removeItem: async (key) => localStorage.removeItem(key),
+  },
+  files: browserFiles,
+  languageCode: navigator.language.slice(0, 2),
+});
+
+addEventListener('online', () => controls.setConnected(true));
+addEventListener('offline', () => controls.setConnected(false));
+Object.assign(window, { device: controls });
+
+function Preview(): ReactElement {
+  return (
+    <View style={styles.phone}>
+      <App services={services} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  phone: { flex: 1, width: '100%', maxWidth: 430, marginHorizontal: 'auto', overflow: 'hidden' },
+});
+
+registerRootComponent(Preview);

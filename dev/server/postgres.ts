@@ -1,0 +1,59 @@
+import { randomBytes } from 'node:crypto';
+import { Client, DatabaseError, escapeIdentifier } from 'pg';
+
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/carreta_dev';
+
+/** A problem with the developer's machine. Its message says what to do, so no stack is printed. */
+export class SetupError extends Error {}
+
+export function getDatabaseUrl(databaseName?: string): URL {
+  const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+  url.pathname = databaseName ?? url.pathname;
+  return url;
+}
+
+async function connectToMaintenanceDatabase(): Promise<Client> {
+  const url = getDatabaseUrl('postgres');
+  const client = new Client({ connectionString: url.href, connectionTimeoutMillis: 5_000 });
+  try {
+    await client.connect();
+    return client;
+  } catch (cause) {
+    const message =
+      cause instanceof DatabaseError
+        ? `PostgreSQL at ${url.host} refused user "${url.username}" (${cause.message}). Set DATABASE_URL to a login that may create databases.`
+        : `PostgreSQL is not reachable at ${url.host}. Start it, or set DATABASE_URL to its address.`;
+    throw new SetupError(message, { cause });
+  }
+}
+
+async function runMaintenanceQuery(query: string, parameters: string[] = []): Promise<number> {
+  const client = await connectToMaintenanceDatabase();
+  try {
+    return (await client.query(query, parameters)).rows.length;
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createDatabaseIfMissing(url: URL): Promise<void> {
+  const name = url.pathname.slice(1);
+  if ((await runMaintenanceQuery('select from pg_database where datname = $1', [name])) === 0) {
+    await runMaintenanceQuery(`create database ${escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+  }
+}
+
+export interface TemporaryDatabase {
+  url: string;
+  drop(): Promise<void>;
+}
+
+export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+  const name = `carreta_test_${randomBytes(6).toString('hex')}`;
+  const url = getDatabaseUrl(name);
+  await createDatabaseIfMissing(url);
+  return {
+    url: url.href,
+    drop: async () => void (await runMaintenanceQuery(`drop database ${escapeIdentifier(name)}`)),
+  };
+}

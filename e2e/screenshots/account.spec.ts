@@ -1,0 +1,34 @@
+import { createTestCompany, TEST_PASSWORD } from '@carreta/dev/testing/accounts';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+test('sign-in and company creation', async ({ phone }) => {
+  const { t } = phone;
+  await phone.launchApp();
+  await expect(phone.getButton(t('auth.signIn'))).toBeVisible();
+  await captureScreen(phone, 'sign-in');
+
+  await phone.pressButton(t('auth.createCompany'));
+  await captureScreen(phone, 'create-company');
+
+  await phone.setConnected(false);
+  await phone.pressButton(t('auth.company.submit'));
+  await captureScreen(phone, 'create-company-offline-invalid');
+});
+
+test('first sync', async ({ phone, server }) => {
+  const { t, page } = phone;
+  const admin = await createTestCompany(server);
+  const pullRoute = new Promise((resolve) => page.route('**/sync/pull*', resolve));
+  await phone.launchApp();
+  await phone.fillField(t('common.fields.email'), admin.email);
+  await phone.fillField(t('auth.password'), TEST_PASSWORD);
+  await phone.pressButton(t('auth.signIn'));
+  await expect(phone.getText(t('sync.firstSync.title'))).toBeVisible();
+  await captureScreen(phone, 'first-sync');
+
+  await phone.setConnected(false);
+  await (await pullRoute).abort();
+  await expect(phone.getText(t('sync.firstSync.failedTitle'))).toBeVisible();
+  await captureScreen(phone, 'first-sync-offline');
+});
