@@ -4,6 +4,7 @@ import createFastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { registerAuthRoutes } from './auth/authRoutes';
 import type { ServerDependencies } from './dependencies';
+import { registerPhotoRoutes } from './files/photoRoutes';
 import { sendErrorResponse, sendNotFoundResponse } from './http/errors';
 import { createRouter } from './http/router';
 import { ALL_JOBS } from './jobs/registry';
@@ -23,6 +24,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
 
   const router = createRouter(server, context);
   registerAuthRoutes(router, context);
+  registerPhotoRoutes(router, context);
   registerSyncRoutes(router, context);
 
   await dependencies.jobQueue.start(ALL_JOBS, context);

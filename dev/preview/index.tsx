@@ -5,6 +5,7 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { browserFiles } from './browserFiles';
+import { drawSamplePhoto } from './drawSamplePhoto';
 
 const { services, controls } = createFakeDevice({
   runtime: {
@@ -25,6 +26,7 @@ const { services, controls } = createFakeDevice({
     removeItem: async (key) => localStorage.removeItem(key),
   },
   files: browserFiles,
+  pickPhoto: drawSamplePhoto,
   languageCode: navigator.language.slice(0, 2),
 });
 

@@ -47,6 +47,17 @@ export class Phone {
     return this.page.evaluate((value) => window.device.setConnected(value), isConnected);
   }
 
+  /** Opens the scanner for the first time, which asks for the camera. */
+  async openScanner() {
+    await this.pressButton(this.t('camera.scan'));
+    await this.pressButton(this.t('common.continue'));
+  }
+
+  async scanBarcode(barcode: string) {
+    await expect(this.getField('Fake scanner')).toBeVisible();
+    await this.page.evaluate((value) => window.device.scanBarcode(value), barcode);
+  }
+
   /** Screens lower in the stack stay in the document, hidden. Sheets and dialogs come last in it. */
   getText(text: string | RegExp) {
     const outsideInactiveTabs = this.page.locator(':not([aria-hidden="true"]:has([role="heading"]) *)');

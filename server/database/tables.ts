@@ -56,6 +56,13 @@ export interface CommandLogEntry extends CommandOutcome {
   receivedAt: Instant;
 }
 
+interface Photo {
+  id: string;
+  companyId: string;
+  userId: string;
+  base64: string;
+}
+
 type VersionedTables = {
   [Table in SyncedTableName]: SyncedTables[Table] & { companyId: string; version: number };
 };
@@ -66,5 +73,6 @@ export interface ServerTables extends VersionedTables {
   companyCounters: CompanyCounters;
   devices: Device;
   historyTokens: HistoryToken;
+  photos: Photo;
   sessions: Session;
 }

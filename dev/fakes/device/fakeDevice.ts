@@ -2,16 +2,18 @@ import type { DeviceServices } from '@carreta/mobile/services/device/deviceServi
 import type { Runtime } from '@carreta/mobile/services/session/session';
 import { createSessionManager, type KeyValueStorage } from '@carreta/mobile/services/session/sessionManager';
 import { createObservable } from '@carreta/mobile/utils/emitter';
+import { createFakeCamera, type CameraControls } from './fakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
 
 /** What differs between the browser preview and the screen tests. */
 interface FakeDeviceHost extends Pick<DeviceServices, 'files' | 'languageCode'> {
   runtime: Runtime;
   storage: KeyValueStorage;
+  pickPhoto: DeviceServices['camera']['pickPhoto'];
 }
 
 /** How a test plays the phone's surroundings. The preview exposes it as window.device. */
-export interface DeviceControls {
+export interface DeviceControls extends CameraControls {
   setConnected(isConnected: boolean): void;
   pressBackButton(): void;
   openedUrls: string[];
@@ -26,6 +28,7 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
   const connection = createObservable(true);
   const backButtonListeners: (() => void)[] = [];
   const openedUrls: string[] = [];
+  const camera = createFakeCamera(host.pickPhoto);
   const { api } = host.runtime;
   const runtime: Runtime = {
     ...host.runtime,
@@ -57,9 +60,11 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
         openSystemSettings: async () => void openedUrls.push('app-settings:'),
       },
       files: host.files,
+      camera: camera.service,
       DatePicker: FakeDatePicker,
     },
     controls: {
+      ...camera.controls,
       setConnected: connection.setValue,
       pressBackButton: () => backButtonListeners.at(-1)?.(),
       openedUrls,

@@ -19,6 +19,7 @@ export async function renderApp(server: ServerHandle, email: string): Promise<Re
       removeItem: async (key) => void storedValues.delete(key),
     },
     files: { shareFile: async () => {}, pickFile: async () => null },
+    pickPhoto: async () => null,
     languageCode: 'en',
   });
   const { sessionManager } = services;

@@ -1,4 +1,5 @@
 import { auth } from './auth';
+import { camera } from './camera';
 import { catalog } from './catalog';
 import { common } from './common';
 import { customers } from './customers';
@@ -30,6 +31,7 @@ import { validation } from './validation';
 
 export const en = {
   auth,
+  camera,
   catalog,
   common,
   customers,

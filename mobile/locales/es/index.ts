@@ -1,5 +1,6 @@
 import type { en } from '../en';
 import { auth } from './auth';
+import { camera } from './camera';
 import { catalog } from './catalog';
 import { common } from './common';
 import { customers } from './customers';
@@ -31,6 +32,7 @@ import { validation } from './validation';
 
 export const es: typeof en = {
   auth,
+  camera,
   catalog,
   common,
   customers,

@@ -9,6 +9,7 @@ import { createStore, type Store } from '@carreta/domain/database/store';
 import type { SyncedTableName } from '@carreta/domain/database/tables';
 import type { Kysely } from 'kysely';
 import { createLocalSyncTables } from './migrations/001-local-sync';
+import { createLocalPhotoTable } from './migrations/002-local-photos';
 import { runMigrations } from './runMigrations';
 import { createSqliteDatabase, type SqliteConnection } from './sqliteDialect';
 import type { LocalDatabase, LocalTables } from './tables';
@@ -28,6 +29,7 @@ export async function openLocalDatabase(sqlite: SqliteConnection): Promise<Local
   await runMigrations(sqlite, {
     ...bindSyncedMigrations(createSchemaBuilder),
     '001-local-sync': createLocalSyncTables,
+    '002-local-photos': createLocalPhotoTable,
   });
   return createSqliteDatabase<LocalTables>(sqlite);
 }

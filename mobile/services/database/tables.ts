@@ -84,10 +84,17 @@ interface Draft {
   json: string;
 }
 
+interface Photo {
+  id: string;
+  status: 'local' | 'uploaded';
+  base64: string;
+}
+
 export interface LocalTables extends SyncedTables {
   counters: Counter;
   drafts: Draft;
   outbox: OutboxEntry;
+  photos: Photo;
   stagedChanges: StagedChanges;
   syncState: SyncState;
 }

@@ -1,5 +1,6 @@
 import type { BusinessDate } from '@carreta/domain/models/primitives';
 import type { ComponentType } from 'react';
+import type { CameraService } from './cameraService';
 import type { KeyValueStorage, SessionManager } from '../session/sessionManager';
 import type { Runtime } from '../session/session';
 
@@ -65,6 +66,7 @@ export interface DeviceServices {
   backButton: BackButtonService;
   links: LinkService;
   files: FileService;
+  camera: CameraService;
   /** Open while it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 }

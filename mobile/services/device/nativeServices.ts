@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
+import { nativeCamera } from './nativeCamera';
 import { nativeFiles } from './nativeFiles';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeRuntime, nativeSessionManager } from './nativeRuntime';
@@ -16,5 +17,6 @@ export const nativeServices: DeviceServices = {
   backButton: nativeBackButton,
   links: nativeLinks,
   files: nativeFiles,
+  camera: nativeCamera,
   DatePicker: NativeDatePicker,
 };

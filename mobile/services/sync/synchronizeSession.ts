@@ -3,6 +3,7 @@ import { requeueAcknowledgedCommands } from './outbox';
 import { pullChanges } from './pullChanges';
 import { pushCommands } from './pushCommands';
 import { getSyncState, updateSyncState } from '../database/syncState';
+import { uploadPhotos } from '../entities/photoService';
 import { ApiError } from '../http/apiClient';
 import type { Session } from '../session/session';
 
@@ -33,4 +34,5 @@ export async function synchronizeSession(
       await requeueAcknowledgedCommands(session.database);
     }
   }
+  await uploadPhotos(session);
 }

@@ -9,6 +9,7 @@ import {
 import type { Kysely } from 'kysely';
 import { Migrator } from 'kysely/migration';
 import { createSyncTables } from './001-server-sync';
+import { createPhotoTable } from './002-server-photos';
 import type { ServerDatabase } from '../serverDatabase';
 
 function createSchemaBuilder({ schema }: Kysely<unknown>): SyncedSchemaBuilder {
@@ -34,6 +35,7 @@ function createSchemaBuilder({ schema }: Kysely<unknown>): SyncedSchemaBuilder {
 const MIGRATIONS: Migrations = {
   ...bindSyncedMigrations(createSchemaBuilder),
   '001-server-sync': createSyncTables,
+  '002-server-photos': createPhotoTable,
 };
 
 /** Runs the pending migrations. On PostgreSQL they share one transaction and an advisory lock. */

@@ -1,0 +1,18 @@
+export const camera = {
+  scan: 'Scan a barcode',
+  aim: 'Hold the barcode inside the frame.',
+  torchOn: 'Turn the light on',
+  torchOff: 'Turn the light off',
+  permissionTitle: 'Carreta needs the camera',
+  permissionMessage: 'The camera is used only to read barcodes and to photograph products and receipts.',
+  deniedTitle: 'The camera is turned off for Carreta',
+  deniedMessage: 'You can keep working without it, or allow it in the phone’s settings.',
+  photo: 'Photo',
+  addPhoto: 'Add a photo',
+  changePhoto: 'Change the photo',
+  takePhoto: 'Take a photo',
+  choosePhoto: 'Choose from the gallery',
+  removePhoto: 'Remove the photo',
+  photoTooLarge: 'This photo is too large. Take another one.',
+  photoUnavailable: 'It appears once it has been uploaded and this phone has signal.',
+};

@@ -1,0 +1,18 @@
+export const camera = {
+  scan: 'Escanear un código',
+  aim: 'Ponga el código dentro del marco.',
+  torchOn: 'Encender la luz',
+  torchOff: 'Apagar la luz',
+  permissionTitle: 'Carreta necesita la cámara',
+  permissionMessage: 'La cámara se usa solo para leer códigos de barras y fotografiar productos y recibos.',
+  deniedTitle: 'La cámara está desactivada para Carreta',
+  deniedMessage: 'Puede seguir trabajando sin ella o permitirla en los ajustes del teléfono.',
+  photo: 'Foto',
+  addPhoto: 'Agregar una foto',
+  changePhoto: 'Cambiar la foto',
+  takePhoto: 'Tomar una foto',
+  choosePhoto: 'Elegir de la galería',
+  removePhoto: 'Quitar la foto',
+  photoTooLarge: 'Esta foto es demasiado grande. Tome otra.',
+  photoUnavailable: 'Aparecerá cuando se haya enviado y este teléfono tenga señal.',
+};
