@@ -1,6 +1,7 @@
+import { z } from 'zod';
 import type { DocumentHeader } from './document';
-import type { OrderLineFields, OrderTotals } from './order';
-import type { Instant } from './primitives';
+import { orderLineFieldsSchema, type OrderLineFields, type OrderTotals } from './order';
+import { idSchema, type Instant } from './primitives';
 
 /** The record of a return and the credit that it gives. */
 export interface CreditNote extends DocumentHeader, OrderTotals {
@@ -20,7 +21,21 @@ export interface CreditNote extends DocumentHeader, OrderTotals {
   voidReason: string | null;
 }
 
-export type ReturnCondition = 'resaleable' | 'damaged';
+export const RETURN_CONDITIONS = ['resaleable', 'damaged'] as const;
+export type ReturnCondition = (typeof RETURN_CONDITIONS)[number];
+
+/** A returned part of an invoice line, with the amounts credited for it. */
+export const returnLineSchema = orderLineFieldsSchema
+  .pick({
+    quantity: true,
+    grossCents: true,
+    discountCents: true,
+    netCents: true,
+    taxCents: true,
+    totalCents: true,
+  })
+  .extend({ orderLineId: idSchema, condition: z.enum(RETURN_CONDITIONS) });
+export type ReturnLine = z.infer<typeof returnLineSchema>;
 
 export interface CreditNoteLine extends OrderLineFields {
   id: string;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { orderDocumentSchema } from './orderDocument';
 import { documentOriginSchema } from '../../models/document';
-import { orderLineFieldsSchema, termsSchema } from '../../models/order';
-import { partySchema } from '../../models/party';
+import { termsSchema } from '../../models/order';
 import { tenderSchema, type Tender } from '../../models/payment';
-import { documentNumberSchema, idSchema, MAX_LINES_PER_DOCUMENT, noteSchema } from '../../models/primitives';
+import { idSchema } from '../../models/primitives';
 import { sumBy } from '../../rules/collections';
 
 /** Hacienda's limit of payment methods on one receipt. */
@@ -19,20 +19,15 @@ export function calculateFinancedCents(invoice: {
   );
 }
 
-export const invoicePayloadSchema = z
-  .strictObject({
-    id: idSchema,
-    number: documentNumberSchema,
-    customerId: idSchema.nullable(),
+export const invoicePayloadSchema = orderDocumentSchema
+  .extend({
     origin: documentOriginSchema.extend({ truckId: idSchema }),
-    issuer: partySchema,
-    receiver: partySchema.nullable(),
     terms: termsSchema,
     creditDays: z.int().min(0).max(365),
-    lines: z.array(orderLineFieldsSchema).min(1).max(MAX_LINES_PER_DOCUMENT),
     /** The whole total of a cash invoice, or the down payment of a credit invoice. */
     tenders: z.array(tenderSchema).max(MAX_TENDERS_PER_INVOICE),
-    note: noteSchema.nullable(),
+    creditOverrideId: idSchema.nullable(),
+    preorderId: idSchema.nullable(),
   })
   .refine(
     (invoice) =>

@@ -1,7 +1,9 @@
+import { findUsableOverride } from './creditOverrides';
 import { calculateFinancedCents, invoicePayloadSchema, type InvoicePayload } from './invoicePayload';
+import { buildOrderLineRows, buildOrderRow } from './orderDocument';
 import { allocateCustomerCredit, allocateToInvoices, changeCustomerBalance } from './receivables';
 import { verifyInvoice } from './verifyInvoice';
-import type { Order, OrderLine } from '../../models/order';
+import type { Order } from '../../models/order';
 import type { Payment } from '../../models/payment';
 import { addDays } from '../../rules/dates';
 import { calculateTotals } from '../../rules/lineAmounts';
@@ -12,45 +14,21 @@ import { recordMoveCostsAtAverage } from '../stock/costs';
 import { recordStockMoves, type StockMoveInput } from '../stock/stockMoves';
 
 function buildOrder(context: CommandContext, invoice: InvoicePayload): Order {
-  const totals = calculateTotals(invoice.lines);
   const isCredit = invoice.terms === 'credit';
-  return {
-    id: invoice.id,
-    number: invoice.number,
+  return buildOrderRow(context, invoice, {
     kind: 'invoice',
     status: isCredit ? 'open' : 'paid',
     terms: invoice.terms,
-    customerId: invoice.customerId,
-    customerName: invoice.receiver && (invoice.receiver.tradeName ?? invoice.receiver.name),
-    issuer: JSON.stringify(invoice.issuer),
-    receiver: invoice.receiver && JSON.stringify(invoice.receiver),
-    exchangeRate: '1',
-    ...buildDocumentHeader(context, invoice.origin),
-    ...totals,
-    balanceDueCents: isCredit ? totals.totalCents : 0,
+    balanceDueCents: isCredit ? calculateTotals(invoice.lines).totalCents : 0,
     creditDays: invoice.creditDays,
     dueDate: addDays(context.businessDate, invoice.creditDays),
     deliveryDate: null,
-    preorderId: null,
-    note: invoice.note,
-    voidedAt: null,
-    voidReason: null,
-  };
-}
-
-function buildLines(invoice: InvoicePayload): OrderLine[] {
-  return invoice.lines.map((line, position) => ({
-    ...line,
-    id: `${invoice.id}:${position}`,
-    orderId: invoice.id,
-    position,
-    returnedQuantity: 0,
-    creditedCents: 0,
-  }));
+    preorderId: invoice.preorderId,
+  });
 }
 
 function buildSaleMoves(invoice: InvoicePayload): StockMoveInput[] {
-  return buildLines(invoice).map(({ id, productId, quantity }) => ({
+  return buildOrderLineRows(invoice).map(({ id, productId, quantity }) => ({
     id,
     kind: 'sale',
     productId,
@@ -82,7 +60,7 @@ async function applyInvoice(context: CommandContext, invoice: InvoicePayload): P
   const order = buildOrder(context, invoice);
   const payments = buildPayments(context, invoice, order);
   await context.store.insertRows('orders', [order]);
-  await context.store.insertRows('orderLines', buildLines(invoice));
+  await context.store.insertRows('orderLines', buildOrderLineRows(invoice));
   await context.store.insertRows('payments', payments);
   await recordStockMoves(
     context,
@@ -90,6 +68,17 @@ async function applyInvoice(context: CommandContext, invoice: InvoicePayload): P
     buildSaleMoves(invoice),
   );
   await markStopVisited(context, invoice.origin.routeRunId, customerId);
+  if (invoice.preorderId !== null) {
+    await context.store.updateRow('orders', invoice.preorderId, {
+      status: 'converted',
+      voidedAt: null,
+      voidReason: null,
+    });
+  }
+  const override = await findUsableOverride(context, invoice);
+  if (override) {
+    await context.store.updateRow('creditOverrides', override.id, { status: 'used', orderId });
+  }
 
   // A cash invoice never enters the receivables, so its payments have no allocations.
   if (invoice.terms === 'credit' && customerId !== null) {

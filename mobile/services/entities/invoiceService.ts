@@ -1,111 +1,92 @@
 import { calculateFinancedCents } from '@carreta/domain/commands/sales/invoicePayload';
 import { issueInvoiceCommand } from '@carreta/domain/commands/sales/issueInvoice';
-import type { Reader } from '@carreta/domain/database/store';
+import { voidInvoiceCommand } from '@carreta/domain/commands/sales/voidInvoice';
 import type { Customer } from '@carreta/domain/models/customer';
-import type { OrderLineFields, Terms } from '@carreta/domain/models/order';
+import type { Terms } from '@carreta/domain/models/order';
 import type { Tender } from '@carreta/domain/models/payment';
-import type { Decimal, Quantity } from '@carreta/domain/models/primitives';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
-import { getPriceOverrides } from '@carreta/domain/queries/prices';
+import { listActiveCreditNotes } from '@carreta/domain/queries/orders';
 import { getStockByProductId } from '@carreta/domain/queries/stockLevels';
-import { getRequiredValue } from '@carreta/domain/rules/collections';
-import { checkCreditLimit, type CreditLimitError } from '@carreta/domain/rules/credit';
+import { authorizeCredit, type CreditError } from '@carreta/domain/rules/credit';
 import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
-import {
-  buildOrderLine,
-  checkDiscountLimit,
-  type DiscountLimitError,
-} from '@carreta/domain/rules/orderLines';
+import type { DraftLine } from '@carreta/domain/rules/orderPricing';
 import { buildIssuer, buildReceiver } from '@carreta/domain/rules/parties';
+import { canVoidDocument } from '@carreta/domain/rules/reversals';
 import { checkStock, type InsufficientStockError } from '@carreta/domain/rules/stockCheck';
 import { buildTender, type InsufficientTenderError, type TenderInput } from '@carreta/domain/rules/tender';
+import { listCreditOverrides } from './creditOverrideService';
 import { getCurrentOrigin } from './documentOrigin';
+import { deleteOrderDraft, priceOrderDraft, type OrderDraftError } from './orderDrafts';
 import { takeDocumentNumber } from '../commands/documentNumbers';
-import { runTransaction, submitCommand } from '../commands/transaction';
+import { runTransaction, submitCommand, type Transaction } from '../commands/transaction';
 import type { Session } from '../session/session';
 
 export interface InvoiceInput {
   /** Null for a walk-in sale. */
   customerId: string | null;
   truckId: string;
-  lines: { productId: string; quantity: Quantity; discountPercent: Decimal }[];
+  lines: DraftLine[];
   terms: Terms;
   /** Without tenders, a cash invoice is paid in exact cash and a credit invoice has no down payment. */
   tenders?: TenderInput[];
+  /** The pre-order that this invoice delivers, at its quoted prices. */
+  preorderId?: string;
+  note?: string | null;
 }
 
-export type InvoiceError =
-  | InsufficientStockError
-  | DiscountLimitError
-  | CreditLimitError
-  | InsufficientTenderError
-  | { code: 'tender_mismatch'; totalCents: number };
+type InvoicePaymentError =
+  CreditError | InsufficientTenderError | { code: 'tender_mismatch'; totalCents: number };
+export type InvoiceError = OrderDraftError | InsufficientStockError | InvoicePaymentError;
 
-async function buildLines(
-  reader: Reader,
-  customer: Customer | null,
-  lines: InvoiceInput['lines'],
-): Promise<OrderLineFields[]> {
-  const products = await reader.getRows(
-    'products',
-    lines.map((line) => line.productId),
-  );
-  const priceOverrides = await getPriceOverrides(reader, customer?.priceListId ?? null);
-  return lines.map(({ productId, quantity, discountPercent }) => {
-    const product = getRequiredValue(products, productId);
-    return buildOrderLine(product, {
-      quantity,
-      discountPercent,
-      unitPrice: priceOverrides.get(productId) ?? product.price,
-    });
-  });
-}
-
-function buildTenders(
+/** Checks how the total is paid: the tenders now, and the rest on the customer's credit. */
+async function buildInvoicePayment(
+  transaction: Transaction,
   input: InvoiceInput,
+  customer: Customer | null,
   totalCents: number,
-  cashRoundingCents: number,
-): Result<Tender[], InvoiceError> {
-  const isPaidAtSale = input.terms === 'cash' && totalCents > 0;
-  const defaultTenders: TenderInput[] = isPaidAtSale ? [{ method: 'cash', amountCents: totalCents }] : [];
+): Promise<Result<{ tenders: Tender[]; creditOverrideId: string | null }, InvoicePaymentError>> {
+  const isCash = input.terms === 'cash';
+  const defaultTenders: TenderInput[] =
+    isCash && totalCents > 0 ? [{ method: 'cash', amountCents: totalCents }] : [];
   const tenders: Tender[] = [];
   for (const tenderInput of input.tenders ?? defaultTenders) {
-    const tender = buildTender(tenderInput, cashRoundingCents);
+    const tender = buildTender(tenderInput, transaction.company.cashRoundingCents);
     if (!tender.ok) {
       return tender;
     }
     tenders.push(tender.value);
   }
-  return createSuccess(tenders);
+
+  const financedCents = calculateFinancedCents({ lines: [{ totalCents }], tenders });
+  if (isCash ? financedCents !== 0 : financedCents <= 0) {
+    return createFailure({ code: 'tender_mismatch', totalCents });
+  }
+  if (isCash) {
+    return createSuccess({ tenders, creditOverrideId: null });
+  }
+  const overrides = customer ? await listCreditOverrides(transaction, customer.id) : [];
+  const override = authorizeCredit(customer, overrides, financedCents);
+  return override.ok ? createSuccess({ tenders, creditOverrideId: override.value?.id ?? null }) : override;
 }
 
-/** Returns the invoice's id. A refused invoice takes no number. */
+/** Returns the invoice's id and deletes its draft. A refused invoice takes no number and keeps its draft. */
 export function issueInvoice(session: Session, input: InvoiceInput): Promise<Result<string, InvoiceError>> {
   return runTransaction(session, async (transaction): Promise<Result<string, InvoiceError>> => {
     const { reader, user, company } = transaction;
-    const { customerId, truckId, terms } = input;
+    const { customerId, truckId, terms, preorderId = null, note = null } = input;
     const customer = customerId === null ? null : await reader.getRow('customers', customerId);
-    const lines = await buildLines(reader, customer, input.lines);
-    const { totalCents } = calculateTotals(lines);
-
-    const lineError =
-      checkStock(lines, await getStockByProductId(reader, truckId)) ??
-      lines.map((line) => checkDiscountLimit(user, line.discountPercent)).find((error) => error !== null);
-    if (lineError) {
-      return createFailure(lineError);
+    const lines = await priceOrderDraft(transaction, { customer, preorderId, lines: input.lines });
+    if (!lines.ok) {
+      return lines;
     }
-
-    const tenders = buildTenders(input, totalCents, company.cashRoundingCents);
-    if (!tenders.ok) {
-      return tenders;
+    const stockError = checkStock(lines.value, await getStockByProductId(reader, truckId));
+    if (stockError) {
+      return createFailure(stockError);
     }
-    const financedCents = calculateFinancedCents({ lines, tenders: tenders.value });
-    if (terms === 'cash' ? financedCents !== 0 : financedCents <= 0) {
-      return createFailure({ code: 'tender_mismatch', totalCents });
-    }
-    const creditError = customer && terms === 'credit' ? checkCreditLimit(customer, financedCents) : null;
-    if (creditError) {
-      return createFailure(creditError);
+    const { totalCents } = calculateTotals(lines.value);
+    const payment = await buildInvoicePayment(transaction, input, customer, totalCents);
+    if (!payment.ok) {
+      return payment;
     }
 
     const id = transaction.createId();
@@ -122,12 +103,43 @@ export function issueInvoice(session: Session, input: InvoiceInput): Promise<Res
         receiver: customer && buildReceiver(customer),
         terms,
         creditDays: customer && terms === 'credit' ? customer.creditDays : 0,
-        lines,
-        tenders: tenders.value,
-        note: null,
+        lines: lines.value,
+        ...payment.value,
+        preorderId,
+        note,
       },
       { subject: 'invoice', number, name: customer?.name, amountCents: totalCents },
     );
+    await deleteOrderDraft(transaction, { kind: 'invoice', customerId, preorderId: input.preorderId });
     return createSuccess(id);
+  });
+}
+
+export interface VoidError {
+  code: 'void_not_allowed' | 'has_credit_notes';
+}
+
+export function voidInvoice(session: Session, id: string, reason: string): Promise<Result<null, VoidError>> {
+  return runTransaction(session, async (transaction): Promise<Result<null, VoidError>> => {
+    const { reader, user, businessDate } = transaction;
+    const invoice = await reader.getRow('orders', id);
+    if (!canVoidDocument(user, invoice, businessDate)) {
+      return createFailure({ code: 'void_not_allowed' });
+    }
+    if ((await listActiveCreditNotes(reader, id)).length > 0) {
+      return createFailure({ code: 'has_credit_notes' });
+    }
+    await submitCommand(
+      transaction,
+      voidInvoiceCommand,
+      { id, reason },
+      {
+        subject: 'void',
+        number: invoice.number,
+        name: invoice.customerName,
+        amountCents: invoice.totalCents,
+      },
+    );
+    return createSuccess(null);
   });
 }

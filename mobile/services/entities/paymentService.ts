@@ -1,9 +1,13 @@
 import { recordPaymentCommand } from '@carreta/domain/commands/sales/recordPayment';
+import { reversePaymentCommand } from '@carreta/domain/commands/sales/reversePayment';
+import type { InvoiceAllocation } from '@carreta/domain/models/payment';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
 import { listOpenInvoices } from '@carreta/domain/queries/receivables';
 import {
   allocateOldestFirst,
+  checkAllocations,
   checkPaymentAmount,
+  type AllocationError,
   type ExcessPaymentError,
 } from '@carreta/domain/rules/allocation';
 import { buildTender, type InsufficientTenderError, type TenderInput } from '@carreta/domain/rules/tender';
@@ -14,9 +18,11 @@ import type { Session } from '../session/session';
 
 export interface PaymentInput extends TenderInput {
   customerId: string;
+  /** Without them, the amount is applied to the oldest invoices first. */
+  allocations?: InvoiceAllocation[];
 }
 
-export type PaymentError = ExcessPaymentError | InsufficientTenderError;
+export type PaymentError = ExcessPaymentError | AllocationError | InsufficientTenderError;
 
 /** Returns the payment's id. */
 export function recordPayment(session: Session, input: PaymentInput): Promise<Result<string, PaymentError>> {
@@ -24,9 +30,13 @@ export function recordPayment(session: Session, input: PaymentInput): Promise<Re
     const { reader, user, company } = transaction;
     const { customerId, amountCents } = input;
     const customer = await reader.getRow('customers', customerId);
-    const excessError = checkPaymentAmount(customer.balanceCents, amountCents);
-    if (excessError) {
-      return createFailure(excessError);
+    const invoices = await listOpenInvoices(reader, customerId);
+    const allocations = input.allocations ?? allocateOldestFirst(invoices, amountCents);
+    const error =
+      checkPaymentAmount(customer.balanceCents, amountCents) ??
+      checkAllocations(invoices, allocations, amountCents);
+    if (error) {
+      return createFailure(error);
     }
     const tender = buildTender(input, company.cashRoundingCents);
     if (!tender.ok) {
@@ -45,10 +55,23 @@ export function recordPayment(session: Session, input: PaymentInput): Promise<Re
         customerName: customer.name,
         origin: await getCurrentOrigin(reader, user.id),
         tender: tender.value,
-        allocations: allocateOldestFirst(await listOpenInvoices(reader, customerId), amountCents),
+        allocations,
       },
       { subject: 'payment', number, name: customer.name, amountCents },
     );
     return createSuccess(id);
+  });
+}
+
+/** Reopens the invoices that the payment had paid. */
+export function reversePayment(session: Session, id: string, reason: string): Promise<void> {
+  return runTransaction(session, async (transaction) => {
+    const { number, customerName, amountCents } = await transaction.reader.getRow('payments', id);
+    await submitCommand(
+      transaction,
+      reversePaymentCommand,
+      { id, reason },
+      { subject: 'void', number, name: customerName, amountCents },
+    );
   });
 }

@@ -1,0 +1,61 @@
+import Big from 'big.js';
+import { z } from 'zod';
+import { getRequiredValue, sumBy } from './collections';
+import { buildOrderLine, checkDiscountLimit, type DiscountLimitError } from './orderLines';
+import { orderLineFieldsSchema, type OrderLineFields } from '../models/order';
+import { MAX_CENTS, MAX_LINES_PER_DOCUMENT, type Decimal } from '../models/primitives';
+import type { Product } from '../models/product';
+import type { User } from '../models/user';
+
+/** What the user enters for a product. */
+export const draftLineSchema = orderLineFieldsSchema.pick({
+  productId: true,
+  quantity: true,
+  discountPercent: true,
+});
+export type DraftLine = z.infer<typeof draftLineSchema>;
+
+/** Everything besides its draft lines that determines an order's amounts. All maps are keyed by product id. */
+export interface OrderPricing {
+  products: ReadonlyMap<string, Product>;
+  priceOverrides: ReadonlyMap<string, Decimal>;
+  /** The lines of the pre-order that is being edited or converted. */
+  quotedLines: ReadonlyMap<string, Pick<OrderLineFields, 'unitPrice' | 'discountPercent'>>;
+}
+
+export function getUnitPrice({ quotedLines, priceOverrides }: OrderPricing, product: Product): Decimal {
+  return quotedLines.get(product.id)?.unitPrice ?? priceOverrides.get(product.id) ?? product.price;
+}
+
+/** The only path from draft lines to priced lines: the editor's live totals and the saved document share it. */
+export function priceOrderLines(pricing: OrderPricing, lines: readonly DraftLine[]): OrderLineFields[] {
+  return lines.map(({ productId, quantity, discountPercent }) => {
+    const product = getRequiredValue(pricing.products, productId);
+    return buildOrderLine(product, { quantity, discountPercent, unitPrice: getUnitPrice(pricing, product) });
+  });
+}
+
+/** A quoted discount is honored even where it exceeds the limit of the seller who delivers. */
+export function checkLineDiscount(
+  { quotedLines }: OrderPricing,
+  user: User,
+  { productId, discountPercent }: Pick<DraftLine, 'productId' | 'discountPercent'>,
+): DiscountLimitError | null {
+  const quotedPercent = quotedLines.get(productId)?.discountPercent ?? '0';
+  return new Big(discountPercent).lte(quotedPercent) ? null : checkDiscountLimit(user, discountPercent);
+}
+
+export interface OrderSizeError {
+  code: 'no_lines' | 'too_many_lines' | 'total_too_large';
+}
+
+export function checkOrderSize(lines: readonly OrderLineFields[]): OrderSizeError | null {
+  if (lines.length === 0) {
+    return { code: 'no_lines' };
+  }
+  if (lines.length > MAX_LINES_PER_DOCUMENT) {
+    return { code: 'too_many_lines' };
+  }
+  const largestSumCents = sumBy(lines, (line) => Math.max(line.grossCents, line.totalCents));
+  return largestSumCents > MAX_CENTS ? { code: 'total_too_large' } : null;
+}
