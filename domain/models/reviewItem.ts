@@ -8,7 +8,9 @@ export type ReviewKind =
   | 'arithmetic_mismatch'
   | 'double_payment'
   | 'excess_return'
+  | 'cash_mismatch'
   | 'reassigned_customer'
+  | 'reassigned_route'
   | 'reassigned_truck';
 
 /** Something irregular about a command that was applied all the same. */

@@ -11,7 +11,14 @@ export function buildHistoryFilters(
   // A row that changes between pages is always sent, because an earlier page may hold its old state.
   const isChanged = sql`version > ${window.startVersion}`;
   const isRecent = sql<SqlBool>`(business_date >= ${window.historyStartDate} or ${isChanged})`;
-  const isRecentOrOpen = sql<SqlBool>`(${isRecent} or status = 'open')`;
+  const unapprovedRunIds = reader
+    .selectFrom('routeRuns')
+    .select('id')
+    .where('closedAt', 'is', null)
+    .unionAll(reader.selectFrom('routeSettlements').select('id').where('approvedAt', 'is', null));
+  // Closing or approving a route run needs all of its documents, however old the run is.
+  const isRecentOrUnapproved = sql<SqlBool>`(${isRecent} or route_run_id in ${unapprovedRunIds})`;
+  const isRecentOrOpen = sql<SqlBool>`(${isRecentOrUnapproved} or status = 'open')`;
   const orderIds = reader.selectFrom('orders').select('id').where(isRecentOrOpen);
   const creditNoteIds = reader.selectFrom('creditNotes').select('id').where(isRecentOrOpen);
 
@@ -21,16 +28,16 @@ export function buildHistoryFilters(
     creditNoteLines: sql`credit_note_id in ${creditNoteIds}`,
     creditNotes: isRecentOrOpen,
     creditOverrides: sql`(${isRecent} or status in ('requested', 'granted'))`,
-    expenses: isRecent,
+    expenses: isRecentOrUnapproved,
     orderLines: sql`(${isChanged} or order_id in ${orderIds})`,
     orders: isRecentOrOpen,
-    payments: sql`(${isRecent} or unallocated_cents > 0 or reversal_date >= ${window.historyStartDate})`,
+    payments: sql`(${isRecentOrUnapproved} or unallocated_cents > 0 or reversal_date >= ${window.historyStartDate})`,
     reviewItems: sql`(${isRecent} or resolved_at is null)`,
-    routeRuns: sql`(${isRecent} or closed_at is null)`,
+    routeRuns: sql`(${isRecent} or id in ${unapprovedRunIds})`,
     routeSettlements: sql`(${isRecent} or approved_at is null)`,
-    stockCounts: isRecent,
+    stockCounts: isRecentOrUnapproved,
     stockMoveCosts: isRecent,
     stockMoves: isRecent,
-    visits: isRecent,
+    visits: isRecentOrUnapproved,
   };
 }

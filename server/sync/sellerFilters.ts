@@ -51,7 +51,7 @@ export function buildSellerFilters(
     routes: sql`id in ${routeIds}`,
     routeSettlements: ownRows,
     routeStops: sql`route_id in ${routeIds}`,
-    stockCounts: ownRows,
+    stockCounts: sql`(${ownRows} or truck_id in ${truckIds})`,
     stockLevels: sql`location_id in ${truckIds}`,
     stockMoveCosts: noRows,
     stockMoves: sql`(from_location_id in ${truckIds} or to_location_id in ${truckIds})`,

@@ -32,3 +32,14 @@ export async function markStopVisited(
     });
   }
 }
+
+/** A stop that already has an outcome, perhaps from another phone, keeps it. */
+export async function skipPendingStop(
+  context: CommandContext,
+  outcome: Omit<VisitOutcome, 'status'>,
+): Promise<void> {
+  const visit = await context.store.findRow('visits', getVisitId(outcome.routeRunId, outcome.customerId));
+  if (visit === null || visit.status === 'pending') {
+    await recordVisitOutcome(context, { ...outcome, status: 'skipped' });
+  }
+}

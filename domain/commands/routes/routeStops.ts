@@ -11,6 +11,7 @@ export const stopChangesSchema = z.strictObject({
   customerIds: z.array(idSchema).max(MAX_STOPS_PER_ROUTE),
   removedCustomerIds: z.array(idSchema).max(MAX_STOPS_PER_ROUTE),
 });
+export type StopChanges = z.infer<typeof stopChangesSchema>;
 
 export function listRouteStops(reader: Reader, routeId: string): Promise<RouteStop[]> {
   return reader
@@ -30,7 +31,7 @@ function buildStop(routeId: string, customerId: string, position: number): Route
 export async function reorderRouteStops(
   { store, occurredAt }: CommandContext,
   routeId: string,
-  { customerIds, removedCustomerIds }: z.infer<typeof stopChangesSchema>,
+  { customerIds, removedCustomerIds }: StopChanges,
 ): Promise<void> {
   await store.getRows('customers', customerIds);
   const currentStops = await listRouteStops(store, routeId);

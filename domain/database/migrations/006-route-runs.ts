@@ -37,9 +37,11 @@ export async function createRouteRunTables(schema: SyncedSchemaBuilder): Promise
     cashRefundsCents: integer,
     cashExpensesCents: integer,
     depositsCents: integer,
+    deposits: text,
     expectedCashCents: integer,
     countedCashCents: integer,
     note: nullableText,
+    unloadWarehouseId: nullableText,
     approvedAt: nullableText,
     approvedBy: nullableText,
     occurredAt: text,
@@ -54,10 +56,12 @@ export async function createRouteRunTables(schema: SyncedSchemaBuilder): Promise
     productId: text,
     expectedQuantity: integer,
     countedQuantity: integer,
+    postedAt: nullableText,
     occurredAt: text,
     businessDate: text,
   });
   await schema.createIndex('stockCounts', ['routeRunId']);
+  await schema.createIndex('stockCounts', ['truckId', 'postedAt']);
 
   await schema.createTable('expenses', {
     category: text,

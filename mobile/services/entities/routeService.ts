@@ -1,4 +1,5 @@
 import { createRouteCommand, updateRouteCommand } from '@carreta/domain/commands/routes/routeCommands';
+import type { StopChanges } from '@carreta/domain/commands/routes/routeStops';
 import type { RouteFields } from '@carreta/domain/models/route';
 import { runTransaction, submitCommand } from '../commands/transaction';
 import type { Session } from '../session/session';
@@ -16,13 +17,18 @@ export function createRoute(session: Session, fields: RouteFields, customerIds: 
   });
 }
 
-export function updateRoute(session: Session, id: string, changes: Partial<RouteFields>): Promise<void> {
+export function updateRoute(
+  session: Session,
+  id: string,
+  changes: Partial<RouteFields>,
+  stops?: StopChanges,
+): Promise<void> {
   return runTransaction(session, async (transaction) => {
     const route = await transaction.reader.getRow('routes', id);
     await submitCommand(
       transaction,
       updateRouteCommand,
-      { id, changes },
+      { id, changes, stops },
       { subject: 'route', name: changes.name ?? route.name },
     );
   });

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { documentOriginSchema } from '../../models/document';
+import { expenseCategorySchema } from '../../models/expense';
+import { idSchema, noteSchema, positiveCentsSchema } from '../../models/primitives';
+import { defineCommand } from '../command';
+import { buildDocumentHeader, verifyDocumentOrigin } from '../documentOrigin';
+
+const payloadSchema = z
+  .strictObject({
+    id: idSchema,
+    category: expenseCategorySchema,
+    amountCents: positiveCentsSchema,
+    paidFrom: z.enum(['route_cash', 'company']),
+    note: noteSchema.nullable(),
+    photoId: idSchema.nullable(),
+    origin: documentOriginSchema,
+  })
+  .refine(
+    ({ origin }) => origin.truckId !== null || origin.routeId !== null,
+    'origin needs a truckId or a routeId',
+  )
+  .refine(
+    ({ paidFrom, origin }) => paidFrom === 'company' || origin.routeRunId !== null,
+    'paidFrom "route_cash" needs origin.routeRunId',
+  );
+
+export const recordExpenseCommand = defineCommand({
+  type: 'recordExpense',
+  roles: ['admin', 'seller'],
+  payloadSchema,
+  verify: (context, { id, origin }) =>
+    verifyDocumentOrigin(context, { id, number: null, customerId: null, origin }),
+  apply: (context, { origin, ...fields }) =>
+    context.store.insertRows('expenses', [
+      { ...fields, ...buildDocumentHeader(context, origin), voidedAt: null },
+    ]),
+});

@@ -1,0 +1,70 @@
+import type { Reader } from '@carreta/domain/database/store';
+import type { Customer } from '@carreta/domain/models/customer';
+import type { Route } from '@carreta/domain/models/route';
+import { indexById } from '@carreta/domain/rules/collections';
+import { addAssignmentNames, getAssignmentNames, type AssignmentNames } from './assignmentNames';
+import type { NamedRow } from './namedRows';
+import type { Session } from '../session/session';
+
+export type StopCustomer = Pick<Customer, 'id' | 'name' | 'address'>;
+
+/** A route's customers in visiting order, without the archived ones. A null routeId has none. */
+export async function listRouteCustomers(reader: Reader, routeId: string | null): Promise<StopCustomer[]> {
+  if (routeId === null) {
+    return [];
+  }
+  return reader
+    .selectFrom('routeStops')
+    .innerJoin('customers', 'customers.id', 'routeStops.customerId')
+    .select(['customers.id', 'customers.name', 'customers.address'])
+    .where('routeStops.routeId', '=', routeId)
+    .where('routeStops.removedAt', 'is', null)
+    .where('customers.archivedAt', 'is', null)
+    .orderBy('routeStops.position')
+    .execute();
+}
+
+export interface RouteListItem extends Route, AssignmentNames {
+  stopCount: number;
+}
+
+/** Every route on the phone by name, archived ones included. */
+export async function listRoutes({ reader }: Session): Promise<RouteListItem[]> {
+  const routes = await reader.selectFrom('routes').selectAll().orderBy('name').execute();
+  const stopCounts = await reader
+    .selectFrom('routeStops')
+    .innerJoin('customers', 'customers.id', 'routeStops.customerId')
+    .select((eb) => ['routeStops.routeId as id', eb.fn.countAll<number>().as('count')])
+    .where('routeStops.removedAt', 'is', null)
+    .where('customers.archivedAt', 'is', null)
+    .groupBy('routeStops.routeId')
+    .execute();
+  const stopCountsByRouteId = indexById(stopCounts);
+  return addAssignmentNames(
+    reader,
+    routes.map((route) => ({ ...route, stopCount: stopCountsByRouteId.get(route.id)?.count ?? 0 })),
+  );
+}
+
+export interface RouteWithStops extends Route, AssignmentNames {
+  customers: StopCustomer[];
+}
+
+export async function getRouteWithStops({ reader }: Session, routeId: string): Promise<RouteWithStops> {
+  const route = await reader.getRow('routes', routeId);
+  return {
+    ...route,
+    ...(await getAssignmentNames(reader, route)),
+    customers: await listRouteCustomers(reader, routeId),
+  };
+}
+
+/** Any active user can work a route, administrators included. */
+export function listRouteAssignees({ reader }: Session): Promise<NamedRow[]> {
+  return reader
+    .selectFrom('users')
+    .select(['id', 'name'])
+    .where('deactivatedAt', 'is', null)
+    .orderBy('name')
+    .execute();
+}
