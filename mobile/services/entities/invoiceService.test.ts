@@ -8,6 +8,7 @@ import {
 } from '@carreta/dev/testing/routeScenario';
 import { expect } from 'vitest';
 import { issueInvoice } from './invoiceService';
+import { findOrderDraft, saveOrderDraft } from './orderDrafts';
 import { updateProduct } from './productService';
 import { receiveStock } from './stockService';
 
@@ -77,4 +78,45 @@ test('costs an offline sale at the average in force when it was made', async ({ 
   await synchronizeSessions(admin, seller, admin);
 
   expect((await admin.reader.getRow('stockMoveCosts', `${orderId}:0`)).costCents).toBe(8_00);
+});
+
+test('refuses credit to a customer without credit days', async ({ server }) => {
+  const scenario = await createRouteScenario(server, { customer: { creditDays: 0 } });
+
+  const result = await issueInvoice(scenario.seller, buildInvoiceInput(scenario, 1, 'credit'));
+
+  expect(result.error).toEqual({ code: 'credit_not_allowed' });
+});
+
+test('refuses credit to a walk-in customer', async ({ server }) => {
+  const scenario = await createRouteScenario(server);
+
+  const result = await issueInvoice(scenario.seller, {
+    ...buildInvoiceInput(scenario, 1, 'credit'),
+    customerId: null,
+  });
+
+  expect(result.error).toEqual({ code: 'credit_not_allowed' });
+});
+
+test('deletes the draft of a saved invoice', async ({ server }) => {
+  const scenario = await createRouteScenario(server);
+  const target = { kind: 'invoice', customerId: scenario.customerId };
+  const input = buildInvoiceInput(scenario, 1);
+  await saveOrderDraft(scenario.seller, target, input.lines);
+
+  await issueInvoice(scenario.seller, input);
+
+  expect(await findOrderDraft(scenario.seller, target)).toBeNull();
+});
+
+test('keeps the draft of a refused invoice', async ({ server }) => {
+  const scenario = await createRouteScenario(server, { truckUnits: 5 });
+  const target = { kind: 'invoice', customerId: scenario.customerId };
+  const input = buildInvoiceInput(scenario, 6);
+  await saveOrderDraft(scenario.seller, target, input.lines);
+
+  await issueInvoice(scenario.seller, input);
+
+  expect(await findOrderDraft(scenario.seller, target)).toEqual(input.lines);
 });
