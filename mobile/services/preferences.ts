@@ -1,5 +1,6 @@
 import { languageSchema } from '@carreta/domain/api/auth';
 import { z } from 'zod';
+import { bluetoothPrinterSchema } from './device/printerService';
 import type { KeyValueStorage } from './session/sessionManager';
 
 const PREFERENCES_KEY = 'carreta.preferences';
@@ -7,6 +8,8 @@ const PREFERENCES_KEY = 'carreta.preferences';
 const preferencesSchema = z.object({
   language: z.enum(['system', ...languageSchema.options]).default('system'),
   appearance: z.enum(['system', 'light', 'dark']).default('system'),
+  printer: bluetoothPrinterSchema.nullable().default(null),
+  paperWidth: z.enum(['58', '80']).default('58'),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

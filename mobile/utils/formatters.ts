@@ -28,6 +28,8 @@ export interface Formatters {
   formatMoney(cents: number): string;
   /** ₡1,250 or ₡1,250.50: zero cents are left out, and nothing is rounded. */
   formatShortMoney(cents: number): string;
+  /** 1,250.00 */
+  formatAmount(cents: number): string;
   formatUnitPrice(price: Decimal): string;
   formatQuantity(quantity: Quantity): string;
   formatNumber(value: number): string;
@@ -36,6 +38,8 @@ export interface Formatters {
   formatInput(value: Decimal): string;
   /** 12 Jan, with the year when it is not the current one. */
   formatDate(date: BusinessDate): string;
+  /** 12 Jan 2027 */
+  formatFullDate(date: BusinessDate): string;
   /** Tuesday, 12 January */
   formatLongDate(date: BusinessDate): string;
   formatTime(instant: Instant): string;
@@ -70,6 +74,8 @@ function createFormatters({ language, currency, timeZone, today }: FormatSetting
     formatTime,
     formatMoney: (cents) => formatCents(cents, moneyFormat),
     formatShortMoney: (cents) => formatCents(cents, cents % 100 === 0 ? numberFormat : moneyFormat),
+    formatAmount: (cents) => moneyFormat.format(cents / 100).replace('-', '−'),
+    formatFullDate: (date) => dayjs(date).locale(language).format('D MMM YYYY'),
     formatUnitPrice: (price) => formatCents(roundToCents(price), moneyFormat),
     formatQuantity: (quantity) => numberFormat.format(quantity / QUANTITY_SCALE).replace('-', '−'),
     formatNumber: (value) => numberFormat.format(value),

@@ -4,6 +4,7 @@ import { createSessionManager, type KeyValueStorage } from '@carreta/mobile/serv
 import { createObservable } from '@carreta/mobile/utils/emitter';
 import { createFakeCamera, type CameraControls } from './fakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
+import { createFakePrinter, type PrinterControls } from './fakePrinter';
 
 /** What differs between the browser preview and the screen tests. */
 interface FakeDeviceHost extends Pick<DeviceServices, 'files' | 'languageCode'> {
@@ -13,7 +14,7 @@ interface FakeDeviceHost extends Pick<DeviceServices, 'files' | 'languageCode'> 
 }
 
 /** How a test plays the phone's surroundings. The preview exposes it as window.device. */
-export interface DeviceControls extends CameraControls {
+export interface DeviceControls extends CameraControls, PrinterControls {
   setConnected(isConnected: boolean): void;
   pressBackButton(): void;
   openedUrls: string[];
@@ -29,6 +30,9 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
   const backButtonListeners: (() => void)[] = [];
   const openedUrls: string[] = [];
   const camera = createFakeCamera(host.pickPhoto);
+  const printer = createFakePrinter((html, name) =>
+    host.files.shareFile({ name, mimeType: 'text/html', writeContent: (write) => write(html) }),
+  );
   const { api } = host.runtime;
   const runtime: Runtime = {
     ...host.runtime,
@@ -61,10 +65,12 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
       },
       files: host.files,
       camera: camera.service,
+      printer: printer.service,
       DatePicker: FakeDatePicker,
     },
     controls: {
       ...camera.controls,
+      ...printer.controls,
       setConnected: connection.setValue,
       pressBackButton: () => backButtonListeners.at(-1)?.(),
       openedUrls,

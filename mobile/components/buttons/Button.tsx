@@ -32,6 +32,8 @@ interface ButtonProps extends ButtonAction {
   isLoading?: boolean;
   /** Shares a row's width with its siblings. */
   isFlexible?: boolean;
+  /** Replaces the default message for a rejection, which says that nothing was saved. */
+  failureMessage?: string;
 }
 
 /** While the promise of onPress is pending, the button shows progress and ignores taps. */
@@ -43,9 +45,10 @@ export function Button({
   isDisabled,
   isLoading,
   isFlexible,
+  failureMessage,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const { isBusy, handlePress } = usePressHandler(onPress);
+  const { isBusy, handlePress } = usePressHandler(onPress, failureMessage);
   const { foreground, background } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   const showsProgress = isBusy || isLoading;
   return (

@@ -10,7 +10,10 @@ export type PressHandler = () => Promise<unknown> | void;
  * Guards a control's handler against a second tap, both while it runs and while its screen animates away.
  * A rejection is shown to the user, and the screen keeps its input.
  */
-export function usePressHandler(onPress: PressHandler): { isBusy: boolean; handlePress(): void } {
+export function usePressHandler(
+  onPress: PressHandler,
+  failureMessage?: string,
+): { isBusy: boolean; handlePress(): void } {
   const { t } = useTranslation();
   const { showError } = useFeedback();
   const navigation = useContext(NavigationContext);
@@ -27,7 +30,7 @@ export function usePressHandler(onPress: PressHandler): { isBusy: boolean; handl
       if (kind === 'unexpected') {
         console.error('press handler failed', error);
       }
-      showError(t(`errors.action.${kind}`));
+      showError(failureMessage ?? t(`errors.action.${kind}`));
     } finally {
       isRunning.current = false;
       setIsBusy(false);

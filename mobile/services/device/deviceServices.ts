@@ -1,6 +1,7 @@
 import type { BusinessDate } from '@carreta/domain/models/primitives';
 import type { ComponentType } from 'react';
 import type { CameraService } from './cameraService';
+import type { PrinterService } from './printerService';
 import type { KeyValueStorage, SessionManager } from '../session/sessionManager';
 import type { Runtime } from '../session/session';
 
@@ -67,6 +68,7 @@ export interface DeviceServices {
   links: LinkService;
   files: FileService;
   camera: CameraService;
+  printer: PrinterService;
   /** Open while it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { nativeCamera } from './nativeCamera';
 import { nativeFiles } from './nativeFiles';
 import { NativeDatePicker } from './NativeDatePicker';
+import { nativePrinter } from './nativePrinter';
 import { nativeRuntime, nativeSessionManager } from './nativeRuntime';
 import { nativeBackButton, nativeHaptics, nativeLinks, nativeNetwork } from './nativeSystem';
 import type { DeviceServices } from './deviceServices';
@@ -18,5 +19,6 @@ export const nativeServices: DeviceServices = {
   links: nativeLinks,
   files: nativeFiles,
   camera: nativeCamera,
+  printer: nativePrinter,
   DatePicker: NativeDatePicker,
 };
