@@ -8,6 +8,7 @@ import { registerPhotoRoutes } from './files/photoRoutes';
 import { sendErrorResponse, sendNotFoundResponse } from './http/errors';
 import { createRouter } from './http/router';
 import { ALL_JOBS } from './jobs/registry';
+import { registerStockRoutes } from './stock/stockRoutes';
 import { registerSyncRoutes } from './sync/syncRoutes';
 
 /** Starts the job queue and returns a server that is ready to listen. Closing it closes the database. */
@@ -25,6 +26,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   const router = createRouter(server, context);
   registerAuthRoutes(router, context);
   registerPhotoRoutes(router, context);
+  registerStockRoutes(router, context);
   registerSyncRoutes(router, context);
 
   await dependencies.jobQueue.start(ALL_JOBS, context);

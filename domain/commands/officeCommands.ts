@@ -1,7 +1,13 @@
 import { createCategoryCommand, updateCategoryCommand } from './catalog/categoryCommands';
+import {
+  createPriceListCommand,
+  setPriceOverrideCommand,
+  updatePriceListCommand,
+} from './catalog/priceListCommands';
 import { createProductCommand, updateProductCommand } from './catalog/productCommands';
 import type { Command } from './command';
 import { createRouteCommand, updateRouteCommand } from './routes/routeCommands';
+import { adjustStockCommand } from './stock/adjustStock';
 import { receiveStockCommand } from './stock/receiveStock';
 import { transferStockCommand } from './stock/transferStock';
 import { createTruckCommand, updateTruckCommand } from './stock/truckCommands';
@@ -12,12 +18,16 @@ export const officeCommands: Command[] = [
   updateCategoryCommand,
   createProductCommand,
   updateProductCommand,
+  createPriceListCommand,
+  updatePriceListCommand,
+  setPriceOverrideCommand,
   createWarehouseCommand,
   updateWarehouseCommand,
   createTruckCommand,
   updateTruckCommand,
   receiveStockCommand,
   transferStockCommand,
+  adjustStockCommand,
   createRouteCommand,
   updateRouteCommand,
 ];

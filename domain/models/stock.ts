@@ -1,4 +1,7 @@
+import { z } from 'zod';
 import type { BusinessDate, Instant, Quantity } from './primitives';
+
+export type LocationType = 'warehouse' | 'truck';
 
 /** A projection of the stock moves. A location is a warehouse or a truck. */
 export interface StockLevel {
@@ -8,8 +11,17 @@ export interface StockLevel {
   quantity: Quantity;
 }
 
-export type StockMoveKind =
-  'receive' | 'adjust' | 'load' | 'unload' | 'transfer' | 'sale' | 'return' | 'loss';
+export const stockMoveKindSchema = z.enum([
+  'receive',
+  'adjust',
+  'load',
+  'unload',
+  'transfer',
+  'sale',
+  'return',
+  'loss',
+]);
+export type StockMoveKind = z.infer<typeof stockMoveKindSchema>;
 
 export interface StockMove {
   /** The move of a document line has that line's id. */
@@ -33,4 +45,14 @@ export interface StockMove {
 
 export function getStockLevelId(locationId: string, productId: string): string {
   return `${locationId}:${productId}`;
+}
+
+export function getTransferKind(
+  sourceType: LocationType,
+  destinationType: LocationType,
+): 'load' | 'unload' | 'transfer' {
+  if (sourceType === destinationType) {
+    return 'transfer';
+  }
+  return destinationType === 'truck' ? 'load' : 'unload';
 }

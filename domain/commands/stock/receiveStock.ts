@@ -13,10 +13,12 @@ import { calculateAverageCost } from '../../rules/averageCost';
 import { getRequiredValue, groupBy, sumBy } from '../../rules/collections';
 import { defineCommand, type CommandContext } from '../command';
 
+export const MAX_SUPPLIER_REFERENCE_LENGTH = 60;
+
 const payloadSchema = z.strictObject({
   id: idSchema,
   warehouseId: idSchema,
-  supplierReference: createTextSchema(60).nullable(),
+  supplierReference: createTextSchema(MAX_SUPPLIER_REFERENCE_LENGTH).nullable(),
   lines: z
     .array(
       z.strictObject({ productId: idSchema, quantity: positiveQuantitySchema, unitCost: unitAmountSchema }),
@@ -25,6 +27,7 @@ const payloadSchema = z.strictObject({
     .max(MAX_LINES_PER_DOCUMENT),
 });
 export type ReceiveStockPayload = z.infer<typeof payloadSchema>;
+export type ReceiptLine = ReceiveStockPayload['lines'][number];
 
 async function applyReceive(
   context: CommandContext,

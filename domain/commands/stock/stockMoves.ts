@@ -1,6 +1,6 @@
 import type { Reader } from '../../database/store';
 import { getNegativeStockReviewId } from '../../models/reviewItem';
-import { getStockLevelId, type StockLevel, type StockMove } from '../../models/stock';
+import { getStockLevelId, type LocationType, type StockLevel, type StockMove } from '../../models/stock';
 import type { CommandContext } from '../command';
 
 export type StockMoveInput = Pick<
@@ -10,7 +10,7 @@ export type StockMoveInput = Pick<
 
 export type StockMoveReference = Pick<StockMove, 'referenceId' | 'referenceNumber' | 'reason'>;
 
-export async function getLocationType(reader: Reader, locationId: string): Promise<'warehouse' | 'truck'> {
+export async function getLocationType(reader: Reader, locationId: string): Promise<LocationType> {
   if (await reader.findRow('warehouses', locationId)) {
     return 'warehouse';
   }

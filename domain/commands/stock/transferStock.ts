@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { getLocationType, recordStockMoves } from './stockMoves';
-import type { Reader } from '../../database/store';
 import { idSchema, MAX_LINES_PER_DOCUMENT, positiveQuantitySchema } from '../../models/primitives';
-import type { StockMoveKind } from '../../models/stock';
+import { getTransferKind } from '../../models/stock';
 import { defineCommand } from '../command';
 
 const payloadSchema = z
@@ -21,22 +20,16 @@ const payloadSchema = z
   );
 export type TransferStockPayload = z.infer<typeof payloadSchema>;
 
-async function getTransferKind(reader: Reader, payload: TransferStockPayload): Promise<StockMoveKind> {
-  const sourceType = await getLocationType(reader, payload.fromLocationId);
-  const destinationType = await getLocationType(reader, payload.toLocationId);
-  if (sourceType === destinationType) {
-    return 'transfer';
-  }
-  return destinationType === 'truck' ? 'load' : 'unload';
-}
-
 export const transferStockCommand = defineCommand({
   type: 'transferStock',
   roles: ['admin'],
   payloadSchema,
   async apply(context, payload) {
     const { id, fromLocationId, toLocationId, lines } = payload;
-    const kind = await getTransferKind(context.store, payload);
+    const kind = getTransferKind(
+      await getLocationType(context.store, fromLocationId),
+      await getLocationType(context.store, toLocationId),
+    );
     await context.store.getRows(
       'products',
       lines.map((line) => line.productId),

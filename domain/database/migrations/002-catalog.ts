@@ -32,5 +32,5 @@ export async function createCatalogTables(schema: SyncedSchemaBuilder): Promise<
     price: nullableText,
     fieldTimestamps: text,
   });
-  await schema.createIndex('priceListItems', ['priceListId']);
+  await schema.createIndex('priceListItems', ['priceListId', 'productId']);
 }

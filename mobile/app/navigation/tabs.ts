@@ -3,7 +3,10 @@ import type { ComponentType } from 'react';
 import type { TabName } from './types';
 import type { IconName } from '../../components/text/Icon';
 import { CustomerListScreen } from '../customers/CustomerListScreen';
+import { InventoryScreen } from '../inventory/InventoryScreen';
 import { MoreScreen } from '../more/MoreScreen';
+import { SellerTruckScreen } from '../trucks/SellerTruckScreen';
+import { TruckListScreen } from '../trucks/TruckListScreen';
 
 interface TabDefinition {
   name: TabName;
@@ -19,5 +22,8 @@ export const TABS: readonly TabDefinition[] = [
     icon: 'storefront-outline',
     roles: ['admin', 'seller'],
   },
+  { name: 'Inventory', component: InventoryScreen, icon: 'package-variant-closed', roles: ['admin'] },
+  { name: 'Trucks', component: TruckListScreen, icon: 'truck-outline', roles: ['admin'] },
+  { name: 'Truck', component: SellerTruckScreen, icon: 'truck-outline', roles: ['seller'] },
   { name: 'More', component: MoreScreen, icon: 'menu', roles: ['admin', 'seller'] },
 ];

@@ -36,6 +36,7 @@ export const common = {
     truck: 'Truck',
   },
   archive: {
+    activeFilter: 'Active',
     archive: 'Archive',
     archived: '{{name}} was archived',
     badge: 'Archived',

@@ -36,6 +36,7 @@ export const common = {
     truck: 'Camión',
   },
   archive: {
+    activeFilter: 'En uso',
     archive: 'Archivar',
     archived: 'Se archivó {{name}}',
     badge: 'En archivo',

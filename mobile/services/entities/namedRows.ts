@@ -16,3 +16,12 @@ export function listNamedRows({ reader }: Session, table: NamedTable): Promise<N
     .orderBy('name')
     .execute();
 }
+
+export function listActiveUsers({ reader }: Session): Promise<NamedRow[]> {
+  return reader
+    .selectFrom('users')
+    .select(['id', 'name'])
+    .where('deactivatedAt', 'is', null)
+    .orderBy('name')
+    .execute();
+}

@@ -1,4 +1,7 @@
-import { createWarehouseCommand } from '@carreta/domain/commands/stock/warehouseCommands';
+import {
+  createWarehouseCommand,
+  updateWarehouseCommand,
+} from '@carreta/domain/commands/stock/warehouseCommands';
 import type { WarehouseFields } from '@carreta/domain/models/warehouse';
 import { runTransaction, submitCommand } from '../commands/transaction';
 import type { Session } from '../session/session';
@@ -13,5 +16,21 @@ export function createWarehouse(session: Session, fields: WarehouseFields): Prom
       { subject: 'warehouse', name: fields.name },
     );
     return id;
+  });
+}
+
+export function updateWarehouse(
+  session: Session,
+  id: string,
+  changes: Partial<WarehouseFields>,
+): Promise<void> {
+  return runTransaction(session, async (transaction) => {
+    const warehouse = await transaction.reader.getRow('warehouses', id);
+    await submitCommand(
+      transaction,
+      updateWarehouseCommand,
+      { id, changes },
+      { subject: 'warehouse', name: changes.name ?? warehouse.name },
+    );
   });
 }

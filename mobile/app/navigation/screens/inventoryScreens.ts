@@ -1,14 +1,51 @@
+import { CategoryListScreen } from '../../categories/CategoryListScreen';
+import { PriceListDetailScreen } from '../../priceLists/PriceListDetailScreen';
+import { PriceListListScreen } from '../../priceLists/PriceListListScreen';
+import { ProductDetailScreen } from '../../products/ProductDetailScreen';
+import { ProductFormScreen } from '../../products/ProductFormScreen';
+import { StockAdjustmentScreen } from '../../stock/StockAdjustmentScreen';
+import { StockMoveListScreen } from '../../stock/StockMoveListScreen';
+import { StockReceiptScreen } from '../../stock/StockReceiptScreen';
+import { StockTransferScreen } from '../../stock/StockTransferScreen';
+import { TruckDetailScreen } from '../../trucks/TruckDetailScreen';
+import { TruckFormScreen } from '../../trucks/TruckFormScreen';
+import { WarehouseDetailScreen } from '../../warehouses/WarehouseDetailScreen';
+import { WarehouseFormScreen } from '../../warehouses/WarehouseFormScreen';
+import { WarehouseListScreen } from '../../warehouses/WarehouseListScreen';
 import type { ScreenDefinition } from '../types';
 
 export type InventoryParamList = {
   ProductDetail: { productId: string };
   ProductForm: { productId?: string; barcode?: string };
+  CategoryList: undefined;
   PriceListList: undefined;
+  PriceListDetail: { priceListId: string };
   PromotionList: undefined;
   Import: undefined;
+  WarehouseList: undefined;
+  WarehouseDetail: { warehouseId: string };
+  WarehouseForm: { warehouseId?: string };
   TruckDetail: { truckId: string };
+  TruckForm: { truckId?: string };
+  StockReceipt: { warehouseId?: string };
   StockTransfer: { fromLocationId?: string; toLocationId?: string };
   StockAdjustment: { locationId: string; productId?: string };
+  StockMoveList: { locationId?: string; productId?: string };
 };
 
-export const inventoryScreens: ScreenDefinition<InventoryParamList>[] = [];
+export const inventoryScreens: ScreenDefinition<InventoryParamList>[] = [
+  { name: 'ProductDetail', component: ProductDetailScreen, isAdminOnly: true },
+  { name: 'ProductForm', component: ProductFormScreen, isAdminOnly: true },
+  { name: 'CategoryList', component: CategoryListScreen, isAdminOnly: true },
+  { name: 'PriceListList', component: PriceListListScreen, isAdminOnly: true },
+  { name: 'PriceListDetail', component: PriceListDetailScreen, isAdminOnly: true },
+  { name: 'WarehouseList', component: WarehouseListScreen, isAdminOnly: true },
+  { name: 'WarehouseDetail', component: WarehouseDetailScreen, isAdminOnly: true },
+  { name: 'WarehouseForm', component: WarehouseFormScreen, isAdminOnly: true },
+  { name: 'TruckDetail', component: TruckDetailScreen, isAdminOnly: true },
+  { name: 'TruckForm', component: TruckFormScreen, isAdminOnly: true },
+  { name: 'StockReceipt', component: StockReceiptScreen, isAdminOnly: true },
+  { name: 'StockTransfer', component: StockTransferScreen, isAdminOnly: true },
+  { name: 'StockAdjustment', component: StockAdjustmentScreen, isAdminOnly: true },
+  { name: 'StockMoveList', component: StockMoveListScreen },
+];

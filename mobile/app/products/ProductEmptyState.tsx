@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/lists/EmptyState';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+
+export function ProductEmptyState(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      icon="package-variant-closed"
+      title={t('catalog.emptyTitle')}
+      message={t('catalog.emptyMessage')}
+      action={{
+        icon: 'plus',
+        label: t('catalog.add'),
+        onPress: () => navigation.navigate('ProductForm', {}),
+      }}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { isFractionalUnit } from '@carreta/domain/rules/quantity';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/cards/Badge';
+import { ListRow } from '../../components/lists/ListRow';
+import { Photo } from '../../components/photos/Photo';
+import { useFormatters } from '../../hooks/core/useFormatters';
+import { useQuantityFormatters } from '../../hooks/core/useQuantityFormatters';
+import type { StockedProduct } from '../../services/entities/stockQueries';
+
+interface ProductRowProps {
+  product: StockedProduct;
+  showsLowStockBadge?: boolean;
+  onPress(): void;
+}
+
+export function ProductRow({ product, showsLowStockBadge, onPress }: ProductRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatUnitPrice, formatQuantity } = useFormatters();
+  const { formatCases, formatUnits } = useQuantityFormatters();
+  const { name, photoId, price, quantity, unit, caseSize, sku } = product;
+  return (
+    <ListRow
+      leading={<Photo photoId={photoId} />}
+      title={name}
+      subtitle={`${formatUnitPrice(price)} · ${formatCases(quantity, caseSize) ?? sku}`}
+      value={isFractionalUnit(unit) ? formatUnits(quantity, unit) : formatQuantity(quantity)}
+      valueColor={quantity < 0 ? 'error' : undefined}
+      trailing={showsLowStockBadge && <Badge tone="warning" label={t('catalog.lowStockShort')} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,153 @@
+import type { AdjustStockPayload } from '@carreta/domain/commands/stock/adjustStock';
+import type { Quantity } from '@carreta/domain/models/primitives';
+import { sumBy } from '@carreta/domain/rules/collections';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { QuantityRow } from './editor/QuantityRow';
+import { StockEditor } from './editor/StockEditor';
+import { QuantitySheet } from '../../components/dialogs/QuantitySheet';
+import { SelectField } from '../../components/forms/Select';
+import { TextField } from '../../components/forms/TextField';
+import { QueryScreen } from '../../components/layout/QueryView';
+import { AppText } from '../../components/text/AppText';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useFormatters } from '../../hooks/core/useFormatters';
+import { useQuantityFormatters } from '../../hooks/core/useQuantityFormatters';
+import { useZodForm } from '../../hooks/core/useZodForm';
+import { ADJUSTMENT_REASONS, adjustmentReasonSchema } from '../../hooks/stock/adjustmentReasonSchema';
+import { useProductLines } from '../../hooks/stock/useProductLines';
+import { useAdjustStock, useStockedProducts, useStockLocations } from '../../hooks/stock/useStock';
+import type { StockedProduct } from '../../services/entities/stockQueries';
+import type { ScreenProps } from '../navigation/types';
+import { ProductEmptyState } from '../products/ProductEmptyState';
+
+type AdjustmentLine = AdjustStockPayload['lines'][number];
+
+interface AdjustmentFormProps {
+  locationId: string;
+  /** With their stock at the location. */
+  products: readonly StockedProduct[];
+  /** Its quantity sheet is open at first. */
+  initialProductId?: string;
+}
+
+function sortInStockFirst(products: readonly StockedProduct[]): StockedProduct[] {
+  return [
+    ...products.filter((product) => product.quantity !== 0),
+    ...products.filter((product) => product.quantity === 0),
+  ];
+}
+
+function AdjustmentForm({ locationId, products, initialProductId }: AdjustmentFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { showSuccess } = useFeedback();
+  const { formatQuantity } = useFormatters();
+  const { formatQuantityChange } = useQuantityFormatters();
+  const navigation = useAppNavigation();
+  const adjustStock = useAdjustStock();
+  const location = useStockLocations().data?.find(({ id }) => id === locationId);
+  const { lines, findLine, setLine } = useProductLines<AdjustmentLine>((line) => line.quantityChange === 0);
+  const [editedProductId, setEditedProductId] = useState(initialProductId);
+  const editedProduct = products.find((product) => product.id === editedProductId);
+  const { control, handleSubmit } = useZodForm(adjustmentReasonSchema, { reason: '', note: '' });
+  const needsNote = useWatch({ control, name: 'reason' }) === 'other';
+
+  const getCount = (product: StockedProduct): Quantity =>
+    product.quantity + (findLine(product.id)?.quantityChange ?? 0);
+  const setCount = (product: StockedProduct, count: Quantity): void =>
+    setLine({ productId: product.id, quantityChange: count - product.quantity });
+
+  const submitAdjustment = handleSubmit(async ({ reason, note }) => {
+    const reasonText = needsNote && note !== null ? note : t(`stock.adjustment.reasons.${reason}`);
+    await adjustStock({ locationId, reason: reasonText, lines });
+    navigation.goBack();
+    showSuccess(t('stock.adjustment.saved'));
+  });
+
+  function renderRow(product: StockedProduct): ReactElement {
+    const line = findLine(product.id);
+    const differenceText =
+      line &&
+      t('stock.adjustment.difference', {
+        change: formatQuantityChange(line.quantityChange),
+        quantity: formatQuantity(product.quantity),
+      });
+    return (
+      <QuantityRow
+        name={product.name}
+        subtitle={differenceText ?? product.sku}
+        subtitleColor={line && (line.quantityChange > 0 ? 'success' : 'error')}
+        caseSize={product.caseSize}
+        quantity={getCount(product)}
+        showsZero
+        onChange={(count) => setCount(product, count)}
+        onEdit={() => setEditedProductId(product.id)}
+      />
+    );
+  }
+
+  const reasonFields = (
+    <>
+      <SelectField
+        control={control}
+        name="reason"
+        label={t('common.fields.reason')}
+        options={ADJUSTMENT_REASONS.map((value) => ({
+          value,
+          label: t(`stock.adjustment.reasons.${value}`),
+        }))}
+      />
+      {needsNote && <TextField control={control} name="note" label={t('stock.adjustment.otherReason')} />}
+    </>
+  );
+  return (
+    <StockEditor
+      title={t('stock.adjustment.title')}
+      subtitle={location?.name}
+      products={sortInStockFirst(products)}
+      isListed={(product) => product.archivedAt === null || product.quantity !== 0}
+      lines={lines}
+      header={
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('stock.adjustment.instructions')}
+        </AppText>
+      }
+      footerFields={reasonFields}
+      totalText={t('stock.adjustment.netChange', {
+        change: formatQuantityChange(sumBy(lines, (line) => line.quantityChange)),
+      })}
+      submitLabel={t('stock.adjustment.submit')}
+      emptyState={<ProductEmptyState />}
+      renderRow={renderRow}
+      onScan={(product) => setEditedProductId(product.id)}
+      onSubmit={submitAdjustment}
+    >
+      {editedProduct && (
+        <QuantitySheet
+          product={editedProduct}
+          quantity={Math.max(0, getCount(editedProduct))}
+          subtitle={t('stock.adjustment.recorded', { quantity: formatQuantity(editedProduct.quantity) })}
+          onSubmit={(count) => {
+            setCount(editedProduct, count);
+            setEditedProductId(undefined);
+          }}
+          onClose={() => setEditedProductId(undefined)}
+        />
+      )}
+    </StockEditor>
+  );
+}
+
+export function StockAdjustmentScreen({ route }: ScreenProps<'StockAdjustment'>): ReactElement {
+  const { t } = useTranslation();
+  const { locationId, productId } = route.params;
+  return (
+    <QueryScreen title={t('stock.adjustment.title')} query={useStockedProducts(locationId)} skeleton="rows">
+      {(products) => (
+        <AdjustmentForm locationId={locationId} products={products} initialProductId={productId} />
+      )}
+    </QueryScreen>
+  );
+}

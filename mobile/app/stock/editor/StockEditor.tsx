@@ -1,0 +1,134 @@
+import { MAX_LINES_PER_DOCUMENT } from '@carreta/domain/models/primitives';
+import { filterBySearch } from '@carreta/domain/rules/search';
+import { useRef, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { LinkButton } from '../../../components/buttons/LinkButton';
+import { DiscardGuard } from '../../../components/dialogs/DiscardGuard';
+import { SearchField } from '../../../components/forms/SearchField';
+import { Row } from '../../../components/layout/Row';
+import { Screen } from '../../../components/layout/Screen';
+import type { HeaderProps } from '../../../components/layout/ScreenHeader';
+import { NoResults } from '../../../components/lists/EmptyState';
+import { VirtualList } from '../../../components/lists/VirtualList';
+import { AppText } from '../../../components/text/AppText';
+import { useFeedback } from '../../../context/FeedbackContext';
+import type { StockedProduct } from '../../../services/entities/stockQueries';
+import { ProductScanButton } from '../../products/ProductScanButton';
+
+const NO_FILTER = { query: '', showsLinesOnly: false };
+
+interface StockEditorProps extends PropsWithChildren, Pick<HeaderProps, 'title' | 'subtitle'> {
+  /** The whole catalog, which the scanner searches. */
+  products: readonly StockedProduct[];
+  /** Whether a product is listed while it has no line. */
+  isListed(product: StockedProduct): boolean;
+  lines: readonly { productId: string }[];
+  /** Scrolls with the list, above the search field. */
+  header: ReactNode;
+  /** Fixed above the total. */
+  footerFields?: ReactNode;
+  totalText: string;
+  submitLabel: string;
+  /** Shown when no product is listed. */
+  emptyState: ReactElement;
+  renderRow(product: StockedProduct): ReactElement;
+  onScan(product: StockedProduct): void;
+  /** It may close the screen. */
+  onSubmit(): Promise<void>;
+}
+
+/** The frame of the receipt, transfer and adjustment screens: product search, total and discard guard. */
+export function StockEditor(props: StockEditorProps): ReactElement {
+  const {
+    title,
+    subtitle,
+    products,
+    isListed,
+    lines,
+    header,
+    footerFields,
+    totalText,
+    submitLabel,
+    emptyState,
+    renderRow,
+    onScan,
+    onSubmit,
+    children,
+  } = props;
+  const { t } = useTranslation();
+  const { showError } = useFeedback();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const isSavingRef = useRef(false);
+  const hasLines = lines.length > 0;
+  const showsLinesOnly = filter.showsLinesOnly && hasLines;
+  const lineProductIds = new Set(lines.map((line) => line.productId));
+  const listedProducts = products.filter(
+    (product) => lineProductIds.has(product.id) || (!showsLinesOnly && isListed(product)),
+  );
+
+  async function submitLines(): Promise<void> {
+    if (lines.length > MAX_LINES_PER_DOCUMENT) {
+      showError(t('stock.editor.tooManyLines', { maximum: MAX_LINES_PER_DOCUMENT }));
+      return;
+    }
+    isSavingRef.current = true;
+    try {
+      await onSubmit();
+    } finally {
+      isSavingRef.current = false;
+    }
+  }
+
+  const footer = (
+    <>
+      {hasLines && footerFields}
+      {hasLines && (
+        <Row justify="space-between">
+          <LinkButton
+            icon={showsLinesOnly ? 'format-list-bulleted' : 'format-list-checks'}
+            label={
+              showsLinesOnly ? t('stock.editor.showAll') : t('catalog.productCount', { count: lines.length })
+            }
+            onPress={() => setFilter({ query: '', showsLinesOnly: !showsLinesOnly })}
+          />
+          <AppText variant="bodyStrong" isNumeric>
+            {totalText}
+          </AppText>
+        </Row>
+      )}
+      <Button label={submitLabel} isDisabled={!hasLines} onPress={submitLines} />
+    </>
+  );
+  const searchField = listedProducts.length > 0 && (
+    <SearchField
+      placeholder={t('catalog.searchPlaceholder')}
+      value={filter.query}
+      onChange={(query) => setFilter({ ...NO_FILTER, query })}
+    />
+  );
+  return (
+    <Screen
+      title={title}
+      subtitle={subtitle}
+      actions={<ProductScanButton products={products} onSelect={onScan} />}
+      footer={listedProducts.length > 0 && footer}
+    >
+      <VirtualList
+        items={filterBySearch(listedProducts, filter.query, (product) => product.searchText)}
+        header={
+          <>
+            {header}
+            {searchField}
+          </>
+        }
+        renderItem={renderRow}
+        emptyState={
+          listedProducts.length === 0 ? emptyState : <NoResults onClear={() => setFilter(NO_FILTER)} />
+        }
+      />
+      {children}
+      <DiscardGuard hasUnsavedInput={hasLines} isSavingRef={isSavingRef} />
+    </Screen>
+  );
+}

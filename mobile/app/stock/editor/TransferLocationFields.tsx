@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Select } from '../../../components/forms/Select';
+import { Row } from '../../../components/layout/Row';
+import { Icon } from '../../../components/text/Icon';
+import type { TransferLocations, TransferSelection } from '../../../hooks/stock/transferLocations';
+import type { StockLocation } from '../../../services/entities/stockQueries';
+
+interface TransferLocationFieldsProps extends TransferLocations {
+  locations: readonly StockLocation[];
+  onChange(selection: TransferSelection): void;
+}
+
+/** Choosing the location that the other field holds swaps the two. */
+export function TransferLocationFields({
+  locations,
+  source,
+  destination,
+  onChange,
+}: TransferLocationFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const options = locations.map((location) => ({ value: location.id, label: location.name }));
+  return (
+    <Row gap="xs">
+      <Select
+        label={t('stock.transfer.from')}
+        options={options}
+        value={source.id}
+        isFlexible
+        onChange={(id) =>
+          onChange({ fromLocationId: id, toLocationId: id === destination.id ? source.id : destination.id })
+        }
+      />
+      <Icon name="arrow-right" size={20} />
+      <Select
+        label={t('stock.transfer.to')}
+        options={options}
+        value={destination.id}
+        isFlexible
+        onChange={(id) =>
+          onChange({ fromLocationId: id === source.id ? destination.id : source.id, toLocationId: id })
+        }
+      />
+    </Row>
+  );
+}

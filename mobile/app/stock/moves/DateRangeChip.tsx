@@ -1,0 +1,88 @@
+import type { StockMoveFilter } from '@carreta/domain/api/stockMoves';
+import { addDays } from '@carreta/domain/rules/dates';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { Chip, ChipRow } from '../../../components/buttons/Chip';
+import { Sheet } from '../../../components/dialogs/Sheet';
+import { DateInput } from '../../../components/forms/DateInput';
+import { FieldRow } from '../../../components/forms/FieldFrame';
+import { useProfile } from '../../../context/SessionContext';
+import { useFormatters } from '../../../hooks/core/useFormatters';
+
+const PRESET_DAY_COUNTS = [1, 7, 30];
+
+type DateRange = NonNullable<StockMoveFilter['dateRange']>;
+
+interface DateRangeProps {
+  /** Null means no filter. */
+  value: DateRange | null;
+  onChange(value: DateRange | null): void;
+}
+
+function DateRangeSheet({ value, onChange, onClose }: DateRangeProps & { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { today, historyStartDate, isAdmin } = useProfile();
+  const [range, setRange] = useState(value ?? { startDate: today, endDate: today });
+
+  function applyRange(newRange: DateRange | null): void {
+    onClose();
+    onChange(newRange);
+  }
+
+  return (
+    <Sheet title={t('stock.moves.dates')} onClose={onClose}>
+      <ChipRow>
+        {PRESET_DAY_COUNTS.map((dayCount) => (
+          <Chip
+            key={dayCount}
+            label={dayCount === 1 ? t('stock.moves.today') : t('stock.moves.lastDays', { dayCount })}
+            onPress={() => applyRange({ startDate: addDays(today, 1 - dayCount), endDate: today })}
+          />
+        ))}
+      </ChipRow>
+      <FieldRow>
+        <DateInput
+          label={t('stock.moves.startDate')}
+          value={range.startDate}
+          // Only administrators may read older moves from the server.
+          minimumDate={isAdmin ? undefined : historyStartDate}
+          maximumDate={range.endDate}
+          isFlexible
+          onChange={(startDate) => setRange({ ...range, startDate })}
+        />
+        <DateInput
+          label={t('stock.moves.endDate')}
+          value={range.endDate}
+          minimumDate={range.startDate}
+          maximumDate={today}
+          isFlexible
+          onChange={(endDate) => setRange({ ...range, endDate })}
+        />
+      </FieldRow>
+      <Button label={t('stock.moves.applyDates')} onPress={() => applyRange(range)} />
+      {value && (
+        <Button variant="text" label={t('stock.moves.clearDates')} onPress={() => applyRange(null)} />
+      )}
+    </Sheet>
+  );
+}
+
+export function DateRangeChip({ value, onChange }: DateRangeProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+  const formatRange = ({ startDate, endDate }: DateRange): string =>
+    startDate === endDate ? formatDate(startDate) : `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  return (
+    <>
+      <Chip
+        label={value ? formatRange(value) : t('stock.moves.dates')}
+        isSelected={value !== null}
+        opensMenu
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <DateRangeSheet value={value} onChange={onChange} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

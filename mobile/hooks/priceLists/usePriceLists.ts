@@ -1,0 +1,32 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import {
+  getPriceListContent,
+  listPriceLists,
+  type PriceListContent,
+  type PriceListSummary,
+} from '../../services/entities/priceListQueries';
+import { createPriceList, setPriceOverride, updatePriceList } from '../../services/entities/priceListService';
+import { useLocalQuery } from '../core/useLocalQuery';
+import { useSessionAction, type SessionAction } from '../core/useSessionAction';
+
+export function usePriceLists(): UseQueryResult<PriceListSummary[]> {
+  return useLocalQuery(['priceLists'], listPriceLists);
+}
+
+export function usePriceListContent(priceListId: string): UseQueryResult<PriceListContent> {
+  return useLocalQuery(['priceListContent', priceListId], (session) =>
+    getPriceListContent(session, priceListId),
+  );
+}
+
+export function useCreatePriceList(): SessionAction<typeof createPriceList> {
+  return useSessionAction(createPriceList);
+}
+
+export function useUpdatePriceList(): SessionAction<typeof updatePriceList> {
+  return useSessionAction(updatePriceList);
+}
+
+export function useSetPriceOverride(): SessionAction<typeof setPriceOverride> {
+  return useSessionAction(setPriceOverride);
+}
