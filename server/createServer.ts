@@ -3,6 +3,7 @@ import compress from '@fastify/compress';
 import createFastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { registerAuthRoutes } from './auth/authRoutes';
+import { registerPasswordRoutes } from './auth/passwordRoutes';
 import type { ServerDependencies } from './dependencies';
 import { registerPhotoRoutes } from './files/photoRoutes';
 import { sendErrorResponse, sendNotFoundResponse } from './http/errors';
@@ -10,6 +11,7 @@ import { createRouter } from './http/router';
 import { ALL_JOBS } from './jobs/registry';
 import { registerStockRoutes } from './stock/stockRoutes';
 import { registerSyncRoutes } from './sync/syncRoutes';
+import { registerTeamRoutes } from './team/teamRoutes';
 
 /** Starts the job queue and returns a server that is ready to listen. Closing it closes the database. */
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
@@ -25,9 +27,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
 
   const router = createRouter(server, context);
   registerAuthRoutes(router, context);
+  registerPasswordRoutes(router, context);
   registerPhotoRoutes(router, context);
   registerStockRoutes(router, context);
   registerSyncRoutes(router, context);
+  registerTeamRoutes(router, context);
 
   await dependencies.jobQueue.start(ALL_JOBS, context);
   server.addHook('onClose', async () => {

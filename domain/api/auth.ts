@@ -8,6 +8,14 @@ import { emailSchema, nameSchema } from '../models/primitives';
 export const newPasswordSchema = z.string().min(8).max(200);
 export const passwordSchema = z.string().min(1).max(200);
 
+export const ACCESS_CODE_LENGTH = 6;
+
+/** An invite or password reset code, as typed. */
+export const accessCodeSchema = z
+  .string()
+  .overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase())
+  .length(ACCESS_CODE_LENGTH);
+
 export const languageSchema = z.enum(['es', 'en']);
 export type Language = z.infer<typeof languageSchema>;
 

@@ -1,10 +1,12 @@
 import type { Command } from './command';
+import { companyCommands } from './company/companyCommands';
 import { customerCommands } from './customers/customerCommands';
 import { officeCommands } from './officeCommands';
 import { routeRunCommands } from './routeRuns/routeRunCommands';
 import { salesCommands } from './sales/salesCommands';
 
 export const ALL_COMMANDS: readonly Command[] = [
+  ...companyCommands,
   ...customerCommands,
   ...officeCommands,
   ...routeRunCommands,

@@ -69,6 +69,19 @@ export const COUNTRY_DEFAULTS: Record<CountryCode, CountryDefaults> = {
   US: { currency: 'USD', timeZone: 'America/Chicago', taxPercent: '0' },
 };
 
+const OTHER_TIME_ZONES: Partial<Record<CountryCode, string[]>> = {
+  ES: ['Atlantic/Canary'],
+  MX: ['America/Cancun', 'America/Hermosillo', 'America/Tijuana'],
+  US: ['America/New_York', 'America/Denver', 'America/Phoenix', 'America/Los_Angeles'],
+};
+
+/** The default comes first. */
+export function getTimeZones(country: CountryCode): string[] {
+  return [COUNTRY_DEFAULTS[country].timeZone, ...(OTHER_TIME_ZONES[country] ?? [])];
+}
+
+export const timeZoneSchema = z.enum(countryCodeSchema.options.flatMap(getTimeZones));
+
 export function getDefaultCashRoundingCents(currency: CurrencyCode): number {
   return currency === 'CRC' ? 10_00 : 1;
 }

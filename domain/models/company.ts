@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { contactFields, taxIdSchema, taxIdTypeSchema } from './party';
 import { nameSchema, percentSchema, type EditableRow, type Instant } from './primitives';
-import type { CountryCode, CurrencyCode } from '../countries/countries';
+import { timeZoneSchema, type CountryCode, type CurrencyCode } from '../countries/countries';
 
 export const companyFieldsSchema = z.strictObject({
   name: nameSchema,
@@ -9,15 +9,15 @@ export const companyFieldsSchema = z.strictObject({
   taxIdType: taxIdTypeSchema,
   taxId: taxIdSchema,
   ...contactFields,
+  timeZone: timeZoneSchema,
   defaultTaxPercent: percentSchema,
   /** The smallest coin. Cash payments are rounded to a multiple of it. */
-  cashRoundingCents: z.int().min(1).max(1000_00),
+  cashRoundingCents: z.int().positive().max(1000_00),
 });
 export type CompanyFields = z.infer<typeof companyFieldsSchema>;
 
 export interface Company extends CompanyFields, EditableRow {
   country: CountryCode;
   currency: CurrencyCode;
-  timeZone: string;
   eBillingEnabledAt: Instant | null;
 }

@@ -4,7 +4,7 @@ import type { Account } from '../database/tables';
 import { HttpError } from '../http/errors';
 
 /** Bounds the hashing that one request can cause. The oldest accounts count, so new ones cannot displace them. */
-const MAX_ACCOUNTS_PER_EMAIL = 10;
+export const MAX_ACCOUNTS_PER_EMAIL = 10;
 
 /** Argon2id with the library's defaults: 19 MiB of memory and two passes. */
 export function hashPassword(password: string): Promise<string> {
@@ -35,16 +35,33 @@ export async function findAccount(
   return null;
 }
 
-/**
- * Hashes the password of a new account. Only an email and password that already sign in are refused,
- * so the response tells nobody else that the email has an account.
- */
-export async function hashNewAccountPassword(
+/** Confirms a sensitive action of a signed-in user. */
+export async function verifyOwnPassword(
   connection: Connection,
-  email: string,
+  userId: string,
   password: string,
+): Promise<Account> {
+  const account = await connection
+    .selectFrom('accounts')
+    .selectAll()
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (!(await verify(account.passwordHash, password))) {
+    throw new HttpError(403, 'wrong_password', 'password does not match the account');
+  }
+  return account;
+}
+
+/**
+ * Hashes the password of a new account, or the new password of userId's. Only an email and password that
+ * already open another account are refused, so the response tells nobody else that the email has one.
+ */
+export async function hashNewPassword(
+  connection: Connection,
+  { email, password, userId }: { email: string; password: string; userId?: string },
 ): Promise<string> {
-  if (await findAccount(connection, email, password)) {
+  const account = await findAccount(connection, email, password);
+  if (account && account.userId !== userId) {
     throw new HttpError(409, 'account_exists', 'email and password already identify an account');
   }
   return hashPassword(password);

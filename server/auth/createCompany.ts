@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { NewCompany } from '@carreta/domain/api/auth';
 import { COUNTRY_DEFAULTS, getDefaultCashRoundingCents } from '@carreta/domain/countries/countries';
 import type { Company } from '@carreta/domain/models/company';
-import { hashNewAccountPassword } from './accounts';
+import { hashNewPassword } from './accounts';
 import { createUser } from './createUser';
 import { createHistoryToken, lockCompany } from '../database/companyTransaction';
 import type { Account } from '../database/tables';
@@ -32,7 +32,7 @@ function buildCompany({ name, country, currency, taxIdType, taxId }: NewCompany)
 
 /** Returns the account of the company's first administrator. */
 export async function createCompany(context: ServerContext, input: NewCompany): Promise<Account> {
-  const passwordHash = await hashNewAccountPassword(context.database.connection, input.email, input.password);
+  const passwordHash = await hashNewPassword(context.database.connection, input);
   const company = buildCompany(input);
 
   return context.database.connection.transaction().execute(async (connection) => {

@@ -1,4 +1,5 @@
 import type { CommandOutcome } from '@carreta/domain/api/sync';
+import type { Invite } from '@carreta/domain/api/team';
 import type { SyncedTableName, SyncedTables } from '@carreta/domain/database/tables';
 import type { Instant } from '@carreta/domain/models/primitives';
 
@@ -24,6 +25,13 @@ export interface Account {
   email: string;
   passwordHash: string;
   createdAt: Instant;
+}
+
+interface PasswordReset {
+  userId: string;
+  codeHash: string;
+  attemptCount: number;
+  expiresAt: Instant;
 }
 
 interface Session {
@@ -73,6 +81,8 @@ export interface ServerTables extends VersionedTables {
   companyCounters: CompanyCounters;
   devices: Device;
   historyTokens: HistoryToken;
+  invites: Invite & { companyId: string };
+  passwordResets: PasswordReset;
   photos: Photo;
   sessions: Session;
 }

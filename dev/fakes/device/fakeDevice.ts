@@ -18,6 +18,7 @@ export interface DeviceControls extends CameraControls, PrinterControls {
   setConnected(isConnected: boolean): void;
   pressBackButton(): void;
   openedUrls: string[];
+  sharedTexts: string[];
 }
 
 export interface FakeDevice {
@@ -29,6 +30,7 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
   const connection = createObservable(true);
   const backButtonListeners: (() => void)[] = [];
   const openedUrls: string[] = [];
+  const sharedTexts: string[] = [];
   const camera = createFakeCamera(host.pickPhoto);
   const printer = createFakePrinter((html, name) =>
     host.files.shareFile({ name, mimeType: 'text/html', writeContent: (write) => write(html) }),
@@ -62,6 +64,7 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
       links: {
         openUrl: async (url) => void openedUrls.push(url),
         openSystemSettings: async () => void openedUrls.push('app-settings:'),
+        shareText: async (text) => void sharedTexts.push(text),
       },
       files: host.files,
       camera: camera.service,
@@ -74,6 +77,7 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
       setConnected: connection.setValue,
       pressBackButton: () => backButtonListeners.at(-1)?.(),
       openedUrls,
+      sharedTexts,
     },
   };
 }

@@ -53,8 +53,9 @@ export function CreateCompanyScreen(): ReactElement {
   }
 
   async function submitCompany(company: NewCompany): Promise<void> {
-    if (await createCompany(company)) {
-      form.setError('password', { message: t('auth.accountExists') }, { shouldFocus: true });
+    const result = await createCompany(company);
+    if (!result.ok) {
+      form.setError('password', { message: t(`auth.refusals.${result.error}`) }, { shouldFocus: true });
     }
   }
 

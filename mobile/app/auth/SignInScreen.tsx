@@ -7,6 +7,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { AuthParamList } from './authParamList';
 import { Button } from '../../components/buttons/Button';
+import { LinkButton } from '../../components/buttons/LinkButton';
 import { Banner, OfflineBanner } from '../../components/cards/Banner';
 import { EmailField, PasswordField } from '../../components/forms/TextField';
 import { Divider } from '../../components/layout/Divider';
@@ -62,11 +63,15 @@ export function SignInScreen({ navigation }: NativeStackScreenProps<AuthParamLis
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { signIn } = useAuthActions();
-  const { control, handleSubmit, setError } = useZodForm(signInEndpoint.input, { email: '', password: '' });
+  const { control, getValues, handleSubmit, setError } = useZodForm(signInEndpoint.input, {
+    email: '',
+    password: '',
+  });
   const { isBusy, handlePress: submitForm } = usePressHandler(
     handleSubmit(async (values) => {
-      if (await signIn(values)) {
-        setError('password', { message: t('auth.invalidCredentials') });
+      const result = await signIn(values);
+      if (!result.ok) {
+        setError('password', { message: t(`auth.refusals.${result.error}`) });
       }
     }),
   );
@@ -102,6 +107,12 @@ export function SignInScreen({ navigation }: NativeStackScreenProps<AuthParamLis
           autoComplete="current-password"
           onSubmitEditing={submitForm}
         />
+        <Row justify="flex-end" style={styles.resetLink}>
+          <LinkButton
+            label={t('auth.reset.link')}
+            onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
+          />
+        </Row>
         <Button label={t('auth.signIn')} isLoading={isBusy} onPress={submitForm} />
         <Row gap="md" style={styles.separator}>
           <Column isFlexible>
@@ -119,13 +130,18 @@ export function SignInScreen({ navigation }: NativeStackScreenProps<AuthParamLis
           label={t('auth.createCompany')}
           onPress={() => navigation.navigate('CreateCompany')}
         />
+        <Button
+          variant="text"
+          label={t('auth.join.link')}
+          onPress={() => navigation.navigate('JoinCompany')}
+        />
       </Column>
     </KeyboardAwareScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  brand: { paddingHorizontal: spacing.sm, paddingTop: 48, paddingBottom: spacing.xxxl },
+  brand: { paddingHorizontal: spacing.sm, paddingTop: 64, paddingBottom: spacing.xxxl },
   name: { marginTop: spacing.md },
   form: {
     marginTop: -radius.sheet,
@@ -133,5 +149,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  resetLink: { marginVertical: spacing.xs },
   separator: { marginVertical: spacing.sm },
 });

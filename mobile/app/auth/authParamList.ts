@@ -1,4 +1,6 @@
 export type AuthParamList = {
   SignIn: undefined;
   CreateCompany: undefined;
+  JoinCompany: undefined;
+  ResetPassword: { email: string };
 };

@@ -56,6 +56,20 @@ export function EmailField<Values extends FieldValues, Output>(
   return <TextField inputMode="email" autoCapitalize="none" autoCorrect={false} {...props} />;
 }
 
+export function CodeField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+): ReactElement {
+  return (
+    <TextField
+      variant="title"
+      autoCapitalize="characters"
+      autoCorrect={false}
+      autoComplete="one-time-code"
+      {...props}
+    />
+  );
+}
+
 export function PasswordField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ): ReactElement {

@@ -1,24 +1,45 @@
 import { createCompanyEndpoint, signInEndpoint, type NewCompany } from '@carreta/domain/api/auth';
+import {
+  confirmPasswordResetEndpoint,
+  requestPasswordResetEndpoint,
+  type PasswordReset,
+  type PasswordResetRequest,
+} from '@carreta/domain/api/passwords';
+import { redeemInviteEndpoint, type InviteRedemption } from '@carreta/domain/api/team';
+import type { Result } from '@carreta/domain/models/result';
 import { useServices } from '../../context/ServicesContext';
 import { createApiClient } from '../../services/http/apiClient';
 import { catchRefusal } from '../../services/http/catchRefusal';
 
+/** The actions of a signed-out user. Each one with a Result starts a session when it succeeds. */
 interface AuthActions {
-  /** Each action resolves to the server's reason for refusing, or to null once the session has started. */
-  signIn(input: { email: string; password: string }): Promise<'invalid_credentials' | null>;
-  createCompany(input: NewCompany): Promise<'account_exists' | null>;
+  signIn(input: { email: string; password: string }): Promise<Result<void, 'invalid_credentials'>>;
+  createCompany(input: NewCompany): Promise<Result<void, 'account_exists'>>;
+  redeemInvite(input: InviteRedemption): Promise<Result<void, 'invalid_code' | 'account_exists'>>;
+  requestPasswordReset(input: PasswordResetRequest): Promise<unknown>;
+  confirmPasswordReset(input: PasswordReset): Promise<Result<void, 'invalid_code' | 'account_exists'>>;
 }
 
 export function useAuthActions(): AuthActions {
-  const { runtime, sessionManager } = useServices();
-  const api = createApiClient(runtime.api, null);
+  const {
+    runtime,
+    sessionManager: { startSession },
+  } = useServices();
+  const { sendRequest } = createApiClient(runtime.api, null);
   return {
     signIn: (input) =>
-      catchRefusal(api.sendRequest(signInEndpoint, input).then(sessionManager.startSession), [
-        'invalid_credentials',
-      ]),
+      catchRefusal(sendRequest(signInEndpoint, input).then(startSession), ['invalid_credentials']),
     createCompany: (input) =>
-      catchRefusal(api.sendRequest(createCompanyEndpoint, input).then(sessionManager.startSession), [
+      catchRefusal(sendRequest(createCompanyEndpoint, input).then(startSession), ['account_exists']),
+    redeemInvite: (input) =>
+      catchRefusal(sendRequest(redeemInviteEndpoint, input).then(startSession), [
+        'invalid_code',
+        'account_exists',
+      ]),
+    requestPasswordReset: (input) => sendRequest(requestPasswordResetEndpoint, input),
+    confirmPasswordReset: (input) =>
+      catchRefusal(sendRequest(confirmPasswordResetEndpoint, input).then(startSession), [
+        'invalid_code',
         'account_exists',
       ]),
   };

@@ -4,4 +4,23 @@ export const settings = {
   languages: { system: 'Automatic', es: 'Español', en: 'English' },
   appearance: 'Appearance',
   appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  account: 'Your account',
+  team: 'Team and invites',
+  company: {
+    title: 'Company details',
+    contactSection: 'Printed on your documents',
+    regionSection: 'Country and money',
+    timeZone: 'Time zone',
+    defaultTax: 'Tax on new products (%)',
+    smallestCoin: 'Smallest coin',
+    smallestCoinHint: 'Cash is rounded to it. Invoice totals do not change.',
+    submit: 'Save details',
+    saved: 'Company details saved',
+  },
+  password: {
+    title: 'Change password',
+    explanation: 'Your other phones will ask for the new password. Their data stays on them.',
+    current: 'Current password',
+    changed: 'Password changed',
+  },
 };

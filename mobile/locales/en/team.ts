@@ -1,1 +1,75 @@
-export const team = {};
+export const team = {
+  title: 'Team',
+  member: 'Team member',
+  searchPlaceholder: 'Name or email',
+  emptyTitle: 'Add your first seller',
+  emptyMessage: 'Each seller signs in on their own phone and sees only their routes, trucks and customers.',
+  deactivated: 'Deactivated',
+  routes: 'Routes',
+  role: 'Role',
+  roleDescriptions: {
+    seller: 'Sells on their own routes. Sees no costs.',
+    admin: 'Sees and changes everything.',
+  },
+  openInvites: 'Open invites',
+  invitesUnavailable: 'Invites need a connection',
+  invite: {
+    title: 'Invite someone',
+    emailHint: 'They receive a 6-character code by mail.',
+    submit: 'Send invite',
+    alreadyMember: 'This person is already on your team.',
+    sentTitle: 'Invite sent',
+    sentMessage: 'This code works once, and only with {{email}}.',
+    expires: 'Expires',
+    share: 'Share the code',
+    shareText:
+      'Join {{company}} on Carreta: tap "I have an invite code" and enter {{code}} with the email {{email}}.',
+    revoke: 'Revoke invite',
+    revokeTitle: 'Revoke this invite?',
+    revokeMessage: '{{email}} will no longer be able to join with this code.',
+    revoked: 'Invite revoked',
+  },
+  discount: {
+    title: 'Maximum discount',
+    field: 'Discount (%)',
+    hint: 'The most that this seller may take off a line.',
+    submit: 'Save limit',
+    saved: 'Limit saved',
+  },
+  access: {
+    admin: {
+      title: 'Make {{name}} an administrator?',
+      message: 'They will see costs and all customers, and can change prices, stock and the team.',
+      confirm: 'Make administrator',
+    },
+    seller: {
+      title: 'Make {{name}} a seller?',
+      message: 'They will see only their own routes, trucks and customers.',
+      confirm: 'Make seller',
+    },
+    deactivate: {
+      title: 'Deactivate {{name}}?',
+      message:
+        'At its next connection their phone hands in its unsent work for your approval and erases the company’s data.',
+      confirm: 'Deactivate',
+    },
+    reactivate: {
+      title: 'Reactivate {{name}}?',
+      message: 'They can sign in again with their password.',
+      confirm: 'Reactivate',
+    },
+    changed: 'Access updated',
+    lastAdmin: 'The company needs an administrator. Name another one first.',
+  },
+  held: {
+    badge: 'To approve',
+    title_one: '{{count}} change awaits your approval',
+    title_other: '{{count}} changes await your approval',
+    message: 'This work came from a phone that had already lost access, so it does not count yet.',
+    apply: 'Apply',
+    reject: 'Discard',
+    rejectTitle: 'Discard the changes from {{name}}?',
+    rejectMessage: 'Their sales and payments in these changes will not count. This cannot be undone.',
+    results: { apply: 'Changes applied', reject: 'Changes discarded' },
+  },
+};

@@ -4,4 +4,23 @@ export const settings = {
   languages: { system: 'Automático', es: 'Español', en: 'English' },
   appearance: 'Apariencia',
   appearances: { system: 'Automática', light: 'Clara', dark: 'Oscura' },
+  account: 'Su cuenta',
+  team: 'Equipo e invitaciones',
+  company: {
+    title: 'Datos de la empresa',
+    contactSection: 'Se imprime en sus documentos',
+    regionSection: 'País y dinero',
+    timeZone: 'Zona horaria',
+    defaultTax: 'Impuesto de productos nuevos (%)',
+    smallestCoin: 'Moneda más pequeña',
+    smallestCoinHint: 'El efectivo se redondea a ella. El total de la factura no cambia.',
+    submit: 'Guardar datos',
+    saved: 'Datos de la empresa guardados',
+  },
+  password: {
+    title: 'Cambiar contraseña',
+    explanation: 'Sus otros teléfonos le pedirán la contraseña nueva. Los datos se conservan en ellos.',
+    current: 'Contraseña actual',
+    changed: 'Contraseña cambiada',
+  },
 };

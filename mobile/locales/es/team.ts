@@ -1,1 +1,72 @@
-export const team = {};
+export const team = {
+  title: 'Equipo',
+  member: 'Miembro del equipo',
+  searchPlaceholder: 'Nombre o correo',
+  emptyTitle: 'Agregue su primer vendedor',
+  emptyMessage: 'Cada vendedor entra desde su teléfono y ve solo sus rutas, camiones y clientes.',
+  deactivated: 'Sin acceso',
+  routes: 'Rutas',
+  role: 'Rol',
+  roleDescriptions: { seller: 'Vende en sus rutas. No ve costos.', admin: 'Ve y cambia todo.' },
+  openInvites: 'Invitaciones abiertas',
+  invitesUnavailable: 'Las invitaciones necesitan conexión',
+  invite: {
+    title: 'Invitar a alguien',
+    emailHint: 'Recibirá un código de 6 caracteres por correo.',
+    submit: 'Enviar invitación',
+    alreadyMember: 'Esta persona ya está en su equipo.',
+    sentTitle: 'Invitación enviada',
+    sentMessage: 'Este código sirve una vez, y solo con {{email}}.',
+    expires: 'Vence',
+    share: 'Compartir el código',
+    shareText:
+      'Únase a {{company}} en Carreta: toque «Tengo un código de invitación» y escriba {{code}} con el correo {{email}}.',
+    revoke: 'Revocar invitación',
+    revokeTitle: '¿Revocar esta invitación?',
+    revokeMessage: '{{email}} ya no podrá unirse con este código.',
+    revoked: 'Invitación revocada',
+  },
+  discount: {
+    title: 'Descuento máximo',
+    field: 'Descuento (%)',
+    hint: 'Lo más que este vendedor puede rebajar en una línea.',
+    submit: 'Guardar límite',
+    saved: 'Límite guardado',
+  },
+  access: {
+    admin: {
+      title: '¿Dar a {{name}} el rol de administrador?',
+      message: 'Verá los costos y todos los clientes, y podrá cambiar precios, inventario y equipo.',
+      confirm: 'Hacer administrador',
+    },
+    seller: {
+      title: '¿Dar a {{name}} el rol de vendedor?',
+      message: 'Verá solo sus rutas, camiones y clientes.',
+      confirm: 'Hacer vendedor',
+    },
+    deactivate: {
+      title: '¿Desactivar a {{name}}?',
+      message:
+        'Al conectarse, su teléfono entregará el trabajo sin enviar para que usted lo apruebe y borrará los datos de la empresa.',
+      confirm: 'Desactivar',
+    },
+    reactivate: {
+      title: '¿Reactivar a {{name}}?',
+      message: 'Podrá entrar de nuevo con su contraseña.',
+      confirm: 'Reactivar',
+    },
+    changed: 'Acceso actualizado',
+    lastAdmin: 'La empresa necesita un administrador. Nombre primero a otro.',
+  },
+  held: {
+    badge: 'Por aprobar',
+    title_one: '{{count}} cambio espera su aprobación',
+    title_other: '{{count}} cambios esperan su aprobación',
+    message: 'Este trabajo llegó de un teléfono que ya no tenía acceso, así que aún no cuenta.',
+    apply: 'Aplicar',
+    reject: 'Descartar',
+    rejectTitle: '¿Descartar los cambios de {{name}}?',
+    rejectMessage: 'Las ventas y los abonos de estos cambios no contarán. No se puede deshacer.',
+    results: { apply: 'Cambios aplicados', reject: 'Cambios descartados' },
+  },
+};

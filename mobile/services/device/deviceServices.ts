@@ -23,6 +23,7 @@ export interface LinkService {
   /** Rejects when no app handles the URL. */
   openUrl(url: string): Promise<void>;
   openSystemSettings(): Promise<void>;
+  shareText(text: string): Promise<void>;
 }
 
 export interface SharedFile {

@@ -1,7 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import * as Network from 'expo-network';
-import { BackHandler } from 'react-native';
+import { BackHandler, Share } from 'react-native';
 import type { BackButtonService, HapticsService, LinkService, NetworkService } from './deviceServices';
 
 export const nativeNetwork: NetworkService = {
@@ -37,4 +37,7 @@ export const nativeLinks: LinkService = {
     await Linking.openURL(url);
   },
   openSystemSettings: Linking.openSettings,
+  async shareText(message) {
+    await Share.share({ message });
+  },
 };

@@ -1,18 +1,18 @@
+import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
 import { ApiError } from './apiClient';
 
-/** Resolves to the error code when the server refuses with an expected one, and to null on success. */
-export async function catchRefusal<const Code extends string>(
-  request: Promise<unknown>,
+/** Turns the server's expected refusals into failures. Every other error is thrown. */
+export async function catchRefusal<Value, const Code extends string>(
+  request: Promise<Value>,
   expectedCodes: readonly Code[],
-): Promise<Code | null> {
+): Promise<Result<Value, Code>> {
   try {
-    await request;
-    return null;
+    return createSuccess(await request);
   } catch (error) {
     const code = expectedCodes.find((expected) => error instanceof ApiError && error.code === expected);
     if (code === undefined) {
       throw error;
     }
-    return code;
+    return createFailure(code);
   }
 }

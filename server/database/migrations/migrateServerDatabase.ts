@@ -10,6 +10,7 @@ import type { Kysely } from 'kysely';
 import { Migrator } from 'kysely/migration';
 import { createSyncTables } from './001-server-sync';
 import { createPhotoTable } from './002-server-photos';
+import { createTeamTables } from './003-server-team';
 import type { ServerDatabase } from '../serverDatabase';
 
 function createSchemaBuilder({ schema }: Kysely<unknown>): SyncedSchemaBuilder {
@@ -36,6 +37,7 @@ const MIGRATIONS: Migrations = {
   ...bindSyncedMigrations(createSchemaBuilder),
   '001-server-sync': createSyncTables,
   '002-server-photos': createPhotoTable,
+  '003-server-team': createTeamTables,
 };
 
 /** Runs the pending migrations. On PostgreSQL they share one transaction and an advisory lock. */

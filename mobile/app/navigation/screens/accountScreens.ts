@@ -1,17 +1,35 @@
+import type { Invite } from '@carreta/domain/api/team';
+import { ChangePasswordScreen } from '../../settings/ChangePasswordScreen';
+import { CompanyFormScreen } from '../../settings/CompanyFormScreen';
 import { PrinterSettingsScreen } from '../../settings/PrinterSettingsScreen';
 import { SettingsScreen } from '../../settings/SettingsScreen';
 import { SyncStatusScreen } from '../../sync/SyncStatusScreen';
+import { InviteDetailScreen } from '../../team/InviteDetailScreen';
+import { InviteFormScreen } from '../../team/InviteFormScreen';
+import { TeamListScreen } from '../../team/TeamListScreen';
+import { TeamMemberScreen } from '../../team/TeamMemberScreen';
 import type { ScreenDefinition } from '../types';
 
 export type AccountParamList = {
   Settings: undefined;
+  ChangePassword: undefined;
+  CompanyForm: undefined;
   PrinterSettings: undefined;
   SyncStatus: undefined;
   TeamList: undefined;
+  TeamMember: { userId: string };
+  InviteForm: undefined;
+  InviteDetail: { invite: Invite };
 };
 
 export const accountScreens: ScreenDefinition<AccountParamList>[] = [
   { name: 'Settings', component: SettingsScreen },
+  { name: 'ChangePassword', component: ChangePasswordScreen },
+  { name: 'CompanyForm', component: CompanyFormScreen, isAdminOnly: true },
   { name: 'PrinterSettings', component: PrinterSettingsScreen },
   { name: 'SyncStatus', component: SyncStatusScreen },
+  { name: 'TeamList', component: TeamListScreen, isAdminOnly: true },
+  { name: 'TeamMember', component: TeamMemberScreen, isAdminOnly: true },
+  { name: 'InviteForm', component: InviteFormScreen, isAdminOnly: true },
+  { name: 'InviteDetail', component: InviteDetailScreen, isAdminOnly: true },
 ];
