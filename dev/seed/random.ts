@@ -1,0 +1,41 @@
+export interface Random {
+  /** From 0 up to but excluding 1. */
+  getFraction(): number;
+  /** Both bounds are included. */
+  getInteger(minimum: number, maximum: number): number;
+  getBoolean(probability: number): boolean;
+  pickItem<Item>(items: readonly Item[]): Item;
+}
+
+const MODULUS = 2_147_483_647;
+const MULTIPLIER = 48_271;
+
+/** Wraps around at the end of the list. */
+export function getItemAt<Item>(items: readonly Item[], index: number): Item {
+  const item = items[index % items.length];
+  if (item === undefined) {
+    throw new RangeError('items must not be empty');
+  }
+  return item;
+}
+
+/** The Park–Miller generator: the same positive seed gives the same sequence. */
+export function createRandom(seed: number): Random {
+  let state = (seed * MULTIPLIER) % MODULUS;
+
+  function getFraction(): number {
+    state = (state * MULTIPLIER) % MODULUS;
+    return state / MODULUS;
+  }
+
+  function getInteger(minimum: number, maximum: number): number {
+    return minimum + Math.floor(getFraction() * (maximum - minimum + 1));
+  }
+
+  return {
+    getFraction,
+    getInteger,
+    getBoolean: (probability) => getFraction() < probability,
+    pickItem: (items) => getItemAt(items, getInteger(0, items.length - 1)),
+  };
+}
