@@ -7,6 +7,8 @@ import type { Session } from '@carreta/mobile/services/session/session';
 import { unwrapResult } from './builders';
 import type { RouteScenario } from './routeScenario';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
 /** Starts the scenario's route on the seller's phone without syncing, and returns the run's id. */
 export async function startScenarioRun(
   { seller, routeId, truckId }: RouteScenario,
@@ -41,4 +43,10 @@ export function buildExpenseInput(
     photoId: null,
     ...overrides,
   };
+}
+
+/** The same phone on an earlier day, for arranging history. Sync through the original session. */
+export function backdateSession(session: Session, dayCount: number): Session {
+  const getTime = (): Date => new Date(session.runtime.getTime().getTime() - dayCount * DAY_MS);
+  return { ...session, runtime: { ...session.runtime, getTime } };
 }

@@ -1,20 +1,11 @@
-import { z } from 'zod';
 import { documentOriginSchema } from '../../models/document';
-import { expenseCategorySchema } from '../../models/expense';
-import { idSchema, noteSchema, positiveCentsSchema } from '../../models/primitives';
+import { expenseFieldsSchema } from '../../models/expense';
+import { idSchema } from '../../models/primitives';
 import { defineCommand } from '../command';
 import { buildDocumentHeader, verifyDocumentOrigin } from '../documentOrigin';
 
-const payloadSchema = z
-  .strictObject({
-    id: idSchema,
-    category: expenseCategorySchema,
-    amountCents: positiveCentsSchema,
-    paidFrom: z.enum(['route_cash', 'company']),
-    note: noteSchema.nullable(),
-    photoId: idSchema.nullable(),
-    origin: documentOriginSchema,
-  })
+const payloadSchema = expenseFieldsSchema
+  .extend({ id: idSchema, origin: documentOriginSchema })
   .refine(
     ({ origin }) => origin.truckId !== null || origin.routeId !== null,
     'origin needs a truckId or a routeId',

@@ -5,6 +5,7 @@ import { Section } from '../../components/layout/Section';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useOpenUrl } from '../../hooks/core/useOpenUrl';
+import { buildPhoneUrl } from '../../utils/phoneUrl';
 
 export function ContactSection({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation();
@@ -17,11 +18,7 @@ export function ContactSection({ customer }: { customer: Customer }): ReactNode 
     <Section title={t('customers.contact')}>
       <RowGroup>
         {phone !== null && (
-          <ListRow
-            icon="phone-outline"
-            title={phone}
-            onPress={() => openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`)}
-          />
+          <ListRow icon="phone-outline" title={phone} onPress={() => openUrl(buildPhoneUrl(phone))} />
         )}
         {email !== null && (
           <ListRow icon="email-outline" title={email} onPress={() => openUrl(`mailto:${email}`)} />

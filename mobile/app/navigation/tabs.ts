@@ -5,6 +5,7 @@ import type { IconName } from '../../components/text/Icon';
 import { CustomerListScreen } from '../customers/CustomerListScreen';
 import { InventoryScreen } from '../inventory/InventoryScreen';
 import { MoreScreen } from '../more/MoreScreen';
+import { TodayRouteScreen } from '../routeRuns/TodayRouteScreen';
 import { SellerTruckScreen } from '../trucks/SellerTruckScreen';
 import { TruckListScreen } from '../trucks/TruckListScreen';
 
@@ -16,6 +17,7 @@ interface TabDefinition {
 }
 
 export const TABS: readonly TabDefinition[] = [
+  { name: 'Route', component: TodayRouteScreen, icon: 'map-marker-path', roles: ['seller'] },
   {
     name: 'Customers',
     component: CustomerListScreen,

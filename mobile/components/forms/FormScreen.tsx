@@ -1,6 +1,6 @@
-import { useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useServices } from '../../context/ServicesContext';
+import { useFormSubmission } from '../../hooks/core/useFormSubmission';
 import { Button } from '../buttons/Button';
 import { DiscardGuard } from '../dialogs/DiscardGuard';
 import { Screen } from '../layout/Screen';
@@ -21,18 +21,8 @@ export function FormScreen<Values extends FieldValues, Output>(
   props: FormScreenProps<Values, Output>,
 ): ReactElement {
   const { form, submitLabel, summary, onSubmit, children, ...header } = props;
-  const { haptics } = useServices();
   const { isDirty } = useFormState({ control: form.control });
-  const isSavingRef = useRef(false);
-
-  async function submitForm(): Promise<void> {
-    isSavingRef.current = true;
-    try {
-      await form.handleSubmit(onSubmit, () => haptics.playFeedback('error'))();
-    } finally {
-      isSavingRef.current = false;
-    }
-  }
+  const { submitForm, isSavingRef } = useFormSubmission(form.handleSubmit, onSubmit);
 
   const footer = (
     <>

@@ -13,11 +13,22 @@ export interface AssignmentNames {
   sellerName: string | null;
 }
 
+type TableWithName = 'customers' | 'products' | 'routes' | 'trucks' | 'users' | 'warehouses';
+
+export async function findName(
+  reader: Reader,
+  table: TableWithName,
+  id: string | null,
+): Promise<string | null> {
+  const row = id === null ? null : await reader.findRow(table, id);
+  return row?.name ?? null;
+}
+
 type NameLookup = (id: string | null | undefined) => string | null;
 
-export async function loadNameLookup(
+async function loadNameLookup(
   reader: Reader,
-  table: 'customers' | 'products' | 'routes' | 'trucks' | 'users' | 'warehouses',
+  table: TableWithName,
   ids: readonly (string | null | undefined)[],
 ): Promise<NameLookup> {
   const rows = await reader.findRows(

@@ -1,15 +1,12 @@
 import { recordExpenseCommand } from '@carreta/domain/commands/expenses/recordExpense';
 import { voidExpenseCommand } from '@carreta/domain/commands/expenses/voidExpense';
-import type { Expense } from '@carreta/domain/models/expense';
+import type { Expense, ExpenseFields } from '@carreta/domain/models/expense';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
 import { findOpenRouteRun } from './documentOrigin';
 import { runTransaction, submitCommand } from '../commands/transaction';
 import type { Session } from '../session/session';
 
-export type ExpenseInput = Pick<
-  Expense,
-  'category' | 'amountCents' | 'paidFrom' | 'truckId' | 'routeId' | 'note' | 'photoId'
->;
+export type ExpenseInput = ExpenseFields & Pick<Expense, 'truckId' | 'routeId'>;
 
 type ExpenseResult = Result<string, { code: 'no_open_route_run' }>;
 

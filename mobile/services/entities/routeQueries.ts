@@ -3,7 +3,6 @@ import type { Customer } from '@carreta/domain/models/customer';
 import type { Route } from '@carreta/domain/models/route';
 import { indexById } from '@carreta/domain/rules/collections';
 import { addAssignmentNames, getAssignmentNames, type AssignmentNames } from './assignmentNames';
-import type { NamedRow } from './namedRows';
 import type { Session } from '../session/session';
 
 export type StopCustomer = Pick<Customer, 'id' | 'name' | 'address'>;
@@ -57,14 +56,4 @@ export async function getRouteWithStops({ reader }: Session, routeId: string): P
     ...(await getAssignmentNames(reader, route)),
     customers: await listRouteCustomers(reader, routeId),
   };
-}
-
-/** Any active user can work a route, administrators included. */
-export function listRouteAssignees({ reader }: Session): Promise<NamedRow[]> {
-  return reader
-    .selectFrom('users')
-    .select(['id', 'name'])
-    .where('deactivatedAt', 'is', null)
-    .orderBy('name')
-    .execute();
 }

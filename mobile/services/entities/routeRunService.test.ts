@@ -4,6 +4,7 @@ import { test } from '@carreta/dev/testing/fixtures';
 import { pushRawCommand } from '@carreta/dev/testing/rawCommands';
 import { startScenarioRun } from '@carreta/dev/testing/routeRuns';
 import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
+import { listReviewKinds } from '@carreta/dev/testing/salesActions';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createCustomer, updateCustomer } from './customerService';
@@ -13,10 +14,6 @@ import { listRunStops } from './stopQueries';
 
 async function listStops(session, routeRunId) {
   return listRunStops(session.reader, await session.reader.getRow('routeRuns', routeRunId));
-}
-
-function listReviewKinds(admin) {
-  return admin.reader.selectFrom('reviewItems').select('kind').execute();
 }
 
 function buildSkip(routeRunId, customerId) {
@@ -106,7 +103,7 @@ test('flags a run on a route that was reassigned before sync', async ({ server }
 
   await synchronizeSessions(admin, seller, admin);
 
-  expect(await listReviewKinds(admin)).toEqual([{ kind: 'reassigned_route' }]);
+  expect(await listReviewKinds(admin)).toEqual(['reassigned_route']);
 });
 
 test("flags a run on another seller's truck", async ({ server }) => {
@@ -122,7 +119,7 @@ test("flags a run on another seller's truck", async ({ server }) => {
   });
   await synchronizeSessions(admin);
 
-  expect(await listReviewKinds(admin)).toEqual([{ kind: 'reassigned_truck' }]);
+  expect(await listReviewKinds(admin)).toEqual(['reassigned_truck']);
 });
 
 test("rejects a visit on another seller's run", async ({ server }) => {

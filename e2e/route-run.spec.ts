@@ -1,0 +1,130 @@
+import { synchronizeSessions } from '@carreta/dev/testing/accounts';
+import { backdateSession, closeBalancedRun, startScenarioRun } from '@carreta/dev/testing/routeRuns';
+import { createRouteScenario, getStockUnits } from '@carreta/dev/testing/routeScenario';
+import { createCreditOverride } from '@carreta/mobile/services/entities/creditOverrideService';
+import { updateRoute } from '@carreta/mobile/services/entities/routeService';
+import { expect, test } from './support/fixtures';
+
+const CUSTOMER_NAME = 'Pulpería La Esquina';
+
+async function signInWithOpenRun(phone, server) {
+  const scenario = await createRouteScenario(server);
+  await startScenarioRun(scenario, { openingCashCents: 20_000_00 });
+  await synchronizeSessions(scenario.seller);
+  await phone.signIn(scenario.seller.email);
+}
+
+test('an administrator starts their own route', async ({ phone, server }) => {
+  const { admin, routeId } = await createRouteScenario(server);
+  await updateRoute(admin, routeId, { sellerId: admin.userId });
+  await synchronizeSessions(admin);
+  await phone.signIn(admin.email);
+  await phone.openMenuEntry('TodayRoute');
+
+  await phone.pressButton('Start route');
+  await phone.pressButton('Confirm load and start');
+
+  await expect(phone.getText('Next · stop 1')).toBeVisible();
+});
+
+test("runs another weekday's route on a day without one", async ({ phone, server }) => {
+  const { admin, seller, routeId } = await createRouteScenario(server);
+  await updateRoute(admin, routeId, { weekdays: '' });
+  await synchronizeSessions(admin);
+  await phone.signIn(seller.email);
+
+  await phone.pressButton('Choose a route');
+  await phone.pressRow('Heredia Centro');
+  await phone.pressButton('Confirm load and start');
+
+  await expect(phone.getText('0 of 1')).toBeVisible();
+});
+
+test('expects the reported load at closing', async ({ phone, server }) => {
+  await phone.signIn((await createRouteScenario(server, { truckUnits: 20 })).seller.email);
+
+  await phone.pressButton('Start route');
+  await phone.pressButton('Report a difference');
+  await phone.pressButton('Remove one Agua Volcán 600 ml');
+  await phone.pressButton('Start with 1 difference');
+  await phone.pressRow('Close day');
+  await phone.pressButton('Continue');
+
+  await expect(phone.getText('Expected 19 units')).toBeVisible();
+});
+
+test('records a visit without a sale with its reason', async ({ phone, server }) => {
+  await signInWithOpenRun(phone, server);
+
+  await phone.pressButton('Start visit');
+  await phone.pressRow('No sale');
+  await phone.chooseOption('Still has stock');
+
+  await expect(phone.getRow(CUSTOMER_NAME)).toContainText('Still has stock');
+});
+
+test('asks to close a day left open before starting the next', async ({ phone, server }) => {
+  const scenario = await createRouteScenario(server);
+  await startScenarioRun({ ...scenario, seller: backdateSession(scenario.seller, 1) });
+  await synchronizeSessions(scenario.seller);
+
+  await phone.signIn(scenario.seller.email);
+
+  await expect(phone.getButton('Close the day')).toBeVisible();
+  await expect(phone.getButton('Start route')).toBeHidden();
+});
+
+test('keeps the closing counts after a restart', async ({ phone, server }) => {
+  await signInWithOpenRun(phone, server);
+  await phone.pressRow('Close day');
+  await phone.pressButton('Continue');
+  await phone.pressButton('Remove one Agua Volcán 600 ml');
+  await phone.pressButton('Continue');
+  await phone.fillField('Cash counted', '19100');
+  await phone.goBack();
+  await phone.goBack();
+  await phone.goBack();
+  await phone.syncNow();
+
+  await phone.launchApp();
+  await phone.pressRow('Close day');
+  await phone.pressButton('Continue');
+
+  await expect(phone.getText('1 missing')).toBeVisible();
+  await phone.pressButton('Continue');
+  await expect(phone.getText('₡900.00 short')).toBeVisible();
+});
+
+test('approving a closing adjusts the stock of the truck', async ({ phone, server }) => {
+  const scenario = await createRouteScenario(server, { truckUnits: 20 });
+  const { admin, seller, productId, truckId } = scenario;
+  await closeBalancedRun(seller, await startScenarioRun(scenario), {
+    countedQuantities: { [productId]: 18_000 },
+  });
+  await synchronizeSessions(seller);
+  await phone.signIn(admin.email);
+  await phone.openMenuEntry('SettlementList');
+
+  await phone.pressRow('Awaiting approval');
+  await phone.pressButton('Approve closing');
+  await phone.pressButton('Approve');
+
+  await expect(async () => {
+    await synchronizeSessions(seller);
+    expect(await getStockUnits(seller, truckId, productId)).toBe(18);
+  }).toPass();
+});
+
+test("grants a seller's credit request from the review list", async ({ phone, server }) => {
+  const { admin, seller, customerId } = await createRouteScenario(server);
+  await createCreditOverride(seller, { customerId, amountCents: 50_00, reason: 'Town fair' });
+  await synchronizeSessions(seller);
+  await phone.signIn(admin.email);
+  await phone.openMenuEntry('ReviewList');
+
+  await phone.pressButton('Approve');
+  await expect(phone.getText('All clear')).toBeVisible();
+  await phone.chooseOption('Reviewed');
+
+  await expect(phone.getText('Approved by Ana Rojas')).toBeVisible();
+});

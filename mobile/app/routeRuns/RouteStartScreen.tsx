@@ -1,0 +1,137 @@
+import { centsSchema, idSchema } from '@carreta/domain/models/primitives';
+import type { CountedQuantities } from '@carreta/domain/rules/stockCounts';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { formatAssignment } from './formatAssignment';
+import { StockCountList } from './StockCountList';
+import { Button, type ButtonAction } from '../../components/buttons/Button';
+import { DiscardGuard } from '../../components/dialogs/DiscardGuard';
+import { AmountField } from '../../components/forms/AmountField';
+import { SelectField } from '../../components/forms/Select';
+import { QueryScreen, QueryView } from '../../components/layout/QueryView';
+import { Screen } from '../../components/layout/Screen';
+import { SectionHeader } from '../../components/layout/Section';
+import { EmptyState } from '../../components/lists/EmptyState';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useProfile } from '../../context/SessionContext';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useFormSubmission } from '../../hooks/core/useFormSubmission';
+import { useZodForm } from '../../hooks/core/useZodForm';
+import {
+  useCountableProducts,
+  useRouteStartOptions,
+  useStartRouteRun,
+} from '../../hooks/routeRuns/useRouteRuns';
+import type { RouteStartOptions } from '../../services/entities/routeDayQueries';
+import { centsInput, defaultToZero } from '../../utils/formSchemas';
+import type { ScreenProps } from '../navigation/types';
+
+const startFormSchema = z.object({
+  truckId: idSchema,
+  openingCashCents: defaultToZero(centsInput.pipe(centsSchema)),
+});
+
+interface RouteStartFormProps {
+  options: RouteStartOptions;
+  defaultTruckId: string;
+}
+
+function RouteStartForm({ options: { route, trucks }, defaultTruckId }: RouteStartFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { showSuccess, showError } = useFeedback();
+  const navigation = useAppNavigation();
+  const startRouteRun = useStartRouteRun();
+  const { control, handleSubmit, formState } = useZodForm(startFormSchema, {
+    truckId: defaultTruckId,
+    openingCashCents: '',
+  });
+  const productsQuery = useCountableProducts(useWatch({ control, name: 'truckId' }));
+  // Null until the seller reports a difference.
+  const [countedQuantities, setCountedQuantities] = useState<CountedQuantities | null>(null);
+  const differenceCount = Object.keys(countedQuantities ?? {}).length;
+  const { submitForm, isSavingRef } = useFormSubmission(handleSubmit, async (values) => {
+    const result = await startRouteRun({
+      ...values,
+      routeId: route?.id ?? null,
+      countedQuantities: countedQuantities ?? {},
+    });
+    navigation.goBack();
+    if (result.ok) {
+      showSuccess(t('routeRuns.start.started'));
+    } else {
+      showError(t('routeRuns.start.alreadyOpen'));
+    }
+  });
+
+  const countAction: ButtonAction = countedQuantities
+    ? { label: t('routeRuns.start.discardCount'), onPress: () => setCountedQuantities(null) }
+    : { label: t('routeRuns.start.reportDifference'), onPress: () => setCountedQuantities({}) };
+  const header = (
+    <>
+      <AmountField control={control} name="openingCashCents" label={t('settlements.cash.opening')} />
+      {trucks.length > 1 && (
+        <SelectField
+          control={control}
+          name="truckId"
+          label={t('common.fields.truck')}
+          options={trucks.map((truck) => ({ value: truck.id, label: truck.name }))}
+          onChange={() => setCountedQuantities(null)}
+        />
+      )}
+      <SectionHeader title={t('routeRuns.start.load')} action={countAction} />
+    </>
+  );
+  const submitLabel =
+    differenceCount === 0
+      ? t('routeRuns.start.submit')
+      : t('routeRuns.start.submitWithDifferences', { count: differenceCount });
+  return (
+    <Screen
+      title={t('routeRuns.start.title')}
+      subtitle={formatAssignment(t, {
+        routeName: route?.name ?? null,
+        truckName: trucks.length === 1 ? trucks[0]?.name : null,
+      })}
+      footer={<Button label={submitLabel} onPress={submitForm} />}
+    >
+      <QueryView query={productsQuery}>
+        {(products) => (
+          <StockCountList
+            products={products}
+            countedQuantities={countedQuantities ?? {}}
+            isReadOnly={!countedQuantities}
+            header={header}
+            onChange={setCountedQuantities}
+          />
+        )}
+      </QueryView>
+      <DiscardGuard hasUnsavedInput={formState.isDirty || differenceCount > 0} isSavingRef={isSavingRef} />
+    </Screen>
+  );
+}
+
+export function RouteStartScreen({ route }: ScreenProps<'RouteStart'>): ReactElement {
+  const { t } = useTranslation();
+  const { isAdmin } = useProfile();
+  return (
+    <QueryScreen title={t('routeRuns.start.title')} query={useRouteStartOptions(route.params.routeId)}>
+      {(options) =>
+        options.defaultTruckId === null ? (
+          <Screen title={t('routeRuns.start.title')}>
+            <EmptyState
+              icon="truck-outline"
+              title={t('routeRuns.start.noTruckTitle')}
+              message={
+                isAdmin ? t('routeRuns.start.noTruckAdminMessage') : t('routeRuns.start.noTruckSellerMessage')
+              }
+            />
+          </Screen>
+        ) : (
+          <RouteStartForm options={options} defaultTruckId={options.defaultTruckId} />
+        )
+      }
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,146 @@
+import type { RouteSettlement } from '@carreta/domain/models/routeSettlement';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ClosedDayCard } from './ClosedDayCard';
+import { OpenRunView } from './OpenRunView';
+import { RouteChoiceSheet } from './RouteChoiceSheet';
+import { RouteHeader } from './RouteHeader';
+import { StopRow } from './StopRow';
+import { Button } from '../../components/buttons/Button';
+import { QueryView } from '../../components/layout/QueryView';
+import { ScreenFrame } from '../../components/layout/Screen';
+import { SectionHeader } from '../../components/layout/Section';
+import { EmptyState } from '../../components/lists/EmptyState';
+import { ListRow } from '../../components/lists/ListRow';
+import { RowGroup } from '../../components/lists/RowGroup';
+import { VirtualList } from '../../components/lists/VirtualList';
+import { useProfile } from '../../context/SessionContext';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useRouteDay } from '../../hooks/routeRuns/useRouteRuns';
+import type { RouteDay } from '../../services/entities/routeDayQueries';
+
+interface DayViewProps {
+  day: RouteDay;
+  onChooseRoute(): void;
+}
+
+function NoRouteView({ day, onChooseRoute }: DayViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { isAdmin } = useProfile();
+  const navigation = useAppNavigation();
+  const hasRoutes = day.availableRoutes.length > 0;
+  const addRouteAction = isAdmin
+    ? { label: t('routes.add'), onPress: (): void => navigation.navigate('RouteForm', {}) }
+    : undefined;
+  return (
+    <ScreenFrame>
+      <RouteHeader day={day} />
+      <EmptyState
+        icon="calendar-blank-outline"
+        title={t('routeRuns.noRouteTitle')}
+        message={hasRoutes ? t('routeRuns.noRouteTodayMessage') : t('routeRuns.noRoutesMessage')}
+        action={hasRoutes ? { label: t('routeRuns.chooseRoute'), onPress: onChooseRoute } : addRouteAction}
+        secondaryAction={{
+          label: t('routeRuns.workWithoutRoute'),
+          onPress: () => navigation.navigate('RouteStart', { routeId: null }),
+        }}
+      />
+    </ScreenFrame>
+  );
+}
+
+function PlannedDayView({ day, routeId, onChooseRoute }: DayViewProps & { routeId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <ScreenFrame
+      footer={
+        <Button
+          icon="play"
+          label={t('routeRuns.start.title')}
+          onPress={() => navigation.navigate('RouteStart', { routeId })}
+        />
+      }
+    >
+      <RouteHeader day={day} />
+      <VirtualList
+        items={day.stops}
+        header={
+          <SectionHeader
+            title={t('routeRuns.plannedStops')}
+            action={{ label: t('routeRuns.changeRoute'), onPress: onChooseRoute }}
+          />
+        }
+        renderItem={(stop) => <StopRow stop={stop} />}
+        emptyState={
+          <EmptyState
+            icon="map-marker-plus-outline"
+            title={t('routeRuns.noStopsTitle')}
+            message={t('routeRuns.noPlannedStopsMessage')}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+function ClosedDayView({
+  day,
+  settlement,
+  onChooseRoute,
+}: DayViewProps & { settlement: RouteSettlement }): ReactElement {
+  const { t } = useTranslation();
+  const header = (
+    <>
+      <ClosedDayCard settlement={settlement} />
+      <RowGroup>
+        <ListRow icon="map-marker-path" title={t('routeRuns.startAnotherRoute')} onPress={onChooseRoute} />
+      </RowGroup>
+      {day.stops.length > 0 && <SectionHeader title={t('routeRuns.allStops')} />}
+    </>
+  );
+  return (
+    <ScreenFrame>
+      <RouteHeader day={day} />
+      <VirtualList
+        items={day.stops}
+        header={header}
+        renderItem={(stop) => <StopRow stop={stop} />}
+        emptyState={null}
+      />
+    </ScreenFrame>
+  );
+}
+
+function DayView(props: DayViewProps): ReactElement {
+  const { run, settlement, route } = props.day;
+  if (settlement) {
+    return <ClosedDayView {...props} settlement={settlement} />;
+  }
+  if (run) {
+    return <OpenRunView day={props.day} run={run} />;
+  }
+  return route ? <PlannedDayView {...props} routeId={route.id} /> : <NoRouteView {...props} />;
+}
+
+/** The seller's Route tab. Administrators open it from the stack as TodayRoute. */
+export function TodayRouteScreen(): ReactElement {
+  const query = useRouteDay();
+  const [isChoosingRoute, setIsChoosingRoute] = useState(false);
+  if (!query.isSuccess) {
+    return (
+      <ScreenFrame>
+        <RouteHeader />
+        <QueryView query={query}>{() => null}</QueryView>
+      </ScreenFrame>
+    );
+  }
+  return (
+    <>
+      <DayView day={query.data} onChooseRoute={() => setIsChoosingRoute(true)} />
+      {isChoosingRoute && (
+        <RouteChoiceSheet routes={query.data.availableRoutes} onClose={() => setIsChoosingRoute(false)} />
+      )}
+    </>
+  );
+}

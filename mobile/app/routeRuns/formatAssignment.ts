@@ -1,0 +1,7 @@
+import type { TFunction } from 'i18next';
+import type { AssignmentNames } from '../../services/entities/assignmentNames';
+
+/** Heredia Centro · Truck A */
+export function formatAssignment(t: TFunction, { routeName, truckName }: Partial<AssignmentNames>): string {
+  return [routeName ?? t('routeRuns.withoutRoute'), truckName].filter(Boolean).join(' · ');
+}

@@ -1,0 +1,136 @@
+import { pickChangedFields } from '@carreta/domain/commands/fieldChanges';
+import { indexById } from '@carreta/domain/rules/collections';
+import { buildStopChanges } from '@carreta/domain/rules/stopOrder';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StopListEditor } from './StopListEditor';
+import { WeekdayPicker } from './WeekdayPicker';
+import { Button } from '../../components/buttons/Button';
+import { DiscardGuard } from '../../components/dialogs/DiscardGuard';
+import { FieldRow } from '../../components/forms/FieldFrame';
+import { SelectField } from '../../components/forms/Select';
+import { TextField } from '../../components/forms/TextField';
+import { QueryScreen } from '../../components/layout/QueryView';
+import { Screen } from '../../components/layout/Screen';
+import { Section, SectionHeader } from '../../components/layout/Section';
+import { useFeedback } from '../../context/FeedbackContext';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useFormSubmission } from '../../hooks/core/useFormSubmission';
+import { useNamedRowOptions, useUserOptions } from '../../hooks/core/useNamedRows';
+import { useZodForm } from '../../hooks/core/useZodForm';
+import {
+  buildRouteFormValues,
+  routeFormSchema,
+  type RouteFormOutput,
+} from '../../hooks/routes/routeFormSchema';
+import { useCreateRoute, useOptionalRoute, useUpdateRoute } from '../../hooks/routes/useRoutes';
+import type { RouteWithStops, StopCustomer } from '../../services/entities/routeQueries';
+import type { ScreenProps } from '../navigation/types';
+
+interface RouteFormProps {
+  route: RouteWithStops | null;
+  /** The latest selection that RouteCustomerPicker returned. */
+  addedCustomers: StopCustomer[] | undefined;
+}
+
+function RouteForm({ route, addedCustomers }: RouteFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { showSuccess } = useFeedback();
+  const navigation = useAppNavigation();
+  const createRoute = useCreateRoute();
+  const updateRoute = useUpdateRoute();
+  const truckOptions = useNamedRowOptions('trucks');
+  const sellerOptions = useUserOptions();
+  // Changes are measured against the route that the form opened with, not one that a sync delivers meanwhile.
+  const [original] = useState(route);
+  const { control, handleSubmit, formState, getValues, setValue } = useZodForm(
+    routeFormSchema,
+    buildRouteFormValues(original),
+  );
+  const [weekdays, customers] = useWatch({ control, name: ['weekdays', 'customers'] });
+
+  useEffect(() => {
+    if (addedCustomers) {
+      const customersById = indexById([...getValues('customers'), ...addedCustomers]);
+      setValue('customers', [...customersById.values()], { shouldDirty: true });
+    }
+  }, [addedCustomers, getValues, setValue]);
+
+  async function saveRoute({ customers: stops, ...fields }: RouteFormOutput): Promise<void> {
+    const customerIds = stops.map((stop) => stop.id);
+    if (original) {
+      const originalIds = original.customers.map((customer) => customer.id);
+      await updateRoute(
+        original.id,
+        pickChangedFields(original, fields),
+        buildStopChanges(originalIds, customerIds),
+      );
+      navigation.goBack();
+    } else {
+      navigation.replace('RouteDetail', { routeId: await createRoute(fields, customerIds) });
+    }
+    showSuccess(t('routes.form.saved'));
+  }
+
+  function openCustomerPicker(): void {
+    navigation.navigate('RouteCustomerPicker', {
+      existingCustomerIds: customers.map((customer) => customer.id),
+    });
+  }
+
+  const { submitForm, isSavingRef } = useFormSubmission(handleSubmit, saveRoute);
+  const header = (
+    <>
+      <TextField control={control} name="name" label={t('common.fields.name')} autoCapitalize="words" />
+      <FieldRow>
+        <SelectField
+          control={control}
+          name="sellerId"
+          label={t('common.fields.seller')}
+          options={[{ value: '', label: t('routes.noSeller') }, ...sellerOptions]}
+          isFlexible
+        />
+        <SelectField
+          control={control}
+          name="truckId"
+          label={t('common.fields.truck')}
+          options={[{ value: '', label: t('routes.noTruck') }, ...truckOptions]}
+          isFlexible
+        />
+      </FieldRow>
+      <Section title={t('routes.form.weekdays')}>
+        <WeekdayPicker
+          value={weekdays}
+          onChange={(value) => setValue('weekdays', value, { shouldDirty: true })}
+        />
+      </Section>
+      <SectionHeader
+        title={t('routes.stopCount', { count: customers.length })}
+        action={{ label: t('routes.form.addCustomers'), icon: 'plus', onPress: openCustomerPicker }}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={original ? t('routes.form.editTitle') : t('routes.form.newTitle')}
+      footer={<Button label={t('routes.form.submit')} onPress={submitForm} />}
+    >
+      <StopListEditor
+        customers={customers}
+        header={header}
+        onChange={(value) => setValue('customers', value, { shouldDirty: true })}
+      />
+      <DiscardGuard hasUnsavedInput={formState.isDirty} isSavingRef={isSavingRef} />
+    </Screen>
+  );
+}
+
+export function RouteFormScreen({ route: { params } }: ScreenProps<'RouteForm'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen title={t('common.fields.route')} query={useOptionalRoute(params.routeId)}>
+      {(route) => <RouteForm route={route} addedCustomers={params.addedCustomers} />}
+    </QueryScreen>
+  );
+}

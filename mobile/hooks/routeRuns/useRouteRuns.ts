@@ -1,0 +1,41 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useProfile } from '../../context/SessionContext';
+import {
+  getRouteDay,
+  getRouteStartOptions,
+  type RouteDay,
+  type RouteStartOptions,
+} from '../../services/entities/routeDayQueries';
+import { recordVisit, startRouteRun } from '../../services/entities/routeRunService';
+import { listCountableProducts, type CountableProduct } from '../../services/entities/stockCountQueries';
+import { getVisitOverview, type VisitOverview } from '../../services/entities/visitQueries';
+import { useLocalQuery } from '../core/useLocalQuery';
+import { useSessionAction, type SessionAction } from '../core/useSessionAction';
+
+export function useRouteDay(): UseQueryResult<RouteDay> {
+  const { today } = useProfile();
+  return useLocalQuery(['routeDay', today], (session) => getRouteDay(session, today));
+}
+
+export function useVisitOverview(customerId: string): UseQueryResult<VisitOverview> {
+  const { today } = useProfile();
+  return useLocalQuery(['visitOverview', customerId, today], (session) =>
+    getVisitOverview(session, customerId, today),
+  );
+}
+
+export function useRouteStartOptions(routeId: string | null): UseQueryResult<RouteStartOptions> {
+  return useLocalQuery(['routeStartOptions', routeId], (session) => getRouteStartOptions(session, routeId));
+}
+
+export function useCountableProducts(truckId: string): UseQueryResult<CountableProduct[]> {
+  return useLocalQuery(['countableProducts', truckId], (session) => listCountableProducts(session, truckId));
+}
+
+export function useStartRouteRun(): SessionAction<typeof startRouteRun> {
+  return useSessionAction(startRouteRun);
+}
+
+export function useRecordVisit(): SessionAction<typeof recordVisit> {
+  return useSessionAction(recordVisit);
+}

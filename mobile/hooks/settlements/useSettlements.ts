@@ -1,0 +1,36 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import {
+  getSettlementDetails,
+  getSettlementPreview,
+  listSettlements,
+  type SettlementDetails,
+  type SettlementListItem,
+  type SettlementPreview,
+} from '../../services/entities/settlementQueries';
+import { approveSettlement, closeRouteRun } from '../../services/entities/settlementService';
+import { useLocalQuery, usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
+import { useSessionAction, type SessionAction } from '../core/useSessionAction';
+
+export function useSettlementList(): PagedQuery<SettlementListItem> {
+  return usePagedQuery(['settlements'], listSettlements);
+}
+
+export function useSettlementDetails(settlementId: string): UseQueryResult<SettlementDetails> {
+  return useLocalQuery(['settlement', settlementId], (session) =>
+    getSettlementDetails(session, settlementId),
+  );
+}
+
+export function useSettlementPreview(routeRunId: string): UseQueryResult<SettlementPreview> {
+  return useLocalQuery(['settlementPreview', routeRunId], (session) =>
+    getSettlementPreview(session, routeRunId),
+  );
+}
+
+export function useCloseRouteRun(): SessionAction<typeof closeRouteRun> {
+  return useSessionAction(closeRouteRun);
+}
+
+export function useApproveSettlement(): SessionAction<typeof approveSettlement> {
+  return useSessionAction(approveSettlement);
+}

@@ -1,0 +1,3 @@
+export function buildPhoneUrl(phone: string): string {
+  return `tel:${phone.replace(/[^\d+]/g, '')}`;
+}
