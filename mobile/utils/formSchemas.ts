@@ -46,3 +46,8 @@ export function allowEmpty<Output, Input extends string>(
 export function defaultToZero<Output>(schema: z.ZodType<Output, string>): z.ZodType<Output, string> {
   return z.preprocess((text: string) => (text.trim() === '' ? '0' : text), schema);
 }
+
+/** For a live preview of an amount that is still being typed. */
+export function parseCentsOrZero(text: string): number {
+  return centsInput.safeParse(text).data ?? 0;
+}

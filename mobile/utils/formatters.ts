@@ -8,7 +8,7 @@ import {
   type Quantity,
 } from '@carreta/domain/models/primitives';
 import { getBusinessDate } from '@carreta/domain/rules/dates';
-import { roundToCents } from '@carreta/domain/rules/money';
+import { convertCentsToDecimal, roundToCents } from '@carreta/domain/rules/money';
 import dayjs from 'dayjs';
 import 'dayjs/locale/es';
 
@@ -36,6 +36,7 @@ export interface Formatters {
   formatPercent(percent: Decimal | number): string;
   /** A decimal as the text of an input field, which parseDecimalInput reads back unchanged. */
   formatInput(value: Decimal): string;
+  formatCentsInput(cents: number): string;
   /** 12 Jan, with the year when it is not the current one. */
   formatDate(date: BusinessDate): string;
   /** 12 Jan 2027 */
@@ -64,6 +65,12 @@ function createFormatters({ language, currency, timeZone, today }: FormatSetting
       .format(dayjs(date).isSame(today, 'year') ? 'D MMM' : 'D MMM YYYY');
   }
 
+  function formatInput(value: Decimal): string {
+    // A fourth decimal keeps three decimals from reading as a thousands group.
+    const text = value.replace(/\.0+$/, '').replace(/\.\d{3}$/, '$&0');
+    return language === 'es' ? text.replace('.', ',') : text;
+  }
+
   function formatTime(instant: Instant): string {
     return timeFormat.format(new Date(instant));
   }
@@ -80,11 +87,8 @@ function createFormatters({ language, currency, timeZone, today }: FormatSetting
     formatQuantity: (quantity) => numberFormat.format(quantity / QUANTITY_SCALE).replace('-', '−'),
     formatNumber: (value) => numberFormat.format(value),
     formatPercent: (percent) => `${numberFormat.format(Number(percent))}%`,
-    formatInput(value) {
-      // A fourth decimal keeps three decimals from reading as a thousands group.
-      const text = value.replace(/\.0+$/, '').replace(/\.\d{3}$/, '$&0');
-      return language === 'es' ? text.replace('.', ',') : text;
-    },
+    formatInput,
+    formatCentsInput: (cents) => formatInput(convertCentsToDecimal(cents)),
     formatLongDate(date) {
       const text = dayjs(date).locale(language).format(LONG_DATE_PATTERNS[language]);
       return text.charAt(0).toUpperCase() + text.slice(1);

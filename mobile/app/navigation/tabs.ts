@@ -4,6 +4,7 @@ import type { TabName } from './types';
 import type { IconName } from '../../components/text/Icon';
 import { CustomerListScreen } from '../customers/CustomerListScreen';
 import { InventoryScreen } from '../inventory/InventoryScreen';
+import { InvoiceListScreen } from '../invoices/InvoiceListScreen';
 import { MoreScreen } from '../more/MoreScreen';
 import { TodayRouteScreen } from '../routeRuns/TodayRouteScreen';
 import { SellerTruckScreen } from '../trucks/SellerTruckScreen';
@@ -27,5 +28,6 @@ export const TABS: readonly TabDefinition[] = [
   { name: 'Inventory', component: InventoryScreen, icon: 'package-variant-closed', roles: ['admin'] },
   { name: 'Trucks', component: TruckListScreen, icon: 'truck-outline', roles: ['admin'] },
   { name: 'Truck', component: SellerTruckScreen, icon: 'truck-outline', roles: ['seller'] },
+  { name: 'Sales', component: InvoiceListScreen, icon: 'receipt-text-outline', roles: ['seller'] },
   { name: 'More', component: MoreScreen, icon: 'menu', roles: ['admin', 'seller'] },
 ];

@@ -10,6 +10,9 @@ import { ScrollContent } from '../layout/ScrollContent';
 interface FormScreenProps<Values extends FieldValues, Output> extends HeaderProps, PropsWithChildren {
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
+  isSubmitDisabled?: boolean;
+  /** By default, any changed value counts as unsaved input. */
+  hasUnsavedInput?: boolean;
   /** Shown in the footer, above the button. */
   summary?: ReactNode;
   /** Receives valid values. It may close the screen, or report a refusal with form.setError. */
@@ -20,20 +23,21 @@ interface FormScreenProps<Values extends FieldValues, Output> extends HeaderProp
 export function FormScreen<Values extends FieldValues, Output>(
   props: FormScreenProps<Values, Output>,
 ): ReactElement {
-  const { form, submitLabel, summary, onSubmit, children, ...header } = props;
+  const { form, submitLabel, isSubmitDisabled, hasUnsavedInput, summary, onSubmit, children, ...header } =
+    props;
   const { isDirty } = useFormState({ control: form.control });
   const { submitForm, isSavingRef } = useFormSubmission(form.handleSubmit, onSubmit);
 
   const footer = (
     <>
       {summary}
-      <Button label={submitLabel} onPress={submitForm} />
+      <Button label={submitLabel} isDisabled={isSubmitDisabled} onPress={submitForm} />
     </>
   );
   return (
     <Screen {...header} footer={footer}>
       <ScrollContent>{children}</ScrollContent>
-      <DiscardGuard hasUnsavedInput={isDirty} isSavingRef={isSavingRef} />
+      <DiscardGuard hasUnsavedInput={hasUnsavedInput ?? isDirty} isSavingRef={isSavingRef} />
     </Screen>
   );
 }

@@ -1,0 +1,35 @@
+import type { CreditNote } from '@carreta/domain/models/creditNote';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/layout/Screen';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useCreditNoteList } from '../../hooks/salesDocuments/useSalesDocuments';
+import type { DocumentFilter } from '../../services/entities/salesListQueries';
+import { DocumentList, NO_DOCUMENT_FILTER } from '../salesDocuments/DocumentList';
+
+const STATUS_FILTERS: CreditNote['status'][] = ['open', 'applied', 'voided'];
+
+export function CreditNoteListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [filter, setFilter] = useState<DocumentFilter<CreditNote['status']>>(NO_DOCUMENT_FILTER);
+  return (
+    <Screen title={t('navigation.menu.CreditNoteList')}>
+      <DocumentList
+        list={useCreditNoteList(filter)}
+        filter={filter}
+        onFilterChange={setFilter}
+        statusOptions={STATUS_FILTERS.map((value) => ({ value, label: t(`returns.filters.${value}`) }))}
+        emptyState={{
+          icon: 'keyboard-return',
+          title: t('returns.emptyTitle'),
+          message: t('returns.emptyMessage'),
+        }}
+        addAction={{
+          label: t('orders.start.return'),
+          onPress: () => navigation.navigate('CustomerPicker', { purpose: 'return' }),
+        }}
+      />
+    </Screen>
+  );
+}

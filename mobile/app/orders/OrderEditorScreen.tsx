@@ -1,0 +1,119 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EditorFooter } from './EditorFooter';
+import { EmptyTruckState, NoProductsState, NoTruckState, TruckChooser } from './EditorStates';
+import { ProductPicker } from './ProductPicker';
+import { IconButton } from '../../components/buttons/IconButton';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
+import { QueryScreen } from '../../components/layout/QueryView';
+import { Screen } from '../../components/layout/Screen';
+import { useDraftLineCount, useDraftStore, type DraftStore } from '../../hooks/orders/useDraftStore';
+import { useOrderEditorData } from '../../hooks/orders/useOrders';
+import type { OrderTarget } from '../../services/entities/orderDrafts';
+import type { OrderEditorData } from '../../services/entities/orderEditorQueries';
+import type { ScreenProps } from '../navigation/types';
+
+function useEditorTitle({ kind, preorderId }: OrderTarget): string {
+  const { t } = useTranslation();
+  return preorderId ? t(`orders.editor.fromPreorder.${kind}`) : t(`orders.start.${kind}`);
+}
+
+function DiscardDraftButton({ store, data }: { store: DraftStore; data: OrderEditorData }): ReactNode {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (useDraftLineCount(store) === 0) {
+    return null;
+  }
+
+  function discardDraft(): void {
+    setIsConfirming(false);
+    store.setValue(data.originalLines);
+  }
+
+  return (
+    <>
+      <IconButton icon="restart" label={t('orders.editor.startOver')} onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('orders.editor.startOverTitle')}
+          message={data.preorder ? t('orders.editor.restoreMessage') : t('orders.editor.clearMessage')}
+          confirmLabel={t('orders.editor.startOver')}
+          isDestructive
+          onConfirm={discardDraft}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface OrderEditorProps {
+  data: OrderEditorData;
+  /** Null asks for the truck again. */
+  onPickTruck(truckId: string | null): void;
+}
+
+/** What the user must resolve before there is anything to sell, or null. */
+function renderPrecondition({ data, onPickTruck }: OrderEditorProps): ReactNode {
+  const { target, truckId, selectableTrucks, products, stock, initialLines } = data;
+  if (products.length === 0) {
+    return <NoProductsState />;
+  }
+  if (target.kind === 'preorder') {
+    return null;
+  }
+  if (truckId === null) {
+    return selectableTrucks.length > 0 ? (
+      <TruckChooser trucks={selectableTrucks} onSelect={onPickTruck} />
+    ) : (
+      <NoTruckState />
+    );
+  }
+  const hasStock = products.some((product) => (stock?.get(product.id) ?? 0) > 0);
+  return hasStock || initialLines.length > 0 ? null : <EmptyTruckState truckId={truckId} />;
+}
+
+function OrderEditor(props: OrderEditorProps): ReactElement {
+  const { data, onPickTruck } = props;
+  const { t } = useTranslation();
+  const store = useDraftStore(data);
+  const precondition = renderPrecondition(props);
+  const pickedTruck = data.selectableTrucks.find((truck) => truck.id === data.truckId);
+  const actions = (
+    <>
+      {pickedTruck && (
+        <IconButton
+          icon="truck-outline"
+          label={t('orders.editor.changeTruck')}
+          onPress={() => onPickTruck(null)}
+        />
+      )}
+      <DiscardDraftButton store={store} data={data} />
+    </>
+  );
+  return (
+    <Screen
+      title={useEditorTitle(data.target)}
+      subtitle={[data.customer?.name ?? t('common.walkInCustomer'), pickedTruck?.name]
+        .filter(Boolean)
+        .join(' · ')}
+      actions={actions}
+      footer={!precondition && <EditorFooter store={store} data={data} />}
+    >
+      {precondition ?? <ProductPicker store={store} data={data} />}
+    </Screen>
+  );
+}
+
+export function OrderEditorScreen({ route }: ScreenProps<'OrderEditor'>): ReactElement {
+  const [pickedTruckId, setPickedTruckId] = useState<string | null>(null);
+  return (
+    <QueryScreen
+      title={useEditorTitle(route.params)}
+      query={useOrderEditorData(route.params, pickedTruckId)}
+      skeleton="rows"
+    >
+      {(data) => <OrderEditor data={data} onPickTruck={setPickedTruckId} />}
+    </QueryScreen>
+  );
+}

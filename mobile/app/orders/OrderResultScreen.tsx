@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/cards/Badge';
+import { Banner } from '../../components/cards/Banner';
+import { QueryScreen } from '../../components/layout/QueryView';
+import { DocumentActions } from '../../components/printing/DocumentActions';
+import { useFormatters } from '../../hooks/core/useFormatters';
+import { useDocumentSummary } from '../../hooks/salesDocuments/useDocumentSummary';
+import { useOrderDetail } from '../../hooks/salesDocuments/useSalesDocuments';
+import type { OrderDetail } from '../../services/entities/salesDetailQueries';
+import type { ScreenProps } from '../navigation/types';
+import { LinesCard } from '../salesDocuments/LinesCard';
+import { ResultLayout } from '../salesDocuments/ResultLayout';
+
+function OrderResult({
+  detail: { order, lines, tenders, changeCents },
+}: {
+  detail: OrderDetail;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatShortMoney } = useFormatters();
+  const { badge } = useDocumentSummary(order);
+  const kind = order.kind === 'preorder' ? 'preorder' : 'invoice';
+  const methods = order.terms === 'cash' ? [...new Set(tenders.map((tender) => tender.method))] : [];
+  const methodBadges = methods.map((method) => (
+    <Badge key={method} tone="success" label={t(`orders.result.paidBy.${method}`)} />
+  ));
+  return (
+    <ResultLayout
+      title={t(`orders.result.saved.${kind}`, { number: order.number })}
+      amountCents={order.totalCents}
+      badges={methods.length > 0 ? methodBadges : <Badge {...badge} />}
+    >
+      {changeCents > 0 && (
+        <Banner title={t('orders.checkout.change')} value={formatShortMoney(changeCents)} />
+      )}
+      {order.balanceDueCents > 0 && order.balanceDueCents !== order.totalCents && (
+        <Banner title={t('orders.amountDue')} value={formatShortMoney(order.balanceDueCents)} />
+      )}
+      <LinesCard lines={lines} totals={order} />
+      <DocumentActions kind={kind} id={order.id} />
+    </ResultLayout>
+  );
+}
+
+export function OrderResultScreen({ route }: ScreenProps<'OrderResult'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen title={t('orders.result.title')} query={useOrderDetail(route.params.orderId)}>
+      {(detail) => <OrderResult detail={detail} />}
+    </QueryScreen>
+  );
+}

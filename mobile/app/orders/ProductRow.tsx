@@ -1,0 +1,85 @@
+import type { Product } from '@carreta/domain/models/product';
+import { checkStock } from '@carreta/domain/rules/stockCheck';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Touchable } from '../../components/buttons/Touchable';
+import { Stepper } from '../../components/forms/Stepper';
+import { Row } from '../../components/layout/Row';
+import { Photo } from '../../components/photos/Photo';
+import { AppText } from '../../components/text/AppText';
+import { Icon } from '../../components/text/Icon';
+import { useFormatters } from '../../hooks/core/useFormatters';
+import { useQuantityFormatters } from '../../hooks/core/useQuantityFormatters';
+import { useDraftLine, type DraftStore } from '../../hooks/orders/useDraftStore';
+import { useProductCaption } from '../../hooks/orders/useProductCaption';
+import type { OrderEditorData } from '../../services/entities/orderEditorQueries';
+import { spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens';
+
+/** On a narrower screen, the photo would leave too little room for the name beside the stepper. */
+const MIN_PHOTO_SCREEN_WIDTH = 375;
+
+interface ProductRowProps {
+  store: DraftStore;
+  data: OrderEditorData;
+  product: Product;
+  hasPhoto: boolean;
+  onEdit(product: Product): void;
+}
+
+export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatQuantity, formatPercent } = useFormatters();
+  const { formatCases } = useQuantityFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const line = useDraftLine(store, product.id);
+  const caption = useProductCaption(data, product);
+  const shortage = line && data.stock && checkStock([line], data.stock)?.shortages[0];
+  const remarks = [
+    line && formatCases(line.quantity, product.caseSize),
+    line &&
+      line.discountPercent !== '0' &&
+      t('orders.percentOff', { percent: formatPercent(line.discountPercent) }),
+  ].filter(Boolean);
+  return (
+    <Row gap="md" style={styles.row}>
+      {hasPhoto && width / fontScale >= MIN_PHOTO_SCREEN_WIDTH && (
+        <Photo photoId={product.photoId} size={40} />
+      )}
+      <Touchable onPress={() => onEdit(product)} style={styles.description}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {product.name}
+        </AppText>
+        {shortage ? (
+          <Row gap="xs" role="alert">
+            <Icon name="alert-circle-outline" size={16} color="error" />
+            <AppText variant="label" color="error" isFlexible>
+              {t('orders.editor.available', { quantity: formatQuantity(shortage.availableQuantity) })}
+            </AppText>
+          </Row>
+        ) : (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {caption}
+          </AppText>
+        )}
+        {remarks.length > 0 && (
+          <AppText variant="smallStrong" color="onPrimaryContainer">
+            {remarks.join(' · ')}
+          </AppText>
+        )}
+      </Touchable>
+      <Stepper
+        name={product.name}
+        quantity={line?.quantity ?? 0}
+        isInvalid={Boolean(shortage)}
+        onChange={(quantity) => store.updateLine(product.id, { quantity })}
+        onEdit={() => onEdit(product)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: 10 },
+  description: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+});

@@ -1,0 +1,65 @@
+import type { OrderLineFields, OrderTotals } from '@carreta/domain/models/order';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/cards/Card';
+import { DetailRow } from '../../components/cards/DetailRow';
+import { Divider } from '../../components/layout/Divider';
+import { Column } from '../../components/layout/Row';
+import { AppText } from '../../components/text/AppText';
+import { useFormatters } from '../../hooks/core/useFormatters';
+
+function LineRow({ line, remark }: { line: OrderLineFields; remark?: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, formatQuantity, formatPercent } = useFormatters();
+  const discountText =
+    line.discountCents > 0 && t('orders.percentOff', { percent: formatPercent(line.discountPercent) });
+  const caption = [discountText, remark].filter(Boolean).join(' · ');
+  return (
+    <Column gap="none">
+      <DetailRow
+        label={`${formatQuantity(line.quantity)} × ${line.productName}`}
+        value={formatMoney(line.netCents)}
+      />
+      {caption !== '' && (
+        <AppText variant="smallStrong" color="onPrimaryContainer">
+          {caption}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+interface LinesCardProps<Line> {
+  lines: readonly Line[];
+  totals: OrderTotals;
+  getRemark?(line: Line): string | null;
+}
+
+/** Renders nothing for an opening balance, which has no lines. */
+export function LinesCard<Line extends OrderLineFields & { id: string }>({
+  lines,
+  totals,
+  getRemark,
+}: LinesCardProps<Line>): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney, formatPercent } = useFormatters();
+  const [firstLine] = lines;
+  if (!firstLine) {
+    return null;
+  }
+  const hasOneTaxRate = lines.every((line) => line.taxPercent === firstLine.taxPercent);
+  return (
+    <Card>
+      {lines.map((line) => (
+        <LineRow key={line.id} line={line} remark={getRemark?.(line)} />
+      ))}
+      <Divider />
+      <DetailRow label={t('orders.subtotal')} value={formatMoney(totals.subtotalCents)} />
+      <DetailRow
+        label={hasOneTaxRate ? `${t('orders.tax')} ${formatPercent(firstLine.taxPercent)}` : t('orders.tax')}
+        value={formatMoney(totals.taxCents)}
+      />
+      <DetailRow label={t('orders.total')} value={formatMoney(totals.totalCents)} isTotal />
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import type { OrderTotals } from '@carreta/domain/models/order';
+import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
+import {
+  checkOrderSize,
+  priceOrderLines,
+  type DraftLine,
+  type OrderSizeError,
+} from '@carreta/domain/rules/orderPricing';
+import { checkStock } from '@carreta/domain/rules/stockCheck';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFeedback } from '../../context/FeedbackContext';
+import { saveOrderDraft } from '../../services/entities/orderDrafts';
+import type { OrderEditorData } from '../../services/entities/orderEditorQueries';
+import { createObservable, type Observable } from '../../utils/emitter';
+import { useObservable } from '../core/useObservable';
+import { useSessionAction } from '../core/useSessionAction';
+
+/** Holds the lines outside React state, so that a stepper tap re-renders only its row and the totals. */
+export interface DraftStore extends Observable<readonly DraftLine[]> {
+  setValue(lines: readonly DraftLine[]): void;
+  findLine(productId: string): DraftLine | undefined;
+  /** Adds or changes a product's line. A quantity of 0 removes it. */
+  updateLine(productId: string, changes: Pick<DraftLine, 'quantity'> & Partial<DraftLine>): void;
+}
+
+function createDraftStore(initialLines: readonly DraftLine[]): DraftStore {
+  const observable = createObservable(initialLines);
+  const findLine: DraftStore['findLine'] = (productId) =>
+    observable.getValue().find((line) => line.productId === productId);
+  return {
+    ...observable,
+    findLine,
+    updateLine(productId, changes) {
+      const lines = new Map(observable.getValue().map((line) => [line.productId, line]));
+      lines.set(productId, { productId, discountPercent: '0', ...lines.get(productId), ...changes });
+      observable.setValue([...lines.values()].filter((line) => line.quantity > 0));
+    },
+  };
+}
+
+/** Every change is written to the database at once, so the draft survives process termination. */
+export function useDraftStore({ target, initialLines }: OrderEditorData): DraftStore {
+  const { t } = useTranslation();
+  const { showError } = useFeedback();
+  const saveDraft = useSessionAction(saveOrderDraft);
+  const [store] = useState(() => createDraftStore(initialLines));
+  useEffect(
+    () =>
+      store.subscribe((lines) => {
+        saveDraft(target, lines).catch(() => showError(t('orders.editor.draftNotSaved')));
+      }),
+    [store, saveDraft, target, showError, t],
+  );
+  return store;
+}
+
+export function useDraftLine(store: DraftStore, productId: string): DraftLine | undefined {
+  return useSyncExternalStore(store.subscribe, () => store.findLine(productId));
+}
+
+export function useDraftLineCount(store: DraftStore): number {
+  return useSyncExternalStore(store.subscribe, () => store.getValue().length);
+}
+
+interface DraftSummary {
+  lines: DraftLine[];
+  totals: OrderTotals;
+  shortageCount: number;
+  sizeError: OrderSizeError | null;
+}
+
+export function useDraftSummary(store: DraftStore, { pricing, stock }: OrderEditorData): DraftSummary {
+  // A sync may archive a product while the editor is open.
+  const lines = useObservable(store).filter((line) => pricing.products.has(line.productId));
+  const pricedLines = priceOrderLines(pricing, lines);
+  const stockError = stock && checkStock(pricedLines, stock);
+  return {
+    lines,
+    totals: calculateTotals(pricedLines),
+    shortageCount: stockError?.shortages.length ?? 0,
+    sizeError: checkOrderSize(pricedLines),
+  };
+}

@@ -1,0 +1,95 @@
+import type { Customer } from '@carreta/domain/models/customer';
+import type { Order } from '@carreta/domain/models/order';
+import type { Quantity } from '@carreta/domain/models/primitives';
+import type { Product } from '@carreta/domain/models/product';
+import { getOrderPricing, listOrderLines } from '@carreta/domain/queries/orders';
+import { getStockByProductId } from '@carreta/domain/queries/stockLevels';
+import { indexById } from '@carreta/domain/rules/collections';
+import type { DraftLine, OrderPricing } from '@carreta/domain/rules/orderPricing';
+import { getCurrentOrigin } from './documentOrigin';
+import { listNamedRows, type NamedRow } from './namedRows';
+import { findOrderDraft, type OrderTarget } from './orderDrafts';
+import type { Session } from '../session/session';
+
+export interface OrderCatalog {
+  customer: Customer | null;
+  /** Every product on sale, by name. */
+  products: Product[];
+  pricing: OrderPricing;
+}
+
+export async function getOrderCatalog(
+  { reader }: Session,
+  { customerId, preorderId }: Omit<OrderTarget, 'kind'>,
+): Promise<OrderCatalog> {
+  const customer = customerId === null ? null : await reader.getRow('customers', customerId);
+  const products = await reader
+    .selectFrom('products')
+    .selectAll()
+    .where('archivedAt', 'is', null)
+    .orderBy('searchText')
+    .execute();
+  const pricing = await getOrderPricing(reader, {
+    products: indexById(products),
+    customer,
+    preorderId: preorderId ?? null,
+  });
+  return { customer, products, pricing };
+}
+
+interface TruckChoice {
+  /** Null when the user has no truck, or has yet to pick one. */
+  truckId: string | null;
+  /** Empty unless the user is an administrator without a truck of their own, in a company with several. */
+  selectableTrucks: NamedRow[];
+}
+
+async function resolveTruck(session: Session, pickedTruckId: string | null): Promise<TruckChoice> {
+  const { truckId } = await getCurrentOrigin(session.reader, session.userId);
+  const { role } = await session.reader.getRow('users', session.userId);
+  if (truckId !== null || role !== 'admin') {
+    return { truckId, selectableTrucks: [] };
+  }
+  const trucks = await listNamedRows(session, 'trucks');
+  return trucks.length > 1
+    ? { truckId: pickedTruckId, selectableTrucks: trucks }
+    : { truckId: trucks[0]?.id ?? null, selectableTrucks: [] };
+}
+
+export interface OrderEditorData extends OrderCatalog, TruckChoice {
+  target: OrderTarget;
+  preorder: Order | null;
+  /** The truck's stock by product id. Null for a pre-order, which stock does not limit. */
+  stock: ReadonlyMap<string, Quantity> | null;
+  /** The pre-order's lines, or none: what discarding the draft returns to. */
+  originalLines: DraftLine[];
+  /** The stored draft, or else originalLines. */
+  initialLines: DraftLine[];
+}
+
+export async function getOrderEditorData(
+  session: Session,
+  target: OrderTarget,
+  pickedTruckId: string | null,
+): Promise<OrderEditorData> {
+  const { reader } = session;
+  const catalog = await getOrderCatalog(session, target);
+  const truck =
+    target.kind === 'invoice'
+      ? await resolveTruck(session, pickedTruckId)
+      : { truckId: null, selectableTrucks: [] };
+  const preorder = target.preorderId ? await reader.getRow('orders', target.preorderId) : null;
+  const isOnSale = (line: DraftLine): boolean => catalog.pricing.products.has(line.productId);
+  const originalLines = (preorder ? await listOrderLines(reader, preorder.id) : [])
+    .map(({ productId, quantity, discountPercent }) => ({ productId, quantity, discountPercent }))
+    .filter(isOnSale);
+  return {
+    ...catalog,
+    ...truck,
+    target,
+    preorder,
+    stock: truck.truckId === null ? null : await getStockByProductId(reader, truck.truckId),
+    originalLines,
+    initialLines: (await findOrderDraft(session, target))?.filter(isOnSale) ?? originalLines,
+  };
+}
