@@ -16,6 +16,22 @@ test('sign-in and company creation', async ({ phone }) => {
   await captureScreen(phone, 'create-company-offline-invalid');
 });
 
+test('invite redemption and password reset', async ({ phone }) => {
+  const { t } = phone;
+  await phone.launchApp();
+  await phone.pressButton(t('auth.join.link'));
+  await captureScreen(phone, 'join-company');
+
+  await phone.goBack();
+  await phone.pressButton(t('auth.reset.link'));
+  await phone.fillField(t('common.fields.email'), 'marta@carreta.test');
+  await captureScreen(phone, 'reset-password');
+
+  await phone.pressButton(t('auth.reset.sendCode'));
+  await phone.fillField(t('auth.reset.code'), 'K7M2QX');
+  await captureScreen(phone, 'reset-password-code');
+});
+
 test('first sync', async ({ phone, server }) => {
   const { t, page } = phone;
   const admin = await createTestCompany(server);

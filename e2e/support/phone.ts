@@ -85,6 +85,10 @@ export class Phone {
     return this.getButton(name).click();
   }
 
+  confirmDialog(name: string) {
+    return this.page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
+  }
+
   pressRow(text: string | RegExp) {
     return this.getRow(text).click();
   }
