@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+import { buildProductFormValues, createProductFormSchema } from './productFormSchema';
+import { getFormatters } from '../../utils/formatters';
+
+const formatters = getFormatters({
+  language: 'es',
+  currency: 'CRC',
+  timeZone: 'America/Costa_Rica',
+  today: '2027-01-12',
+});
+
+function parseForm(overrides, company = { country: 'CR', defaultTaxPercent: '13' }) {
+  const values = {
+    ...buildProductFormValues(null, undefined, company, formatters),
+    name: 'Queso',
+    price: '450',
+    ...overrides,
+  };
+  return createProductFormSchema(values.unit).safeParse(values);
+}
+
+test('defaults to the general IVA rate in Costa Rica', () => {
+  expect(parseForm({}).data).toMatchObject({ taxPercent: '13', taxRateCode: '08', factoryTaxCode: null });
+});
+
+test('stores IVA collected at the factory as exempt with a factory code', () => {
+  expect(parseForm({ ivaRateId: 'factory' }).data).toMatchObject({
+    taxPercent: '0',
+    taxRateCode: '10',
+    factoryTaxCode: '02',
+  });
+});
+
+test('stores a plain percentage outside Costa Rica', () => {
+  expect(parseForm({}, { country: 'MX', defaultTaxPercent: '16' }).data).toMatchObject({
+    taxPercent: '16',
+    taxRateCode: null,
+  });
+});
+
+test('accepts a fractional minimum for a weighed product', () => {
+  expect(parseForm({ unit: 'kg', minimumQuantity: '2,5' }).data.minimumQuantity).toBe(2_500);
+});
+
+test.each([
+  ['a fractional minimum for a counted product', { minimumQuantity: '2,5' }, 'minimumQuantity'],
+  ['a CABYS code of 12 digits', { cabys: '244100000010' }, 'cabys'],
+  ['a case of one unit', { caseSize: '1' }, 'caseSize'],
+  ['a case barcode without a case size', { caseBarcode: '17441000000014' }, 'caseSize'],
+  [
+    'a case barcode equal to the unit barcode',
+    { barcode: '744', caseBarcode: '744', caseSize: '6' },
+    'caseBarcode',
+  ],
+  ['a negative price', { price: '-1' }, 'price'],
+])('refuses %s', (_description, overrides, expectedField) => {
+  expect(parseForm(overrides).error.issues).toMatchObject([{ path: [expectedField] }]);
+});
