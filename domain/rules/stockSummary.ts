@@ -4,7 +4,6 @@ import type { Decimal, Quantity } from '../models/primitives';
 
 export interface StockSummary {
   productCount: number;
-  quantity: Quantity;
   valueCents: number;
 }
 
@@ -13,7 +12,6 @@ export function summarizeStock(levels: readonly { quantity: Quantity; unitCost: 
   const nonZeroLevels = levels.filter((level) => level.quantity !== 0);
   return {
     productCount: nonZeroLevels.length,
-    quantity: sumBy(nonZeroLevels, (level) => level.quantity),
     valueCents: sumBy(nonZeroLevels, (level) => calculateValueCents(level.quantity, level.unitCost)),
   };
 }

@@ -66,8 +66,8 @@ function createFormatters({ language, currency, timeZone, today }: FormatSetting
   }
 
   function formatInput(value: Decimal): string {
-    // A fourth decimal keeps three decimals from reading as a thousands group.
-    const text = value.replace(/\.0+$/, '').replace(/\.\d{3}$/, '$&0');
+    // A trailing zero completes the cents, and keeps three decimals from reading as a thousands group.
+    const text = value.replace(/\.0+$/, '').replace(/\.(\d|\d{3})$/, '$&0');
     return language === 'es' ? text.replace('.', ',') : text;
   }
 

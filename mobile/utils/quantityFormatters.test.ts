@@ -3,7 +3,7 @@ import { getFormatters } from './formatters';
 import { createQuantityFormatters } from './quantityFormatters';
 import { createTranslator } from '../locales/createTranslator';
 
-const { formatProductQuantity } = createQuantityFormatters(
+const { formatProductQuantity, formatTotalQuantity } = createQuantityFormatters(
   createTranslator('en').t,
   getFormatters({ language: 'en', currency: 'CRC', timeZone: 'America/Costa_Rica', today: '2027-01-12' }),
 );
@@ -20,4 +20,14 @@ test.each([
 
 test('formats a weight with its decimals', () => {
   expect(formatProductQuantity(2_500, { unit: 'kg', caseSize: null })).toBe('2.5 kg');
+});
+
+test('totals weights apart from counted goods', () => {
+  const items = [
+    { quantity: 3_000, unit: 'unit' },
+    { quantity: 6_250, unit: 'kg' },
+    { quantity: 2_000, unit: 'pack' },
+  ];
+
+  expect(formatTotalQuantity(items)).toBe('5 units · 6.25 kg');
 });

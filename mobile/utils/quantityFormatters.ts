@@ -1,6 +1,7 @@
 import { QUANTITY_SCALE, type Quantity } from '@carreta/domain/models/primitives';
 import type { Product, Unit } from '@carreta/domain/models/product';
-import { splitIntoCases } from '@carreta/domain/rules/quantity';
+import { groupBy, sumBy } from '@carreta/domain/rules/collections';
+import { isFractionalUnit, splitIntoCases } from '@carreta/domain/rules/quantity';
 import type { TFunction } from 'i18next';
 import type { Formatters } from './formatters';
 
@@ -11,6 +12,8 @@ export interface QuantityFormatters {
   formatCases(quantity: Quantity, caseSize: number | null): string | null;
   /** In cases where there is a full one, otherwise in units. */
   formatProductQuantity(quantity: Quantity, product: Pick<Product, 'unit' | 'caseSize'>): string;
+  /** 99 units · 6.25 kg: counted goods are summed together, and each weight or volume apart. */
+  formatTotalQuantity(items: readonly { quantity: Quantity; unit: Unit }[]): string;
   /** +5 or −5 */
   formatQuantityChange(change: Quantity): string;
 }
@@ -32,7 +35,21 @@ export function createQuantityFormatters(t: TFunction, { formatQuantity }: Forma
     return looseQuantity === 0 ? cases : `${cases} + ${formatQuantity(looseQuantity)}`;
   }
 
+  const formatTotalQuantity: QuantityFormatters['formatTotalQuantity'] = (items) => {
+    const nonZeroItems = items.filter((item) => item.quantity !== 0);
+    const itemsByUnit = groupBy(nonZeroItems, ({ unit }): Unit => (isFractionalUnit(unit) ? unit : 'unit'));
+    return [...itemsByUnit]
+      .map(([unit, group]) =>
+        formatUnits(
+          sumBy(group, (item) => item.quantity),
+          unit,
+        ),
+      )
+      .join(' · ');
+  };
+
   return {
+    formatTotalQuantity,
     formatUnits,
     formatCases,
     formatProductQuantity: (quantity, { unit, caseSize }) =>

@@ -1,13 +1,15 @@
 import { z } from 'zod';
 import { idSchema, unitAmountSchema } from '../../models/primitives';
 import { productFieldsSchema, type ProductFields } from '../../models/product';
+import { normalizeBarcode } from '../../rules/barcode';
 import { buildSearchText } from '../../rules/search';
 import { defineCommand } from '../command';
 import { mergeFieldChanges } from '../fieldChanges';
 import { changeUnitCosts } from '../stock/costs';
 
 function buildProductSearchText(product: ProductFields): string {
-  return buildSearchText([product.name, product.sku, product.barcode, product.caseBarcode]);
+  const barcodes = [product.barcode, product.caseBarcode].filter((barcode) => barcode !== null);
+  return buildSearchText([product.name, product.sku, ...barcodes.map(normalizeBarcode)]);
 }
 
 export const createProductCommand = defineCommand({

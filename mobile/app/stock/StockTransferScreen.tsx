@@ -1,5 +1,4 @@
 import { getTransferKind } from '@carreta/domain/models/stock';
-import { sumBy } from '@carreta/domain/rules/collections';
 import type { ProductQuantity } from '@carreta/domain/rules/stockCheck';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +40,7 @@ function TransferForm({ source, destination, products, locationFields }: Transfe
   const { t } = useTranslation();
   const { showSuccess, showError } = useFeedback();
   const { formatQuantity } = useFormatters();
-  const { formatUnits } = useQuantityFormatters();
+  const { formatTotalQuantity } = useQuantityFormatters();
   const navigation = useAppNavigation();
   const transferStock = useTransferStock();
   const { data: destinationStock } = useStockByProductId(destination.id);
@@ -108,9 +107,8 @@ function TransferForm({ source, destination, products, locationFields }: Transfe
       isListed={(product) => product.quantity > 0 && (kind !== 'load' || product.archivedAt === null)}
       lines={lines}
       header={header}
-      totalText={formatUnits(
-        sumBy(lines, (line) => line.quantity),
-        'unit',
+      totalText={formatTotalQuantity(
+        products.map(({ id, unit }) => ({ unit, quantity: findLine(id)?.quantity ?? 0 })),
       )}
       submitLabel={t(`stock.transfer.submit.${kind}`, { name: destination.name })}
       emptyState={
@@ -161,8 +159,8 @@ export function StockTransferScreen({ route }: ScreenProps<'StockTransfer'>): Re
 
   function renderTransfer(locations: StockLocation[]): ReactElement {
     const resolved = resolveTransferLocations(locations, selection);
-    if (!resolved) {
-      const hasWarehouse = locations.some((location) => location.type === 'warehouse');
+    const hasWarehouse = locations.some((location) => location.type === 'warehouse');
+    if (!resolved || !hasWarehouse) {
       return <Screen title={title}>{hasWarehouse ? <TruckEmptyState /> : <WarehouseEmptyState />}</Screen>;
     }
     return (

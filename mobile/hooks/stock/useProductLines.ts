@@ -13,10 +13,11 @@ export function useProductLines<Line extends { productId: string }>(
   isEmptyLine: (line: Line) => boolean,
 ): ProductLines<Line> {
   const [lines, replaceLines] = useState<Line[]>([]);
+  const linesByProductId = new Map(lines.map((line) => [line.productId, line]));
   return {
     lines,
     replaceLines,
-    findLine: (productId) => lines.find((line) => line.productId === productId),
+    findLine: (productId) => linesByProductId.get(productId),
     setLine: (newLine) =>
       replaceLines((currentLines) => {
         const otherLines = currentLines.filter((line) => line.productId !== newLine.productId);

@@ -84,7 +84,7 @@ export function StockEditor(props: StockEditorProps): ReactElement {
     <>
       {hasLines && footerFields}
       {hasLines && (
-        <Row justify="space-between">
+        <Row gap="lg">
           <LinkButton
             icon={showsLinesOnly ? 'format-list-bulleted' : 'format-list-checks'}
             label={
@@ -92,7 +92,7 @@ export function StockEditor(props: StockEditorProps): ReactElement {
             }
             onPress={() => setFilter({ query: '', showsLinesOnly: !showsLinesOnly })}
           />
-          <AppText variant="bodyStrong" isNumeric>
+          <AppText variant="bodyStrong" align="right" isNumeric isFlexible>
             {totalText}
           </AppText>
         </Row>

@@ -26,6 +26,7 @@ export function TransferLocationFields({
         label={t('stock.transfer.from')}
         options={options}
         value={source.id}
+        maxLineCount={2}
         isFlexible
         onChange={(id) =>
           onChange({ fromLocationId: id, toLocationId: id === destination.id ? source.id : destination.id })
@@ -36,6 +37,7 @@ export function TransferLocationFields({
         label={t('stock.transfer.to')}
         options={options}
         value={destination.id}
+        maxLineCount={2}
         isFlexible
         onChange={(id) =>
           onChange({ fromLocationId: id === source.id ? destination.id : source.id, toLocationId: id })

@@ -1,5 +1,5 @@
 import { filterBySearch } from '@carreta/domain/rules/search';
-import { summarizeStock, type StockSummary } from '@carreta/domain/rules/stockSummary';
+import { summarizeStock } from '@carreta/domain/rules/stockSummary';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/cards/Card';
@@ -27,11 +27,12 @@ interface LocationStockProps {
   emptyState: ReactElement;
 }
 
-function StockSummaryCard({ summary }: { summary: StockSummary }): ReactElement {
+function StockSummaryCard({ products }: { products: readonly StockedProduct[] }): ReactElement {
   const { t } = useTranslation();
   const { isAdmin } = useProfile();
   const { formatMoney } = useFormatters();
-  const unitsText = useQuantityFormatters().formatUnits(summary.quantity, 'unit');
+  const summary = summarizeStock(products);
+  const unitsText = useQuantityFormatters().formatTotalQuantity(products);
   const productsText = t('catalog.productCount', { count: summary.productCount });
   return (
     <Card>
@@ -39,9 +40,9 @@ function StockSummaryCard({ summary }: { summary: StockSummary }): ReactElement 
         <AppText variant="caption" color="onSurfaceVariant">
           {isAdmin ? t('stock.valueAtCost') : t('stock.onBoard')}
         </AppText>
-        <FittedText>{isAdmin ? formatMoney(summary.valueCents) : unitsText}</FittedText>
+        <FittedText>{isAdmin ? formatMoney(summary.valueCents) : productsText}</FittedText>
         <AppText variant="caption" color="onSurfaceVariant">
-          {isAdmin ? `${productsText} · ${unitsText}` : productsText}
+          {isAdmin ? `${productsText} · ${unitsText}` : unitsText}
         </AppText>
       </Column>
     </Card>
@@ -71,7 +72,7 @@ function StockList({
 
   const header = (
     <>
-      {hasStock && <StockSummaryCard summary={summarizeStock(products)} />}
+      {hasStock && <StockSummaryCard products={products} />}
       {actions}
       <SectionHeader
         title={t('stock.stock')}
