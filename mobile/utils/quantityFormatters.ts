@@ -5,6 +5,11 @@ import { isFractionalUnit, splitIntoCases } from '@carreta/domain/rules/quantity
 import type { TFunction } from 'i18next';
 import type { Formatters } from './formatters';
 
+interface UnitQuantity {
+  quantity: Quantity;
+  unit: Unit;
+}
+
 export interface QuantityFormatters {
   /** 53 units, or 2.5 kg */
   formatUnits(quantity: Quantity, unit: Unit): string;
@@ -13,7 +18,7 @@ export interface QuantityFormatters {
   /** In cases where there is a full one, otherwise in units. */
   formatProductQuantity(quantity: Quantity, product: Pick<Product, 'unit' | 'caseSize'>): string;
   /** 99 units · 6.25 kg: counted goods are summed together, and each weight or volume apart. */
-  formatTotalQuantity(items: readonly { quantity: Quantity; unit: Unit }[]): string;
+  formatTotalQuantity(items: readonly UnitQuantity[]): string;
   /** +5 or −5 */
   formatQuantityChange(change: Quantity): string;
 }
@@ -35,7 +40,7 @@ export function createQuantityFormatters(t: TFunction, { formatQuantity }: Forma
     return looseQuantity === 0 ? cases : `${cases} + ${formatQuantity(looseQuantity)}`;
   }
 
-  const formatTotalQuantity: QuantityFormatters['formatTotalQuantity'] = (items) => {
+  function formatTotalQuantity(items: readonly UnitQuantity[]): string {
     const nonZeroItems = items.filter((item) => item.quantity !== 0);
     const itemsByUnit = groupBy(nonZeroItems, ({ unit }): Unit => (isFractionalUnit(unit) ? unit : 'unit'));
     return [...itemsByUnit]
@@ -46,7 +51,7 @@ export function createQuantityFormatters(t: TFunction, { formatQuantity }: Forma
         ),
       )
       .join(' · ');
-  };
+  }
 
   return {
     formatTotalQuantity,

@@ -8,6 +8,8 @@ import { useFormatters } from '../../hooks/core/useFormatters';
 import { useQuantityFormatters } from '../../hooks/core/useQuantityFormatters';
 import type { StockedProduct } from '../../services/entities/stockQueries';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface ProductRowProps {
   product: StockedProduct;
   showsLowStockBadge?: boolean;
@@ -19,11 +21,12 @@ export function ProductRow({ product, showsLowStockBadge, onPress }: ProductRowP
   const { formatUnitPrice, formatQuantity } = useFormatters();
   const { formatCases, formatUnits } = useQuantityFormatters();
   const { name, photoId, price, quantity, unit, caseSize, sku } = product;
+  const casesText = formatCases(quantity, caseSize)?.replaceAll(' ', NO_BREAK_SPACE);
   return (
     <ListRow
       leading={<Photo photoId={photoId} />}
       title={name}
-      subtitle={`${formatUnitPrice(price)} · ${formatCases(quantity, caseSize) ?? sku}`}
+      subtitle={`${formatUnitPrice(price)} · ${casesText ?? sku}`}
       value={isFractionalUnit(unit) ? formatUnits(quantity, unit) : formatQuantity(quantity)}
       valueColor={quantity < 0 ? 'error' : undefined}
       trailing={showsLowStockBadge && <Badge tone="warning" label={t('catalog.lowStockShort')} />}

@@ -145,7 +145,6 @@ export function StockReceiptScreen({ route }: ScreenProps<'StockReceipt'>): Reac
         label={t('stock.warehouses.warehouse')}
         options={warehouses.map(({ id, name }) => ({ value: id, label: name }))}
         value={warehouse.id}
-        maxLineCount={2}
         isFlexible
         onChange={setWarehouseId}
       />

@@ -21,8 +21,6 @@ export interface Option<Value> {
 interface SelectProps<Value extends string> extends FieldProps {
   options: readonly Option<Value>[];
   value: Value;
-  /** The lines that the selected label may wrap over. */
-  maxLineCount?: number;
   onChange(value: Value): void;
 }
 
@@ -30,7 +28,6 @@ interface SelectProps<Value extends string> extends FieldProps {
 export function Select<Value extends string>({
   options,
   value,
-  maxLineCount = 1,
   onChange,
   ...frame
 }: SelectProps<Value>): ReactElement {
@@ -74,11 +71,7 @@ export function Select<Value extends string>({
   return (
     <>
       <FieldFrame {...frame} trailing={<Icon name="menu-down" />} overlay={usesWheel ? wheelButton : picker}>
-        <AppText
-          color={selectedOption ? 'onSurface' : 'onSurfaceVariant'}
-          numberOfLines={maxLineCount}
-          aria-hidden
-        >
+        <AppText color={selectedOption ? 'onSurface' : 'onSurfaceVariant'} numberOfLines={1} aria-hidden>
           {displayedOption.label}
         </AppText>
       </FieldFrame>

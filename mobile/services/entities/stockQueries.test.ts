@@ -1,6 +1,7 @@
 import { createTestCompany, signInOnNewDevice } from '@carreta/dev/testing/accounts';
 import { test } from '@carreta/dev/testing/fixtures';
 import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
+import { returnUnits } from '@carreta/dev/testing/salesActions';
 import { EMPTY_STOCK_MOVE_FILTER, listStockMoves } from '@carreta/domain/queries/stockMoves';
 import { expect } from 'vitest';
 import { fetchStockMoves, listStockedProducts } from './stockQueries';
@@ -24,6 +25,14 @@ test('links a sale move to its invoice', async ({ server }) => {
   expect(moves).toMatchObject([
     { orderId, creditNoteId: null, userName: 'Luis Mora', fromLocationName: 'Truck A' },
   ]);
+});
+
+test('links a damaged return to its credit note', async ({ server }) => {
+  const scenario = await createRouteScenario(server);
+  const { admin } = scenario;
+  const creditNoteId = await returnUnits(admin, await sellUnits(admin, scenario, 3), 2, 'damaged');
+
+  expect(await listMoves(admin, { kind: 'loss' })).toMatchObject([{ orderId: null, creditNoteId }]);
 });
 
 test("lists a location's moves in either direction, newest first", async ({ server }) => {

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Select } from '../../../components/forms/Select';
 import { Row } from '../../../components/layout/Row';
 import { Icon } from '../../../components/text/Icon';
 import type { TransferLocations, TransferSelection } from '../../../hooks/stock/transferLocations';
 import type { StockLocation } from '../../../services/entities/stockQueries';
+import { spacing } from '../../../styles/tokens';
 
 interface TransferLocationFieldsProps extends TransferLocations {
   locations: readonly StockLocation[];
@@ -21,12 +23,11 @@ export function TransferLocationFields({
   const { t } = useTranslation();
   const options = locations.map((location) => ({ value: location.id, label: location.name }));
   return (
-    <Row gap="xs">
+    <Row gap="xs" isWrapping style={styles.row}>
       <Select
         label={t('stock.transfer.from')}
         options={options}
         value={source.id}
-        maxLineCount={2}
         isFlexible
         onChange={(id) =>
           onChange({ fromLocationId: id, toLocationId: id === destination.id ? source.id : destination.id })
@@ -37,7 +38,6 @@ export function TransferLocationFields({
         label={t('stock.transfer.to')}
         options={options}
         value={destination.id}
-        maxLineCount={2}
         isFlexible
         onChange={(id) =>
           onChange({ fromLocationId: id === source.id ? destination.id : source.id, toLocationId: id })
@@ -46,3 +46,7 @@ export function TransferLocationFields({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { rowGap: spacing.md },
+});
