@@ -1,0 +1,53 @@
+import { synchronizeSessions } from '@carreta/dev/testing/accounts';
+import { createRouteScenario } from '@carreta/dev/testing/routeScenario';
+import { preorderUnits } from '@carreta/dev/testing/salesActions';
+import { updateProduct } from '@carreta/mobile/services/entities/productService';
+import { expect, test } from './support/fixtures';
+import { enterQuantity, openCustomer } from './support/sales';
+
+/** Opens a pre-order of 5 units at 10, whose product has since gone up to 12. */
+async function openPreorder(phone, server) {
+  const scenario = await createRouteScenario(server);
+  await preorderUnits(scenario.seller, scenario, 5);
+  await updateProduct(scenario.admin, scenario.productId, { price: '12' });
+  await synchronizeSessions(scenario.seller, scenario.admin);
+  await phone.signIn(scenario.seller.email);
+  await phone.openMenuEntry('PreorderList');
+  await phone.pressRow('P02-000001');
+}
+
+test('takes a pre-order for more than the truck holds', async ({ phone, server }) => {
+  await openCustomer(phone, (await createRouteScenario(server, { truckUnits: 0 })).seller.email);
+  await phone.pressButton('Pre-order');
+
+  await enterQuantity(phone, '48');
+  await phone.pressButton('Continue');
+  await phone.pressButton('Save pre-order');
+
+  await expect(phone.getText('Pre-order P03-000001 saved')).toBeVisible();
+});
+
+test('edits a pre-order at its quoted price', async ({ phone, server }) => {
+  await openPreorder(phone, server);
+
+  await phone.pressButton('Edit');
+  await enterQuantity(phone, '8');
+  await phone.pressButton('Continue');
+  await phone.pressButton('Save pre-order');
+
+  await expect(phone.getText('8 × Agua Volcán 600 ml')).toBeVisible();
+  await expect(phone.getText('₡80.00')).toBeVisible();
+});
+
+test('converts a pre-order to an invoice at its quoted price', async ({ phone, server }) => {
+  await openPreorder(phone, server);
+
+  await phone.pressButton('Deliver and invoice');
+  await enterQuantity(phone, '4');
+  await phone.pressButton('Continue');
+  await phone.pressButton('Save invoice');
+  await phone.pressButton('Done');
+
+  await expect(phone.getRow('F03-000001')).toContainText('₡40.00');
+  await expect(phone.getButton('Deliver and invoice')).toBeHidden();
+});

@@ -1,0 +1,36 @@
+import type { Phone } from './phone';
+
+/** The names that createRouteScenario gives by default. */
+export const CUSTOMER_NAME = 'Pulpería La Esquina';
+export const PRODUCT_NAME = 'Agua Volcán 600 ml';
+
+export async function openCustomer(phone: Phone, email: string, customerName = CUSTOMER_NAME) {
+  await phone.signIn(email);
+  await phone.openTab('Customers');
+  await phone.pressRow(customerName);
+}
+
+export async function openInvoiceEditor(phone: Phone, email: string, customerName = CUSTOMER_NAME) {
+  await openCustomer(phone, email, customerName);
+  await phone.pressButton(phone.t('orders.start.invoice'));
+}
+
+/** In the order editor. */
+export async function enterQuantity(phone: Phone, quantity: string, productName = PRODUCT_NAME) {
+  await phone.pressRow(productName);
+  await phone.fillField(phone.t('common.units.unit'), quantity);
+  await phone.pressButton(phone.t('common.done'));
+}
+
+export async function pressStepper(phone: Phone, name: string, pressCount: number) {
+  for (let index = 0; index < pressCount; index++) {
+    await phone.pressButton(phone.t('common.quantity.increase', { name }));
+  }
+}
+
+/** Presses a void, cancel or reverse button and confirms its sheet. */
+export async function confirmWithReason(phone: Phone, buttonLabel: string, reason: string) {
+  await phone.pressButton(buttonLabel);
+  await phone.fillField(phone.t('common.fields.reason'), reason);
+  await phone.pressButton(buttonLabel);
+}
