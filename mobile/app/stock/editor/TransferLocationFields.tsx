@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Select } from '../../../components/forms/Select';
 import { Row } from '../../../components/layout/Row';
 import { Icon } from '../../../components/text/Icon';
 import type { TransferLocations, TransferSelection } from '../../../hooks/stock/transferLocations';
 import type { StockLocation } from '../../../services/entities/stockQueries';
-import { spacing } from '../../../styles/tokens';
 
 interface TransferLocationFieldsProps extends TransferLocations {
   locations: readonly StockLocation[];
@@ -23,7 +21,7 @@ export function TransferLocationFields({
   const { t } = useTranslation();
   const options = locations.map((location) => ({ value: location.id, label: location.name }));
   return (
-    <Row gap="xs" isWrapping style={styles.row}>
+    <Row isWrapping>
       <Select
         label={t('stock.transfer.from')}
         options={options}
@@ -46,7 +44,3 @@ export function TransferLocationFields({
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { rowGap: spacing.md },
-});
