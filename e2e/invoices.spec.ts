@@ -1,7 +1,13 @@
 import { synchronizeSessions } from '@carreta/dev/testing/accounts';
 import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
 import { expect, test } from './support/fixtures';
-import { confirmWithReason, CUSTOMER_NAME, enterQuantity, openInvoiceEditor } from './support/sales';
+import {
+  confirmWithReason,
+  CUSTOMER_NAME,
+  enterQuantity,
+  openInvoiceEditor,
+  openVisit,
+} from './support/sales';
 
 /** Reaches the checkout of a credit sale of 30 to a customer with a limit of 100 who owes 80. */
 async function exceedCreditLimit(phone, server, role) {
@@ -120,4 +126,16 @@ test('voids an invoice with a reason', async ({ phone, server }) => {
 
   await expect(phone.getText('F02-000001 was voided')).toBeVisible();
   await expect(phone.getText('Wrong customer')).toBeVisible();
+});
+
+test('returns to the route after a sale during a visit', async ({ phone, server }) => {
+  await openVisit(phone, await createRouteScenario(server));
+  await phone.pressButton('New invoice');
+  await enterQuantity(phone, '1');
+  await phone.pressButton('Continue');
+  await phone.pressButton('Save invoice');
+
+  await phone.pressButton('Next stop');
+
+  await expect(phone.page.getByRole('tab', { name: 'Route', selected: true })).toBeVisible();
 });

@@ -8,6 +8,7 @@ export type ReviewKind =
   | 'arithmetic_mismatch'
   | 'double_payment'
   | 'excess_return'
+  | 'closed_preorder'
   | 'cash_mismatch'
   | 'reassigned_customer'
   | 'reassigned_route'

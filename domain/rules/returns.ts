@@ -17,6 +17,10 @@ export function getReturnableQuantity(line: Pick<OrderLine, 'quantity' | 'return
   return Math.max(0, line.quantity - line.returnedQuantity);
 }
 
+export function hasReturns(lines: readonly OrderLine[]): boolean {
+  return lines.some((line) => line.returnedQuantity > 0);
+}
+
 /**
  * The amount for the cumulative returned quantity less what was already credited, so that partial
  * returns add up to the invoice line despite rounding.

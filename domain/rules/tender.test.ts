@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildTender } from './tender';
+import { buildTender, suggestTenderedAmounts } from './tender';
 
 test('gives change on the amount rounded to the smallest coin', () => {
   const tender = buildTender({ method: 'cash', amountCents: 37_572_50, tenderedCents: 40_000_00 }, 10_00);
@@ -15,4 +15,8 @@ test('refuses cash below the rounded amount', () => {
 
 test('does not round a card payment', () => {
   expect(buildTender({ method: 'card', amountCents: 37_572_50 }, 10_00).value.roundingCents).toBe(0);
+});
+
+test('suggests the next round amounts above the cash due', () => {
+  expect(suggestTenderedAmounts(37_570_00)).toEqual([38_000_00, 40_000_00, 50_000_00]);
 });

@@ -19,6 +19,7 @@ test('collecting a payment', async ({ phone, server }) => {
   await captureScreen(phone, 'payment-form-manual');
   await phone.pressButton(t('payments.allocateAutomatically'));
   await phone.pressButton(submitLabel);
+  await phone.getButton(t('printing.print')).waitFor();
   await captureScreen(phone, 'payment-result');
 });
 
@@ -29,6 +30,7 @@ test('reversing a payment', async ({ phone, server }) => {
   await phone.pressRow('R02-000001');
   await captureScreen(phone, 'payment-detail');
   await confirmWithReason(phone, phone.t('payments.reversal.action'), 'Cheque sin fondos');
+  await phone.getText('Cheque sin fondos').waitFor();
   await captureScreen(phone, 'payment-reversed');
 });
 
@@ -58,9 +60,11 @@ test('settling a credit note', async ({ phone, server }) => {
   await phone.fillField(t('payments.amount'), '1500');
   await captureScreen(phone, 'credit-note-apply');
   await phone.pressButton(t('returns.apply.action'));
+  await phone.getText(t('returns.uses')).waitFor();
   await phone.pressButton(t('returns.refund.action'));
   await captureScreen(phone, 'credit-note-refund');
   await phone.pressButton(t('returns.refund.action'));
+  await phone.getText(t('returns.status.applied')).waitFor();
   await captureScreen(phone, 'credit-note-applied');
 });
 

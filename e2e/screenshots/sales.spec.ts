@@ -2,7 +2,13 @@ import { addTestUser, synchronizeSessions } from '@carreta/dev/testing/accounts'
 import { createRouteScenario } from '@carreta/dev/testing/routeScenario';
 import { createTruck } from '@carreta/mobile/services/entities/truckService';
 import { test } from '../support/fixtures';
-import { confirmWithReason, enterQuantity, openCustomer, openInvoiceEditor } from '../support/sales';
+import {
+  confirmWithReason,
+  enterQuantity,
+  openCustomer,
+  openInvoiceEditor,
+  openVisit,
+} from '../support/sales';
 import { createSalesScenario } from '../support/salesScenario';
 import { captureScreen } from '../support/screenshots';
 
@@ -10,7 +16,8 @@ const LONG_NAME = 'Supermercado y Licorera Hermanos Rodríguez de San Rafael S.A
 
 test('a cash sale without signal', async ({ phone, server }) => {
   const { t } = phone;
-  await openInvoiceEditor(phone, (await createSalesScenario(server)).seller.email);
+  await openVisit(phone, await createSalesScenario(server));
+  await phone.pressButton(t('orders.start.invoice'));
   await phone.setConnected(false);
   await phone.openScanner();
   await phone.scanBarcode('17441001600019');
@@ -35,7 +42,9 @@ test('a cash sale without signal', async ({ phone, server }) => {
   await phone.fillField(t('payments.amount'), '20000');
   await captureScreen(phone, 'checkout-split');
   await phone.pressButton(t('orders.checkout.removeTender'));
+  await phone.fillField(t('orders.checkout.tendered'), '40000');
   await phone.pressButton(t('orders.checkout.submit'));
+  await phone.getButton(t('printing.print')).waitFor();
   await captureScreen(phone, 'invoice-result');
 });
 
@@ -53,6 +62,7 @@ test('a credit sale above the limit', async ({ phone, server }) => {
   await phone.fillField(t('common.fields.reason'), 'Pedido para las fiestas patronales');
   await captureScreen(phone, 'checkout-credit-request');
   await phone.pressButton(t('orders.override.submit.seller'));
+  await phone.getText(t('orders.credit.requestedTitle')).waitFor();
   await captureScreen(phone, 'checkout-credit-waiting');
 });
 
@@ -70,6 +80,7 @@ test('a sale with a long name for a large amount', async ({ phone, server }) => 
   await phone.chooseOption(t('orders.terms.credit'));
   await captureScreen(phone, 'checkout-long');
   await phone.pressButton(t('orders.checkout.submit'));
+  await phone.getButton(t('printing.print')).waitFor();
   await captureScreen(phone, 'invoice-result-long');
   await phone.pressButton(t('common.done'));
   await phone.pressRow('F03-000001');
@@ -96,6 +107,7 @@ test('the invoice list', async ({ phone, server }) => {
   await captureScreen(phone, 'invoice-void');
   await phone.pressButton(t('common.close'));
   await confirmWithReason(phone, t('orders.void.action.invoice'), 'Cliente equivocado');
+  await phone.getText('Cliente equivocado').waitFor();
   await captureScreen(phone, 'invoice-voided');
 });
 
@@ -131,6 +143,7 @@ test('pre-orders', async ({ phone, server }) => {
   await phone.pressButton(t('common.continue'));
   await captureScreen(phone, 'preorder-delivery');
   await phone.pressButton(t('orders.preorders.submit'));
+  await phone.getButton(t('printing.print')).waitFor();
   await captureScreen(phone, 'preorder-result');
   await phone.pressButton(t('common.done'));
   await captureScreen(phone, 'preorder-list');
@@ -146,6 +159,7 @@ test("a customer's page", async ({ phone, server }) => {
   await phone.fillField(t('orders.override.amount'), '25000');
   await phone.fillField(t('common.fields.reason'), 'Fiestas patronales');
   await phone.pressButton(t('orders.override.submit.admin'));
+  await phone.getText(t('orders.override.granted')).waitFor();
   await captureScreen(phone, 'customer-detail-override');
   await phone.pressButton(t('orders.history.title'));
   await captureScreen(phone, 'customer-history');

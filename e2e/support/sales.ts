@@ -1,3 +1,6 @@
+import { synchronizeSessions } from '@carreta/dev/testing/accounts';
+import { startScenarioRun } from '@carreta/dev/testing/routeRuns';
+import type { RouteScenario } from '@carreta/dev/testing/routeScenario';
 import type { Phone } from './phone';
 
 /** The names that createRouteScenario gives by default. */
@@ -13,6 +16,14 @@ export async function openCustomer(phone: Phone, email: string, customerName = C
 export async function openInvoiceEditor(phone: Phone, email: string, customerName = CUSTOMER_NAME) {
   await openCustomer(phone, email, customerName);
   await phone.pressButton(phone.t('orders.start.invoice'));
+}
+
+/** Starts the seller's route and opens its first stop. */
+export async function openVisit(phone: Phone, scenario: RouteScenario) {
+  await startScenarioRun(scenario);
+  await synchronizeSessions(scenario.seller);
+  await phone.signIn(scenario.seller.email);
+  await phone.pressRow(CUSTOMER_NAME);
 }
 
 /** In the order editor. */

@@ -36,6 +36,14 @@ async function verifyConversion(
       `pre-order "${preorderId}" does not belong to customer "${invoice.customerId}"`,
     );
   }
+  if (preorder.status !== 'open') {
+    context.flagForReview({
+      kind: 'closed_preorder',
+      referenceId: invoice.id,
+      referenceNumber: invoice.number,
+      customerId: invoice.customerId,
+    });
+  }
 }
 
 /** The customer already holds the paper, so a broken business rule flags the invoice instead of rejecting it. */

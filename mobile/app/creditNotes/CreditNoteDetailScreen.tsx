@@ -23,6 +23,8 @@ import { VoidBanner, VoidButton } from '../salesDocuments/Voiding';
 function SettlementButtons({ detail }: { detail: CreditNoteDetail }): ReactElement {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'apply' | 'refund' | null>(null);
+  // As a key, it refills an open sheet's amount when the remaining credit changes.
+  const { remainingCents } = detail.creditNote;
   const canApply = detail.openInvoices.length > 0;
   const closeSheet = (): void => setOpenSheet(null);
   return (
@@ -33,8 +35,10 @@ function SettlementButtons({ detail }: { detail: CreditNoteDetail }): ReactEleme
         label={t('returns.refund.action')}
         onPress={() => setOpenSheet('refund')}
       />
-      {openSheet === 'apply' && <ApplyCreditSheet detail={detail} onClose={closeSheet} />}
-      {openSheet === 'refund' && <RefundSheet detail={detail} onClose={closeSheet} />}
+      {openSheet === 'apply' && (
+        <ApplyCreditSheet key={remainingCents} detail={detail} onClose={closeSheet} />
+      )}
+      {openSheet === 'refund' && <RefundSheet key={remainingCents} detail={detail} onClose={closeSheet} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { getReturnableQuantity } from '@carreta/domain/rules/returns';
+import { getReturnableQuantity, hasReturns } from '@carreta/domain/rules/returns';
 import { canVoidDocument } from '@carreta/domain/rules/reversals';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +49,7 @@ function InvoiceSummary({ detail: { order, sellerName } }: InvoiceProps): ReactE
   );
 }
 
-function CorrectionButtons({ detail: { order, lines, creditNotes } }: InvoiceProps): ReactNode {
+function CorrectionButtons({ detail: { order, lines } }: InvoiceProps): ReactNode {
   const { t } = useTranslation();
   const { user, today } = useProfile();
   const { showSuccess, showError } = useFeedback();
@@ -70,8 +70,7 @@ function CorrectionButtons({ detail: { order, lines, creditNotes } }: InvoicePro
   }
 
   const kind = order.kind === 'opening_balance' ? order.kind : 'invoice';
-  const canVoid =
-    canVoidDocument(user, order, today) && creditNotes.every((note) => note.status === 'voided');
+  const canVoid = canVoidDocument(user, order, today) && !hasReturns(lines);
   return (
     <>
       {lines.some((line) => getReturnableQuantity(line) > 0) && (

@@ -114,6 +114,7 @@ export function PartialTenderFields({
     const unusedOption = methodOptions.find((option) =>
       usedTenders.every(({ method }) => method !== option.value),
     );
+    form.setValue('tenderedCents', '');
     append(
       { method: unusedOption?.value ?? 'cash', amountCents: '', reference: '' },
       { focusName: `partialTenders.${fields.length}.amountCents` },

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { FieldMessage } from '../../components/forms/FieldFrame';
 import { Column, Row } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
-import { FittedText } from '../../components/text/FittedText';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useDraftSummary, type DraftStore } from '../../hooks/orders/useDraftStore';
@@ -39,7 +38,7 @@ export function EditorFooter({ store, data }: { store: DraftStore; data: OrderEd
 
   return (
     <>
-      <Row gap="md">
+      <Row gap="xs" isWrapping>
         <Column gap="none">
           <AppText variant="caption" color="onSurfaceVariant" isNumeric>
             {t('orders.subtotal')} {formatMoney(totals.subtotalCents)}
@@ -48,11 +47,9 @@ export function EditorFooter({ store, data }: { store: DraftStore; data: OrderEd
             {t('orders.tax')} {formatMoney(totals.taxCents)}
           </AppText>
         </Column>
-        <Column isFlexible>
-          <FittedText variant="headline" align="right">
-            {formatMoney(totals.totalCents)}
-          </FittedText>
-        </Column>
+        <AppText variant="headline" align="right" isNumeric style={styles.total}>
+          {formatMoney(totals.totalCents)}
+        </AppText>
       </Row>
       {sizeError && sizeError.code !== 'no_lines' && <FieldMessage error={describeError(sizeError)} />}
       <Button
@@ -74,3 +71,7 @@ export function EditorFooter({ store, data }: { store: DraftStore; data: OrderEd
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { flexGrow: 1, flexShrink: 1 },
+});

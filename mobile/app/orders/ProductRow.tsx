@@ -42,12 +42,12 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
       t('orders.percentOff', { percent: formatPercent(line.discountPercent) }),
   ].filter(Boolean);
   return (
-    <Row gap="md" style={styles.row}>
+    <Row style={styles.row}>
       {hasPhoto && width / fontScale >= MIN_PHOTO_SCREEN_WIDTH && (
         <Photo photoId={product.photoId} size={40} />
       )}
       <Touchable onPress={() => onEdit(product)} style={styles.description}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
           {product.name}
         </AppText>
         {shortage ? (
@@ -80,6 +80,6 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: 10 },
+  row: { paddingLeft: spacing.lg, paddingRight: 10, paddingVertical: 10 },
   description: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
 });

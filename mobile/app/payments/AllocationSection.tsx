@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/cards/Avatar';
 import { MoneyField } from '../../components/forms/TextField';
+import { Column, Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
-import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
+import { AppText } from '../../components/text/AppText';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import type { AllocationPreview, PaymentForm } from '../../hooks/payments/usePaymentForm';
+import { spacing } from '../../styles/tokens';
 
 function AllocationIcon({ preview }: { preview: AllocationPreview }): ReactElement {
   if (preview.remainingDueCents === 0) {
@@ -59,15 +62,28 @@ export function AllocationSection({ paymentForm }: { paymentForm: PaymentForm })
     >
       <RowGroup>
         {previews.map((preview) => (
-          <ListRow
-            key={preview.invoice.id}
-            leading={<AllocationIcon preview={preview} />}
-            title={preview.invoice.number}
-            subtitle={describeOutcome(preview)}
-            value={preview.allocatedCents > 0 ? formatMoney(preview.allocatedCents) : undefined}
-          />
+          <Row key={preview.invoice.id} gap="md" style={styles.row}>
+            <AllocationIcon preview={preview} />
+            <Column gap="none" isFlexible>
+              <Row gap="none" justify="space-between" isWrapping>
+                <AppText variant="bodyStrong">{preview.invoice.number}</AppText>
+                {preview.allocatedCents > 0 && (
+                  <AppText variant="bodyStrong" isNumeric>
+                    {formatMoney(preview.allocatedCents)}
+                  </AppText>
+                )}
+              </Row>
+              <AppText variant="caption" color="onSurfaceVariant">
+                {describeOutcome(preview)}
+              </AppText>
+            </Column>
+          </Row>
         ))}
       </RowGroup>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AllocationSection } from './AllocationSection';
-import { Chip } from '../../components/buttons/Chip';
+import { Chip, ChipRow } from '../../components/buttons/Chip';
 import { DetailRow } from '../../components/cards/DetailRow';
 import { AmountField } from '../../components/forms/AmountField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/Select';
 import { TextField } from '../../components/forms/TextField';
 import { QueryScreen } from '../../components/layout/QueryView';
-import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/lists/EmptyState';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
@@ -54,7 +53,7 @@ function CollectionForm({ account }: { account: CustomerAccount }): ReactElement
       onSubmit={savePayment}
     >
       <AmountField control={form.control} name="amountCents" label={t('payments.amount')} autoFocus>
-        <Row isWrapping>
+        <ChipRow>
           {overdueCents > 0 && (
             <Chip
               label={t('payments.overdueShortcut', { amount: formatShortMoney(overdueCents) })}
@@ -65,7 +64,7 @@ function CollectionForm({ account }: { account: CustomerAccount }): ReactElement
             label={t('payments.allShortcut', { amount: formatShortMoney(customer.balanceCents) })}
             onPress={() => setAmount(customer.balanceCents)}
           />
-        </Row>
+        </ChipRow>
       </AmountField>
       <SelectField
         control={form.control}

@@ -25,6 +25,7 @@ export const REVIEW_KINDS: Record<ReviewKind, ReviewKindDefinition> = {
   arithmetic_mismatch: { icon: 'calculator-variant-outline', tone: 'error' },
   double_payment: { icon: 'cash-multiple', tone: 'warning', resolution: 'customer', figure: 'inFavor' },
   excess_return: { icon: 'keyboard-return', tone: 'error', figure: 'excess' },
+  closed_preorder: { icon: 'clipboard-text-clock-outline', tone: 'warning' },
   cash_mismatch: { icon: 'scale-balance', tone: 'error', figure: 'difference' },
   reassigned_customer: { icon: 'storefront-outline', tone: 'info', resolution: 'customer' },
   reassigned_route: { icon: 'map-marker-path', tone: 'info', resolution: 'route' },

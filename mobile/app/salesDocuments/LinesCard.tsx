@@ -4,22 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/cards/Card';
 import { DetailRow } from '../../components/cards/DetailRow';
 import { Divider } from '../../components/layout/Divider';
-import { Column } from '../../components/layout/Row';
+import { Column, Row } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
 import { useFormatters } from '../../hooks/core/useFormatters';
+import { useQuantityFormatters } from '../../hooks/core/useQuantityFormatters';
 
 function LineRow({ line, remark }: { line: OrderLineFields; remark?: string | null }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatQuantity, formatPercent } = useFormatters();
+  const { formatMoney, formatUnitPrice, formatQuantity, formatPercent } = useFormatters();
+  const { formatUnits } = useQuantityFormatters();
+  const quantityText =
+    line.unit === 'unit' ? formatQuantity(line.quantity) : formatUnits(line.quantity, line.unit);
   const discountText =
     line.discountCents > 0 && t('orders.percentOff', { percent: formatPercent(line.discountPercent) });
   const caption = [discountText, remark].filter(Boolean).join(' · ');
   return (
     <Column gap="none">
-      <DetailRow
-        label={`${formatQuantity(line.quantity)} × ${line.productName}`}
-        value={formatMoney(line.netCents)}
-      />
+      <AppText variant="bodyMedium">{line.productName}</AppText>
+      <Row align="baseline" justify="space-between" gap="none" isWrapping>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {quantityText} × {formatUnitPrice(line.unitPrice)}
+        </AppText>
+        <AppText variant="bodyMedium" isNumeric>
+          {formatMoney(line.netCents)}
+        </AppText>
+      </Row>
       {caption !== '' && (
         <AppText variant="smallStrong" color="onPrimaryContainer">
           {caption}

@@ -96,7 +96,7 @@ export const orders = {
     exceededTitle: '{{amount}} over the credit limit',
     advice: {
       exceeded: 'Take a down payment, remove products or get an approval.',
-      denied: 'The office declined the request. Take a down payment or remove products.',
+      denied: 'The office denied the request. Take a down payment or remove products.',
     },
     requestedTitle: 'Waiting for approval',
     requestedMessage: 'The office has been asked. This order stays as a draft if you leave.',
@@ -114,7 +114,7 @@ export const orders = {
     hint: 'Valid for one sale, and recorded with your name.',
     granted: 'Approved',
     requested: 'Requested',
-    deny: 'Decline',
+    deny: 'Deny',
     withdraw: 'Withdraw approval',
     log: '{{name}} approved up to {{amount}} over the limit',
   },

@@ -77,6 +77,11 @@ export const reviews = {
       message:
         'These goods had already been returned, refunded or voided on another phone. Open the credit note and void it if it is a duplicate.',
     },
+    closed_preorder: {
+      title: 'Pre-order was already closed',
+      message:
+        'Another phone had already invoiced or cancelled this pre-order. Open the invoice and void it if it is a duplicate.',
+    },
     cash_mismatch: {
       title: 'Closing differs from its documents',
       message:

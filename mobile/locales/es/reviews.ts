@@ -76,6 +76,11 @@ export const reviews = {
       message:
         'Esta mercadería ya se había devuelto, reintegrado o anulado en otro teléfono. Abra la nota de crédito y anúlela si está repetida.',
     },
+    closed_preorder: {
+      title: 'La preventa ya estaba cerrada',
+      message:
+        'Esta preventa ya se había facturado o anulado en otro teléfono. Abra la factura y anúlela si está repetida.',
+    },
     cash_mismatch: {
       title: 'La liquidación no cuadra con sus documentos',
       message:

@@ -5,12 +5,13 @@ import type { Customer } from '@carreta/domain/models/customer';
 import type { Terms } from '@carreta/domain/models/order';
 import type { Tender } from '@carreta/domain/models/payment';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
-import { listActiveCreditNotes } from '@carreta/domain/queries/orders';
+import { listOrderLines } from '@carreta/domain/queries/orders';
 import { getStockByProductId } from '@carreta/domain/queries/stockLevels';
 import { authorizeCredit, type CreditError } from '@carreta/domain/rules/credit';
 import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
 import type { DraftLine } from '@carreta/domain/rules/orderPricing';
 import { buildIssuer, buildReceiver } from '@carreta/domain/rules/parties';
+import { hasReturns } from '@carreta/domain/rules/returns';
 import { canVoidDocument } from '@carreta/domain/rules/reversals';
 import { checkStock, type InsufficientStockError } from '@carreta/domain/rules/stockCheck';
 import { buildTender, type InsufficientTenderError, type TenderInput } from '@carreta/domain/rules/tender';
@@ -126,7 +127,7 @@ export function voidInvoice(session: Session, id: string, reason: string): Promi
     if (!canVoidDocument(user, invoice, businessDate)) {
       return createFailure({ code: 'void_not_allowed' });
     }
-    if ((await listActiveCreditNotes(reader, id)).length > 0) {
+    if (hasReturns(await listOrderLines(reader, id))) {
       return createFailure({ code: 'has_credit_notes' });
     }
     await submitCommand(

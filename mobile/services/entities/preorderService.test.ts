@@ -80,3 +80,13 @@ test('removes an edited-out line on other phones', async ({ server }) => {
 
   expect(await listOrderLines(seller.reader, preorderId)).toMatchObject([{ productName: 'Café' }]);
 });
+
+test('flags a conversion by a second offline phone', async ({ server }) => {
+  const { admin, seller, deliverUnits } = await createPreorderScenario(server);
+  await deliverUnits(seller, 5);
+  await deliverUnits(admin, 5);
+
+  await synchronizeSessions(seller, admin);
+
+  expect(await listReviewKinds(admin)).toEqual(['closed_preorder']);
+});

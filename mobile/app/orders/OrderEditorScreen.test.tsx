@@ -1,0 +1,40 @@
+import { synchronizeSessions } from '@carreta/dev/testing/accounts';
+import { createRouteScenario, getStockUnits } from '@carreta/dev/testing/routeScenario';
+import { renderApp } from '@carreta/dev/testing/screens/renderApp';
+import { startMemoryServer } from '@carreta/dev/testing/screens/startMemoryServer';
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+let server;
+let app;
+
+beforeAll(async () => {
+  server = await startMemoryServer();
+});
+
+afterEach(() => app.stopSync());
+
+afterAll(() => server.stop());
+
+async function pressControl(label) {
+  await userEvent.press(await screen.findByLabelText(label));
+}
+
+test('syncs an offline sale after reconnecting', async () => {
+  const { admin, seller, truckId, productId } = await createRouteScenario(server, { truckUnits: 20 });
+  app = await renderApp(server, seller.email);
+  await act(async () => app.setConnected(false));
+  await pressControl('Sales');
+  await pressControl('New invoice');
+  await userEvent.press(await screen.findByText('Pulpería La Esquina'));
+  await pressControl('Add Agua Volcán 600 ml');
+  await pressControl('Continue');
+  await pressControl('Save invoice');
+  await pressControl('Done');
+  await screen.findByLabelText('Sync status: 1 pending');
+
+  await act(async () => app.setConnected(true));
+
+  expect(await screen.findByLabelText('Sync status: Synced')).toBeOnTheScreen();
+  await synchronizeSessions(admin);
+  expect(await getStockUnits(admin, truckId, productId)).toBe(19);
+});
