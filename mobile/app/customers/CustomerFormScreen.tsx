@@ -1,13 +1,13 @@
 import { pickChangedFields } from '@carreta/domain/commands/fieldChanges';
-import { getTaxIdTypes } from '@carreta/domain/countries/countries';
 import type { Customer } from '@carreta/domain/models/customer';
 import { useState, type ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BillingFields } from './BillingFields';
 import { FieldRow } from '../../components/forms/FieldFrame';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/Select';
-import { EmailField, MoneyField, NumberField, TextField } from '../../components/forms/TextField';
+import { MoneyField, NumberField, TextField } from '../../components/forms/TextField';
 import { QueryScreen } from '../../components/layout/QueryView';
 import { SectionHeader } from '../../components/layout/Section';
 import { useFeedback } from '../../context/FeedbackContext';
@@ -28,44 +28,6 @@ import type { ScreenProps } from '../navigation/types';
 
 interface FieldGroupProps {
   control: Control<CustomerFormValues, unknown, CustomerFormOutput>;
-}
-
-function BillingFields({ control }: FieldGroupProps): ReactElement {
-  const { t } = useTranslation();
-  const { company } = useProfile();
-  const taxIdTypeOptions = getTaxIdTypes(company.country).map((type) => ({
-    value: type,
-    label: t(`common.taxIdTypes.${type}`),
-  }));
-  return (
-    <>
-      <SectionHeader title={t('customers.form.billingSection')} />
-      <FieldRow>
-        <SelectField
-          control={control}
-          name="taxIdType"
-          label={t('common.fields.taxIdType')}
-          options={taxIdTypeOptions}
-          isFlexible
-        />
-        <TextField
-          control={control}
-          name="taxIdNumber"
-          label={t('common.fields.taxId')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          isFlexible
-        />
-      </FieldRow>
-      <TextField
-        control={control}
-        name="legalName"
-        label={t('customers.form.legalName')}
-        autoCapitalize="words"
-      />
-      <EmailField control={control} name="email" label={t('common.fields.email')} />
-    </>
-  );
 }
 
 function CreditFields({ control }: FieldGroupProps): ReactElement {
@@ -149,7 +111,7 @@ function CustomerForm({ customer, routeId }: { customer: Customer | null; routeI
           options={[{ value: '', label: t('customers.noRoute') }, ...routeOptions]}
         />
       )}
-      <BillingFields control={control} />
+      <BillingFields form={form} />
       {isAdmin && <CreditFields control={control} />}
     </FormScreen>
   );

@@ -1,0 +1,53 @@
+import { getTaxIdTypes } from '@carreta/domain/countries/countries';
+import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FieldRow } from '../../components/forms/FieldFrame';
+import { SelectField } from '../../components/forms/Select';
+import { EmailField, TextField } from '../../components/forms/TextField';
+import { SectionHeader } from '../../components/layout/Section';
+import { useProfile } from '../../context/SessionContext';
+import type { CustomerFormOutput, CustomerFormValues } from '../../hooks/customers/customerFormSchema';
+
+interface BillingFieldsProps {
+  form: UseFormReturn<CustomerFormValues, unknown, CustomerFormOutput>;
+}
+
+export function BillingFields({ form }: BillingFieldsProps): ReactElement {
+  const { control } = form;
+  const { t } = useTranslation();
+  const { company } = useProfile();
+  const taxIdTypeOptions = getTaxIdTypes(company.country).map((type) => ({
+    value: type,
+    label: t(`common.taxIdTypes.${type}`),
+  }));
+  return (
+    <>
+      <SectionHeader title={t('customers.form.billingSection')} />
+      <FieldRow>
+        <SelectField
+          control={control}
+          name="taxIdType"
+          label={t('common.fields.taxIdType')}
+          options={taxIdTypeOptions}
+          isFlexible
+        />
+        <TextField
+          control={control}
+          name="taxIdNumber"
+          label={t('common.fields.taxId')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          isFlexible
+        />
+      </FieldRow>
+      <TextField
+        control={control}
+        name="legalName"
+        label={t('customers.form.legalName')}
+        autoCapitalize="words"
+      />
+      <EmailField control={control} name="email" label={t('common.fields.email')} />
+    </>
+  );
+}
