@@ -128,3 +128,62 @@ test("grants a seller's credit request from the review list", async ({ phone, se
 
   await expect(phone.getText('Approved by Ana Rojas')).toBeVisible();
 });
+
+async function invoiceOneUnit(phone, terms) {
+  await phone.pressButton('Add Agua Volcán 600 ml');
+  await phone.pressButton('Continue');
+  if (terms === 'credit') {
+    await phone.chooseOption(/^Credit/);
+  }
+  await phone.pressButton('Save invoice');
+}
+
+test("after a whole offline day, one sync gives the administrator the seller's figures", async ({
+  phone,
+  secondPhone: adminPhone,
+  server,
+}) => {
+  const { admin, seller } = await createRouteScenario(server, { product: { price: '1000' }, truckUnits: 20 });
+  await phone.signIn(seller.email);
+  await adminPhone.signIn(admin.email);
+  await phone.setConnected(false);
+
+  await phone.pressButton('Start route');
+  await phone.fillField('Opening cash', '20000');
+  await phone.pressButton('Confirm load and start');
+  await phone.pressButton('Start visit');
+  await phone.pressButton('New invoice');
+  await invoiceOneUnit(phone, 'credit');
+  await phone.pressButton('Back to visit');
+  await phone.pressRow('Collect');
+  await phone.fillField('Amount', '400');
+  await phone.pressButton('Collect ₡400.00');
+  await phone.pressButton('Next stop');
+  await phone.pressRow('Walk-in');
+  await invoiceOneUnit(phone, 'cash');
+  await phone.pressButton('Done');
+  await phone.pressRow('Expense');
+  await phone.fillField('Amount', '800');
+  await phone.pressButton('Save expense');
+  await phone.pressButton('Close the day');
+  await phone.pressButton('Continue');
+  await phone.pressButton('Continue');
+  await phone.fillField('Cash counted', '20600');
+  await phone.pressButton('Continue');
+  await phone.pressButton('Close the day');
+  await expect(phone.getText('Awaiting approval')).toBeVisible();
+  await phone.goBack();
+  await expect(phone.getText('6 pending')).toBeVisible();
+  await phone.setConnected(true);
+  await expect(phone.getText('Synced')).toBeVisible();
+  await adminPhone.syncNow();
+
+  await adminPhone.openTab('Customers');
+  await expect(adminPhone.getRow(CUSTOMER_NAME)).toContainText('₡600');
+  await adminPhone.openTab('Trucks');
+  await adminPhone.pressRow('Truck A');
+  await expect(adminPhone.getRow('Agua Volcán 600 ml')).toContainText('18');
+  await adminPhone.goBack();
+  await adminPhone.openMenuEntry('SettlementList');
+  await expect(adminPhone.getRow('₡20,600')).toContainText('Cash matches');
+});

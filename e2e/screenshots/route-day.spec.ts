@@ -64,6 +64,21 @@ test('a route in progress', async ({ phone, server }) => {
   await captureScreen(phone, 'today-unplanned-stop');
 });
 
+test('skipping the last stop', async ({ phone, server }) => {
+  const { t } = phone;
+  const scenario = await createRouteScenario(server);
+  await startScenarioRun(scenario);
+  await synchronizeSessions(scenario.seller);
+  await phone.signIn(scenario.seller.email);
+  await phone.pressButton(t('routeRuns.skip'));
+  await phone.chooseOption(t('routeRuns.reasons.other'));
+  await phone.fillField(t('common.fields.reason'), 'Pidió que pase mañana');
+  await captureScreen(phone, 'today-skip-note');
+  await phone.pressButton(t('routeRuns.outcomes.skipped.submit'));
+  await expect(phone.getText(t('routeRuns.completeTitle'))).toBeVisible();
+  await captureScreen(phone, 'today-complete');
+});
+
 test('closing the day', async ({ phone, server }) => {
   const { t } = phone;
   const scenario = await createRouteDayScenario(server);
@@ -120,8 +135,10 @@ test('expenses', async ({ phone, server }) => {
   await phone.pressRow(t('camera.choosePhoto'));
   await captureScreen(phone, 'expense-form');
   await phone.pressButton(t('expenses.form.submit'));
+  await expect(phone.getRow(t('expenses.categories.maintenance'))).toBeVisible();
   await captureScreen(phone, 'expense-list');
   await phone.pressRow(t('expenses.categories.maintenance'));
+  await expect(phone.getText(t('expenses.recordedBy'))).toBeVisible();
   await captureScreen(phone, 'expense-detail');
   await phone.pressButton(t('expenses.void.action'));
   await captureScreen(phone, 'expense-void');

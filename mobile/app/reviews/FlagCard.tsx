@@ -17,38 +17,25 @@ import { useFormatters } from '../../hooks/core/useFormatters';
 import { useResolveReviewItem } from '../../hooks/reviews/useReviews';
 import type { FlagEntry } from '../../services/entities/reviewQueries';
 
-function FlagFigures({
-  entry: { kind, amountCents, quantity, pricing },
-}: {
-  entry: FlagEntry;
-}): ReactElement {
+function FlagFigures({ entry }: { entry: FlagEntry }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatQuantity, formatUnitPrice, formatPercent } = useFormatters();
+  const { kind, amountCents, quantity, soldPrice, currentPrice, discountPercent, maxDiscountPercent } = entry;
   const label = t(`reviews.figures.${REVIEW_KINDS[kind].figure ?? 'difference'}`);
   return (
     <>
       {amountCents !== null && <DetailRow label={label} value={formatMoney(amountCents)} isTotal />}
       {quantity !== null && <DetailRow label={label} value={formatQuantity(quantity)} isTotal />}
-      {pricing && kind === 'stale_price' && (
+      {kind === 'stale_price' && soldPrice !== null && currentPrice !== null && (
         <>
-          <DetailRow label={t('reviews.figures.soldAt')} value={formatUnitPrice(pricing.unitPrice)} isTotal />
-          <DetailRow
-            label={t('reviews.figures.currentPrice')}
-            value={formatUnitPrice(pricing.currentPrice)}
-          />
+          <DetailRow label={t('reviews.figures.soldAt')} value={formatUnitPrice(soldPrice)} isTotal />
+          <DetailRow label={t('reviews.figures.currentPrice')} value={formatUnitPrice(currentPrice)} />
         </>
       )}
-      {pricing && kind === 'discount_limit_exceeded' && (
+      {kind === 'discount_limit_exceeded' && discountPercent !== null && (
         <>
-          <DetailRow
-            label={t('reviews.figures.discount')}
-            value={formatPercent(pricing.discountPercent)}
-            isTotal
-          />
-          <DetailRow
-            label={t('reviews.figures.discountLimit')}
-            value={formatPercent(pricing.maxDiscountPercent)}
-          />
+          <DetailRow label={t('reviews.figures.discount')} value={formatPercent(discountPercent)} isTotal />
+          <DetailRow label={t('reviews.figures.discountLimit')} value={formatPercent(maxDiscountPercent)} />
         </>
       )}
     </>

@@ -12,10 +12,10 @@ import { IconText } from '../../components/text/IconText';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
-import { useDecideCreditOverride } from '../../hooks/reviews/useReviews';
+import { useDecideCreditOverride } from '../../hooks/orders/useOrders';
 import type { OverrideEntry } from '../../services/entities/reviewQueries';
 
-function OverrideDecision({ entry: { id, customer } }: { entry: OverrideEntry }): ReactElement {
+function OverrideDecision({ entry }: { entry: OverrideEntry }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { showSuccess } = useFeedback();
@@ -23,19 +23,19 @@ function OverrideDecision({ entry: { id, customer } }: { entry: OverrideEntry })
   const decideCreditOverride = useDecideCreditOverride();
 
   async function decideRequest(status: 'granted' | 'denied'): Promise<void> {
-    await decideCreditOverride(id, status);
+    await decideCreditOverride(entry.id, status);
     showSuccess(t(`reviews.override.saved.${status}`));
   }
 
   return (
     <>
-      <DetailRow label={t('customers.balance')} value={formatMoney(customer.balanceCents)} />
-      <DetailRow label={t('customers.form.creditLimit')} value={formatMoney(customer.creditLimitCents)} />
+      <DetailRow label={t('customers.balance')} value={formatMoney(entry.balanceCents)} />
+      <DetailRow label={t('customers.form.creditLimit')} value={formatMoney(entry.creditLimitCents)} />
       <Row>
         <Chip
           icon="storefront-outline"
           label={t('reviews.actions.customer')}
-          onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
+          onPress={() => navigation.navigate('CustomerDetail', { customerId: entry.customerId })}
         />
       </Row>
       <Row gap="md">
@@ -67,7 +67,7 @@ export function OverrideCard({ entry }: { entry: OverrideEntry }): ReactElement 
       <AppText variant="caption">{t('reviews.override.reason', { reason: entry.reason })}</AppText>
       <Divider />
       <Column gap="xs">
-        <IconText icon="storefront-outline" text={entry.customer.name} />
+        <IconText icon="storefront-outline" text={entry.customerName} />
         {!isOpen && (
           <IconText
             icon={status === 'denied' ? 'close' : 'check'}

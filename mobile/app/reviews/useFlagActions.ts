@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { REVIEW_KINDS } from './reviewKinds';
 import type { ButtonAction } from '../../components/buttons/Button';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import { useOpenDocument } from '../../hooks/routeRuns/useOpenDocument';
+import { useOpenDocument } from '../../hooks/reviews/useOpenDocument';
 import type { FlagEntry } from '../../services/entities/reviewQueries';
 
 /** The screens that resolve or explain a review item. A resolved item links only to its document. */

@@ -89,6 +89,7 @@ export function OpenRunView({ day, run }: { day: RouteDay; run: RouteRun }): Rea
     >
       <RouteHeader day={day} />
       <VirtualList
+        isBelowHero
         items={stops}
         header={header}
         renderItem={(stop) => <StopRow stop={stop} isNext={stop.id === nextStop?.id} />}

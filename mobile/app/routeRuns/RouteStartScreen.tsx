@@ -115,6 +115,12 @@ function RouteStartForm({ options: { route, trucks }, defaultTruckId }: RouteSta
 export function RouteStartScreen({ route }: ScreenProps<'RouteStart'>): ReactElement {
   const { t } = useTranslation();
   const { isAdmin } = useProfile();
+  const navigation = useAppNavigation();
+  const addTruckAction: ButtonAction = {
+    label: t('trucks.add'),
+    icon: 'plus',
+    onPress: () => navigation.navigate('TruckForm', {}),
+  };
   return (
     <QueryScreen title={t('routeRuns.start.title')} query={useRouteStartOptions(route.params.routeId)}>
       {(options) =>
@@ -126,6 +132,7 @@ export function RouteStartScreen({ route }: ScreenProps<'RouteStart'>): ReactEle
               message={
                 isAdmin ? t('routeRuns.start.noTruckAdminMessage') : t('routeRuns.start.noTruckSellerMessage')
               }
+              action={isAdmin ? addTruckAction : undefined}
             />
           </Screen>
         ) : (

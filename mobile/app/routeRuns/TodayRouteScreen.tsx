@@ -64,6 +64,7 @@ function PlannedDayView({ day, routeId, onChooseRoute }: DayViewProps & { routeI
     >
       <RouteHeader day={day} />
       <VirtualList
+        isBelowHero
         items={day.stops}
         header={
           <SectionHeader
@@ -103,6 +104,7 @@ function ClosedDayView({
     <ScreenFrame>
       <RouteHeader day={day} />
       <VirtualList
+        isBelowHero
         items={day.stops}
         header={header}
         renderItem={(stop) => <StopRow stop={stop} />}

@@ -15,6 +15,9 @@ import { Icon, type IconName } from '../../components/text/Icon';
 import type { StopCustomer } from '../../services/entities/routeQueries';
 import { SCREEN_MARGIN, spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens';
 
+/** The vertical movement that starts a drag. Without it the list would capture the iOS back swipe. */
+const DRAG_ACTIVATION_DISTANCE = 12;
+
 interface StopAction {
   name: string;
   label: string;
@@ -144,6 +147,7 @@ export function StopListEditor({ customers, header, onChange }: StopListEditorPr
             message={t('routes.noStopsMessage')}
           />
         }
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
         keyboardShouldPersistTaps="handled"
         containerStyle={styles.flexible}
         style={styles.flexible}

@@ -42,6 +42,7 @@ function SettlementCard({ settlement }: { settlement: SettlementListItem }): Rea
 
 export function SettlementListScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   return (
     <Screen title={t('navigation.menu.SettlementList')}>
       <PagedList
@@ -53,6 +54,10 @@ export function SettlementListScreen(): ReactElement {
             icon="scale-balance"
             title={t('settlements.emptyTitle')}
             message={t('settlements.emptyMessage')}
+            secondaryAction={{
+              label: t('navigation.menu.TodayRoute'),
+              onPress: () => navigation.navigate('TodayRoute'),
+            }}
           />
         }
       />

@@ -3,14 +3,12 @@ import type { Customer } from '@carreta/domain/models/customer';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VisitReasonSheet } from './VisitReasonSheet';
-import { DuePreordersSection, VisitDocumentsSection } from './VisitSections';
 import { ActionTile } from '../../components/buttons/ActionTile';
 import { Button, type ButtonAction } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { MenuButton } from '../../components/buttons/MenuButton';
 import { Banner } from '../../components/cards/Banner';
 import { QueryScreen } from '../../components/layout/QueryView';
-import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { RefreshableContent } from '../../components/layout/ScrollContent';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
@@ -20,9 +18,11 @@ import type { VisitOverview } from '../../services/entities/visitQueries';
 import { buildPhoneUrl } from '../../utils/phoneUrl';
 import { BalanceCard } from '../customers/BalanceCard';
 import { ContactSection } from '../customers/ContactSection';
+import { SalesActionTiles } from '../customers/CustomerSalesSections';
 import { OpenInvoicesSection } from '../customers/OpenInvoicesSection';
 import type { ScreenProps } from '../navigation/types';
 import { describeVisitReason, STOP_STATUS_STYLES } from '../routeRuns/StopRow';
+import { DocumentSection } from '../salesDocuments/DocumentItems';
 
 function VisitStatusBanner({ visit: { routeRunId, stop } }: { visit: VisitOverview }): ReactNode {
   const { t } = useTranslation();
@@ -85,12 +85,15 @@ function VisitDetail({ visit }: { visit: VisitOverview }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [reasonStatus, setReasonStatus] = useState<RecordVisitPayload['status'] | null>(null);
-  const { account, routeRunId, stop, stopCount, documents } = visit;
+  const { account, routeRunId, stop, stopCount, duePreorders, documents } = visit;
   const { customer } = account;
   const customerId = customer.id;
   const hasSale =
     stop?.status === 'visited' &&
-    documents.some(({ type, voidedAt }) => (type === 'invoice' || type === 'preorder') && voidedAt === null);
+    documents.some(
+      (document) =>
+        (document.kind === 'invoice' || document.kind === 'preorder') && document.voidedAt === null,
+    );
   const subtitleWithoutStop = routeRunId === null ? customer.address : t('routeRuns.unplannedStop');
   return (
     <Screen
@@ -115,22 +118,7 @@ function VisitDetail({ visit }: { visit: VisitOverview }): ReactElement {
       <RefreshableContent>
         <VisitStatusBanner visit={visit} />
         <BalanceCard account={account} />
-        <Row>
-          <ActionTile
-            icon="cash-multiple"
-            label={t('routeRuns.visit.collect')}
-            onPress={() => navigation.navigate('PaymentForm', { customerId })}
-          />
-          <ActionTile
-            icon="clipboard-text-clock-outline"
-            label={t('routeRuns.visit.preorder')}
-            onPress={() => navigation.navigate('OrderEditor', { kind: 'preorder', customerId })}
-          />
-          <ActionTile
-            icon="keyboard-return"
-            label={t('routeRuns.visit.return')}
-            onPress={() => navigation.navigate('ReturnForm', { customerId })}
-          />
+        <SalesActionTiles customerId={customerId}>
           {routeRunId !== null && !hasSale && (
             <ActionTile
               icon="store-remove-outline"
@@ -138,8 +126,11 @@ function VisitDetail({ visit }: { visit: VisitOverview }): ReactElement {
               onPress={() => setReasonStatus('no_sale')}
             />
           )}
-        </Row>
-        <DuePreordersSection preorders={visit.duePreorders} />
+        </SalesActionTiles>
+        <DocumentSection
+          title={t('routeRuns.preordersToDeliver', { count: duePreorders.length })}
+          links={duePreorders.map((document) => ({ document }))}
+        />
         <OpenInvoicesSection
           invoices={account.openInvoices}
           action={{
@@ -147,7 +138,10 @@ function VisitDetail({ visit }: { visit: VisitOverview }): ReactElement {
             onPress: () => navigation.push('CustomerHistory', { customerId }),
           }}
         />
-        <VisitDocumentsSection documents={documents} />
+        <DocumentSection
+          title={t('routeRuns.visit.documents')}
+          links={documents.map((document) => ({ document }))}
+        />
         <ContactSection customer={customer} />
       </RefreshableContent>
       {reasonStatus && routeRunId !== null && (

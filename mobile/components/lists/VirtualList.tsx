@@ -17,6 +17,8 @@ interface VirtualListProps<Item> {
   layout?: 'rows' | 'cards';
   /** Scrolls with the items. */
   header?: ReactNode;
+  /** Adds the margin above the header that a standard screen header already includes. */
+  isBelowHero?: boolean;
   footer?: ReactNode;
   emptyState: ReactElement | null;
   onEndReached?(): void;
@@ -24,7 +26,7 @@ interface VirtualListProps<Item> {
 
 /** A virtualized list that syncs when it is pulled down. Item components are recycled, so they hold no state. */
 export function VirtualList<Item extends { id: string }>(props: VirtualListProps<Item>): ReactNode {
-  const { items, renderItem, layout = 'rows', header, footer, emptyState, onEndReached } = props;
+  const { items, renderItem, layout = 'rows', header, isBelowHero, footer, emptyState, onEndReached } = props;
   const colors = useColors();
   const refresh = useSyncRefresh();
   if (items.length === 0 && !header && !footer) {
@@ -46,7 +48,9 @@ export function VirtualList<Item extends { id: string }>(props: VirtualListProps
       data={items}
       renderItem={renderCell}
       keyExtractor={(item) => item.id}
-      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+      ListHeaderComponent={
+        header ? <Column style={[styles.header, isBelowHero && styles.belowHero]}>{header}</Column> : null
+      }
       ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
       ListEmptyComponent={emptyState}
       contentContainerStyle={styles.content}
@@ -82,6 +86,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: ADD_BUTTON_CLEARANCE },
   controls: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
   header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  belowHero: { paddingTop: spacing.md },
   footer: { paddingTop: spacing.md },
   card: { paddingBottom: spacing.md },
   row: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },

@@ -1,5 +1,4 @@
 import { useProfile } from '../../context/SessionContext';
-import { decideCreditOverride } from '../../services/entities/creditOverrideService';
 import {
   countOpenReviews,
   listReviewEntries,
@@ -28,8 +27,4 @@ export function useReviewEntries(status: ReviewStatus): PagedQuery<ReviewEntry> 
 
 export function useResolveReviewItem(): SessionAction<typeof resolveReviewItem> {
   return useSessionAction(resolveReviewItem);
-}
-
-export function useDecideCreditOverride(): SessionAction<typeof decideCreditOverride> {
-  return useSessionAction(decideCreditOverride);
 }

@@ -1,23 +1,15 @@
 import type { Reader } from '@carreta/domain/database/store';
 import type { CreditOverride } from '@carreta/domain/models/creditOverride';
 import type { Customer } from '@carreta/domain/models/customer';
-import type { OrderLine } from '@carreta/domain/models/order';
 import type { Decimal } from '@carreta/domain/models/primitives';
 import type { ReviewItem } from '@carreta/domain/models/reviewItem';
-import { getPriceOverrides } from '@carreta/domain/queries/prices';
-import { findName } from './assignmentNames';
+import { sql } from 'kysely';
 import type { Session } from '../session/session';
 
 export type ReviewStatus = 'open' | 'resolved';
 
 /** A document that has a detail screen. */
 export type LinkedDocumentType = 'invoice' | 'preorder' | 'payment' | 'creditNote' | 'expense' | 'settlement';
-
-/** A flagged order line beside the price and discount limit that apply now. */
-interface LinePricing extends Pick<OrderLine, 'unitPrice' | 'discountPercent'> {
-  currentPrice: Decimal;
-  maxDiscountPercent: Decimal;
-}
 
 export interface FlagEntry extends ReviewItem {
   type: 'flag';
@@ -30,79 +22,105 @@ export interface FlagEntry extends ReviewItem {
   routeName: string | null;
   /** Null when referenceId is not a document on this phone. */
   documentType: LinkedDocumentType | null;
-  pricing: LinePricing | null;
+  /** Of the flagged order line, if there is one. */
+  soldPrice: Decimal | null;
+  discountPercent: Decimal | null;
+  currentPrice: Decimal | null;
+  maxDiscountPercent: Decimal;
 }
 
-export interface OverrideEntry extends CreditOverride {
+export interface OverrideEntry extends CreditOverride, Pick<Customer, 'balanceCents' | 'creditLimitCents'> {
   type: 'override';
-  customer: Customer;
+  customerName: string;
   userName: string | null;
   resolverName: string | null;
 }
 
 export type ReviewEntry = FlagEntry | OverrideEntry;
 
-const DOCUMENT_TABLES = [
-  ['payments', 'payment'],
-  ['creditNotes', 'creditNote'],
-  ['expenses', 'expense'],
-  ['routeSettlements', 'settlement'],
-] as const;
-
-async function findDocumentType(reader: Reader, id: string): Promise<LinkedDocumentType | null> {
-  const order = await reader.findRow('orders', id);
-  if (order) {
-    return order.kind === 'preorder' ? 'preorder' : 'invoice';
-  }
-  for (const [table, type] of DOCUMENT_TABLES) {
-    if (await reader.findRow(table, id)) {
-      return type;
-    }
-  }
-  return null;
+function listFlagEntries(reader: Reader, status: ReviewStatus, limit: number): Promise<FlagEntry[]> {
+  return reader
+    .selectFrom('reviewItems as item')
+    .innerJoin('users as author', 'author.id', 'item.userId')
+    .leftJoin('users as resolver', 'resolver.id', 'item.resolvedBy')
+    .leftJoin('customers', 'customers.id', 'item.customerId')
+    .leftJoin('products', 'products.id', 'item.productId')
+    .selectAll('item')
+    .select((eb) => {
+      const line = eb
+        .selectFrom('orderLines')
+        .whereRef('orderId', '=', 'item.referenceId')
+        .whereRef('orderLines.productId', '=', 'item.productId')
+        .limit(1);
+      const listPrice = eb
+        .selectFrom('priceListItems')
+        .select('priceListItems.price')
+        .whereRef('priceListItems.priceListId', '=', 'customers.priceListId')
+        .whereRef('priceListItems.productId', '=', 'item.productId')
+        .where(
+          'priceListItems.priceListId',
+          'in',
+          reader.selectFrom('priceLists').select('id').where('archivedAt', 'is', null),
+        );
+      return [
+        sql.lit<'flag'>('flag').as('type'),
+        'author.name as userName',
+        'author.maxDiscountPercent',
+        'resolver.name as resolverName',
+        'customers.name as customerName',
+        'products.name as productName',
+        eb
+          .selectFrom('trucks')
+          .select('trucks.name')
+          .whereRef('trucks.id', '=', 'item.locationId')
+          .as('truckName'),
+        eb
+          .selectFrom('warehouses')
+          .select('warehouses.name')
+          .whereRef('warehouses.id', '=', 'item.locationId')
+          .as('warehouseName'),
+        eb
+          .selectFrom('routes')
+          .select('routes.name')
+          .whereRef('routes.id', '=', 'item.referenceId')
+          .as('routeName'),
+        line.select('unitPrice').as('soldPrice'),
+        line.select('discountPercent').as('discountPercent'),
+        sql<Decimal | null>`coalesce(${listPrice}, products.price)`.as('currentPrice'),
+        sql<LinkedDocumentType | null>`coalesce(
+          (select case kind when 'preorder' then 'preorder' else 'invoice' end from orders where id = item.reference_id),
+          (select 'payment' from payments where id = item.reference_id),
+          (select 'creditNote' from credit_notes where id = item.reference_id),
+          (select 'expense' from expenses where id = item.reference_id),
+          (select 'settlement' from route_settlements where id = item.reference_id)
+        )`.as('documentType'),
+      ];
+    })
+    .where('item.resolvedAt', status === 'open' ? 'is' : 'is not', null)
+    .orderBy('item.occurredAt', 'desc')
+    .limit(limit)
+    .execute();
 }
 
-async function findLinePricing(reader: Reader, item: ReviewItem): Promise<LinePricing | null> {
-  const line = await reader
-    .selectFrom('orderLines')
-    .select(['productId', 'unitPrice', 'discountPercent'])
-    .where('orderId', '=', item.referenceId)
-    .where('productId', '=', item.productId)
-    .executeTakeFirst();
-  if (!line) {
-    return null;
-  }
-  const customer = item.customerId === null ? null : await reader.findRow('customers', item.customerId);
-  const priceOverrides = await getPriceOverrides(reader, customer?.priceListId ?? null);
-  const product = await reader.getRow('products', line.productId);
-  const { maxDiscountPercent } = await reader.getRow('users', item.userId);
-  return { ...line, currentPrice: priceOverrides.get(product.id) ?? product.price, maxDiscountPercent };
-}
-
-async function buildFlagEntry(reader: Reader, item: ReviewItem): Promise<FlagEntry> {
-  return {
-    ...item,
-    type: 'flag',
-    userName: await findName(reader, 'users', item.userId),
-    resolverName: await findName(reader, 'users', item.resolvedBy),
-    customerName: await findName(reader, 'customers', item.customerId),
-    productName: await findName(reader, 'products', item.productId),
-    truckName: await findName(reader, 'trucks', item.locationId),
-    warehouseName: await findName(reader, 'warehouses', item.locationId),
-    routeName: await findName(reader, 'routes', item.referenceId),
-    documentType: await findDocumentType(reader, item.referenceId),
-    pricing: await findLinePricing(reader, item),
-  };
-}
-
-async function buildOverrideEntry(reader: Reader, override: CreditOverride): Promise<OverrideEntry> {
-  return {
-    ...override,
-    type: 'override',
-    customer: await reader.getRow('customers', override.customerId),
-    userName: await findName(reader, 'users', override.requestedBy),
-    resolverName: await findName(reader, 'users', override.decidedBy),
-  };
+function listOverrideEntries(reader: Reader, status: ReviewStatus, limit: number): Promise<OverrideEntry[]> {
+  return reader
+    .selectFrom('creditOverrides')
+    .innerJoin('customers', 'customers.id', 'creditOverrides.customerId')
+    .innerJoin('users as author', 'author.id', 'creditOverrides.requestedBy')
+    .leftJoin('users as resolver', 'resolver.id', 'creditOverrides.decidedBy')
+    .selectAll('creditOverrides')
+    .select([
+      sql.lit<'override'>('override').as('type'),
+      'customers.name as customerName',
+      'customers.balanceCents',
+      'customers.creditLimitCents',
+      'author.name as userName',
+      'resolver.name as resolverName',
+    ])
+    .where('creditOverrides.status', status === 'open' ? '=' : '!=', 'requested')
+    .orderBy('creditOverrides.occurredAt', 'desc')
+    .limit(limit)
+    .execute();
 }
 
 /** Newest first. Open credit requests come before everything else, because a seller is waiting for them. */
@@ -111,26 +129,11 @@ export async function listReviewEntries(
   status: ReviewStatus,
   limit: number,
 ): Promise<ReviewEntry[]> {
-  const isOpen = status === 'open';
-  const overrides = await reader
-    .selectFrom('creditOverrides')
-    .selectAll()
-    .where('status', isOpen ? '=' : '!=', 'requested')
-    .orderBy('occurredAt', 'desc')
-    .limit(limit)
-    .execute();
-  const items = await reader
-    .selectFrom('reviewItems')
-    .selectAll()
-    .where('resolvedAt', isOpen ? 'is' : 'is not', null)
-    .orderBy('occurredAt', 'desc')
-    .limit(limit)
-    .execute();
-  const entries = await Promise.all([
-    ...overrides.map((override) => buildOverrideEntry(reader, override)),
-    ...items.map((item) => buildFlagEntry(reader, item)),
-  ]);
-  if (!isOpen) {
+  const entries = [
+    ...(await listOverrideEntries(reader, status, limit)),
+    ...(await listFlagEntries(reader, status, limit)),
+  ];
+  if (status === 'resolved') {
     entries.sort((first, second) => second.occurredAt.localeCompare(first.occurredAt));
   }
   return entries.slice(0, limit);

@@ -11,6 +11,7 @@ import { sumAmounts } from '@carreta/domain/rules/routeCash';
 import { findOpenRouteRun, getCurrentOrigin } from './documentOrigin';
 import { listNamedRows, type NamedRow } from './namedRows';
 import { listRoutes, type RouteListItem } from './routeQueries';
+import { selectOrders } from './salesListQueries';
 import { listPlannedStops, listRunStops, type Stop } from './stopQueries';
 import type { Session } from '../session/session';
 
@@ -47,14 +48,13 @@ async function findCurrentRun({ reader, userId }: Session, today: BusinessDate):
 
 type RunInvoice = Pick<Order, 'customerId' | 'totalCents'>;
 
-export function listRunInvoices(reader: Reader, routeRunId: string): Promise<RunInvoice[]> {
-  return reader
-    .selectFrom('orders')
-    .select(['customerId', 'totalCents'])
+/** Without the invoices that were voided or cancelled by a credit note. */
+export async function listRunInvoices(session: Session, routeRunId: string): Promise<RunInvoice[]> {
+  const invoices = await selectOrders(session)
     .where('routeRunId', '=', routeRunId)
     .where('kind', '=', 'invoice')
-    .where('status', '!=', 'voided')
     .execute();
+  return invoices.filter((invoice) => invoice.status !== 'voided' && invoice.cancellationId === null);
 }
 
 async function summarizeStops(
@@ -121,7 +121,7 @@ export async function getRouteDay(session: Session, today: BusinessDate): Promis
     return { run, settlement: null, route, availableRoutes, stops, soldCents: 0, collectedCents: 0 };
   }
 
-  const invoices = await listRunInvoices(reader, run.id);
+  const invoices = await listRunInvoices(session, run.id);
   const payments = await listRunPayments(reader, run.id);
   return {
     run,

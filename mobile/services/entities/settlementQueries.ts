@@ -1,4 +1,3 @@
-import type { Reader } from '@carreta/domain/database/store';
 import type { Expense } from '@carreta/domain/models/expense';
 import type { Payment } from '@carreta/domain/models/payment';
 import type { Product } from '@carreta/domain/models/product';
@@ -33,14 +32,15 @@ export interface RunSummary extends AssignmentNames {
 }
 
 async function getRunSummary(
-  reader: Reader,
+  session: Session,
   run: Pick<RouteRun, 'id' | 'routeId' | 'truckId' | 'sellerId' | 'closedAt'>,
 ): Promise<RunSummary> {
+  const { reader } = session;
   const payments = await listRunPayments(reader, run.id);
   return {
     ...(await getAssignmentNames(reader, run)),
     stops: await listRunStops(reader, run),
-    soldCents: sumBy(await listRunInvoices(reader, run.id), (invoice) => invoice.totalCents),
+    soldCents: sumBy(await listRunInvoices(session, run.id), (invoice) => invoice.totalCents),
     nonCashPayments: payments.filter((payment) => payment.method !== 'cash' && payment.reversedAt === null),
   };
 }
@@ -57,7 +57,7 @@ export async function getSettlementPreview(session: Session, routeRunId: string)
   const { reader } = session;
   const run = await reader.getRow('routeRuns', routeRunId);
   return {
-    ...(await getRunSummary(reader, run)),
+    ...(await getRunSummary(session, run)),
     routeRunId,
     cashFlow: await getRunCashFlow(reader, run),
     products: await listCountableProducts(session, run.truckId),
@@ -78,7 +78,8 @@ export interface SettlementDetails extends RunSummary {
   approverName: string | null;
 }
 
-export async function getSettlementDetails({ reader }: Session, id: string): Promise<SettlementDetails> {
+export async function getSettlementDetails(session: Session, id: string): Promise<SettlementDetails> {
+  const { reader } = session;
   const settlement = await reader.getRow('routeSettlements', id);
   const differences = sumCountDifferences(await listRunStockCounts(reader, id));
   const products = await reader.getRows(
@@ -86,7 +87,7 @@ export async function getSettlementDetails({ reader }: Session, id: string): Pro
     differences.map((difference) => difference.productId),
   );
   return {
-    ...(await getRunSummary(reader, { ...settlement, closedAt: settlement.occurredAt })),
+    ...(await getRunSummary(session, { ...settlement, closedAt: settlement.occurredAt })),
     settlement,
     deposits: bankDepositsSchema.parse(JSON.parse(settlement.deposits)),
     expenses: await listRunExpenses(reader, id),
