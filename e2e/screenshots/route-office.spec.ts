@@ -41,6 +41,10 @@ test('editing a route', async ({ phone, server }) => {
   await phone.pressButton(t('common.clearSearch'));
   await phone.pressRow('Barva y San Rafael');
   await captureScreen(phone, 'route-detail');
+  await phone.pressButton(t('common.archive.archive'));
+  await captureScreen(phone, 'route-archive');
+  await phone.pressButton(t('common.archive.archive'));
+  await phone.pressButton(t('common.archive.restore'));
   await phone.pressButton(t('common.edit'));
   await captureScreen(phone, 'route-form');
   await phone.pressButton('2. Minisúper San Josecito');

@@ -13,7 +13,7 @@ export const stopChangesSchema = z.strictObject({
 });
 export type StopChanges = z.infer<typeof stopChangesSchema>;
 
-export function listRouteStops(reader: Reader, routeId: string): Promise<RouteStop[]> {
+function listRouteStops(reader: Reader, routeId: string): Promise<RouteStop[]> {
   return reader
     .selectFrom('routeStops')
     .selectAll()

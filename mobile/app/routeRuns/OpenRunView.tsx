@@ -56,6 +56,7 @@ export function OpenRunView({ day, run }: { day: RouteDay; run: RouteRun }): Rea
   const isComplete = !isFromEarlierDay && !nextStop && stops.some((stop) => !stop.isUnplanned);
   const openClosing = (): void => navigation.navigate('SettlementForm', { routeRunId: run.id });
 
+  const closeButton = <Button label={t('settlements.form.title')} onPress={openClosing} />;
   const header = (
     <>
       {isFromEarlierDay && (
@@ -74,19 +75,14 @@ export function OpenRunView({ day, run }: { day: RouteDay; run: RouteRun }): Rea
           message={t('routeRuns.completeMessage')}
         />
       )}
+      {isComplete && closeButton}
       {nextStop && <NextStopCard stop={nextStop} onSkip={() => setStopToSkip(nextStop)} />}
       {!isFromEarlierDay && <RunActions run={run} onCloseDay={openClosing} />}
       {stops.length > 0 && <SectionHeader title={t('routeRuns.allStops')} />}
     </>
   );
   return (
-    <ScreenFrame
-      footer={
-        (isFromEarlierDay || isComplete) && (
-          <Button label={t('settlements.form.title')} onPress={openClosing} />
-        )
-      }
-    >
+    <ScreenFrame footer={isFromEarlierDay && closeButton}>
       <RouteHeader day={day} />
       <VirtualList
         isBelowHero

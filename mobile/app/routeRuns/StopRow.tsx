@@ -19,7 +19,7 @@ export const STOP_STATUS_STYLES = {
 } as const;
 
 export function describeVisitReason(t: TFunction, { reason, note }: Stop): string {
-  return [reason && t(`routeRuns.reasons.${reason}`), note].filter(Boolean).join(' · ');
+  return note ?? t(`routeRuns.reasons.${reason ?? 'other'}`);
 }
 
 function describePendingStop(t: TFunction, stop: StopSummary, today: BusinessDate): string | null {
