@@ -64,6 +64,12 @@ test('a credit sale above the limit', async ({ phone, server }) => {
   await phone.pressButton(t('orders.override.submit.seller'));
   await phone.getText(t('orders.credit.requestedTitle')).waitFor();
   await captureScreen(phone, 'checkout-credit-waiting');
+  await phone.pressButton(t('orders.checkout.addTender.credit'));
+  await phone.fillField(t('payments.amount'), '12000');
+  await captureScreen(phone, 'checkout-down-payment');
+  await phone.pressButton(t('orders.checkout.submit'));
+  await phone.getText(t('orders.amountDue')).waitFor();
+  await captureScreen(phone, 'invoice-result-credit');
 });
 
 test('a sale with a long name for a large amount', async ({ phone, server }) => {

@@ -37,8 +37,8 @@ function OrderResult({
       {order.balanceDueCents > 0 && order.balanceDueCents !== order.totalCents && (
         <Banner title={t('orders.amountDue')} value={formatShortMoney(order.balanceDueCents)} />
       )}
-      <LinesCard lines={lines} totals={order} />
       <DocumentActions kind={kind} id={order.id} />
+      <LinesCard lines={lines} totals={order} />
     </ResultLayout>
   );
 }

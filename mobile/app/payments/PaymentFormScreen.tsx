@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AllocationSection } from './AllocationSection';
-import { Chip, ChipRow } from '../../components/buttons/Chip';
+import { Chip } from '../../components/buttons/Chip';
 import { DetailRow } from '../../components/cards/DetailRow';
 import { AmountField } from '../../components/forms/AmountField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/Select';
 import { TextField } from '../../components/forms/TextField';
 import { QueryScreen } from '../../components/layout/QueryView';
+import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/lists/EmptyState';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
@@ -53,7 +55,7 @@ function CollectionForm({ account }: { account: CustomerAccount }): ReactElement
       onSubmit={savePayment}
     >
       <AmountField control={form.control} name="amountCents" label={t('payments.amount')} autoFocus>
-        <ChipRow>
+        <Row isWrapping style={styles.shortcuts}>
           {overdueCents > 0 && (
             <Chip
               label={t('payments.overdueShortcut', { amount: formatShortMoney(overdueCents) })}
@@ -64,7 +66,7 @@ function CollectionForm({ account }: { account: CustomerAccount }): ReactElement
             label={t('payments.allShortcut', { amount: formatShortMoney(customer.balanceCents) })}
             onPress={() => setAmount(customer.balanceCents)}
           />
-        </ChipRow>
+        </Row>
       </AmountField>
       <SelectField
         control={form.control}
@@ -109,3 +111,7 @@ export function PaymentFormScreen({ route }: ScreenProps<'PaymentForm'>): ReactE
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  shortcuts: { rowGap: 0 },
+});

@@ -24,8 +24,8 @@ export function PaymentResultScreen({ route }: ScreenProps<'PaymentResult'>): Re
           {customerBalanceCents !== null && (
             <Banner title={t('payments.newBalance')} value={formatShortMoney(customerBalanceCents)} />
           )}
-          <DocumentSection title={t('payments.appliedTo')} links={appliedTo} />
           <DocumentActions kind="payment" id={payment.id} />
+          <DocumentSection title={t('payments.appliedTo')} links={appliedTo} />
         </ResultLayout>
       )}
     </QueryScreen>

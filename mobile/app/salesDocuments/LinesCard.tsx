@@ -1,6 +1,7 @@
 import type { OrderLineFields, OrderTotals } from '@carreta/domain/models/order';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/cards/Card';
 import { DetailRow } from '../../components/cards/DetailRow';
 import { Divider } from '../../components/layout/Divider';
@@ -21,11 +22,11 @@ function LineRow({ line, remark }: { line: OrderLineFields; remark?: string | nu
   return (
     <Column gap="none">
       <AppText variant="bodyMedium">{line.productName}</AppText>
-      <Row align="baseline" justify="space-between" gap="none" isWrapping>
+      <Row align="baseline" gap="none" isWrapping>
         <AppText variant="caption" color="onSurfaceVariant">
           {quantityText} × {formatUnitPrice(line.unitPrice)}
         </AppText>
-        <AppText variant="bodyMedium" isNumeric>
+        <AppText variant="bodyMedium" align="right" isNumeric style={styles.amount}>
           {formatMoney(line.netCents)}
         </AppText>
       </Row>
@@ -72,3 +73,7 @@ export function LinesCard<Line extends OrderLineFields & { id: string }>({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { flexGrow: 1 },
+});

@@ -62,6 +62,8 @@ export function savePreorder(
         number,
         ...summary,
       });
+      // An unfinished conversion holds the quantities from before this edit.
+      await deleteOrderDraft(transaction, { kind: 'invoice', customerId, preorderId });
     }
     await deleteOrderDraft(transaction, { kind: 'preorder', customerId, preorderId: input.preorderId });
     return createSuccess(content.id);
