@@ -3,7 +3,7 @@ import type { SqlValue, SyncedTableName, SyncedTables } from './tables';
 import { getRequiredValue, indexById, splitIntoChunks } from '../rules/collections';
 
 /** Keeps a statement below SQLite's limit of 32,766 parameters. */
-const ROWS_PER_STATEMENT = 500;
+export const ROWS_PER_STATEMENT = 500;
 
 export class UnknownReferenceError extends Error {
   readonly table: SyncedTableName;

@@ -54,7 +54,7 @@ export function buildSellerFilters(
     stockCounts: sql`(${ownRows} or truck_id in ${truckIds})`,
     stockLevels: sql`location_id in ${truckIds}`,
     stockMoveCosts: noRows,
-    stockMoves: sql`(from_location_id in ${truckIds} or to_location_id in ${truckIds})`,
+    stockMoves: sql`(user_id = ${sellerId} or from_location_id in ${truckIds} or to_location_id in ${truckIds})`,
     trucks: sql`id in ${truckIds}`,
     users: allRows,
     visits: ownRows,

@@ -1,15 +1,17 @@
 import type { CommandEnvelope } from '@carreta/domain/api/sync';
 import type { Command } from '@carreta/domain/commands/command';
-import type { Reader } from '@carreta/domain/database/store';
+import { ROWS_PER_STATEMENT, type Reader } from '@carreta/domain/database/store';
 import type { Company } from '@carreta/domain/models/company';
 import type { BusinessDate, Instant } from '@carreta/domain/models/primitives';
 import type { User } from '@carreta/domain/models/user';
 import { getCompany } from '@carreta/domain/queries/company';
+import { splitIntoChunks } from '@carreta/domain/rules/collections';
 import { getBusinessDate } from '@carreta/domain/rules/dates';
 import { incrementCounter } from './counters';
+import { trackWrites } from './trackWrites';
 import { createLocalStore } from '../database/localDatabase';
 import { getSyncState } from '../database/syncState';
-import type { ChangeSummary, LocalDatabase } from '../database/tables';
+import type { ChangeSummary, LocalDatabase, UnconfirmedRow } from '../database/tables';
 import type { Session } from '../session/session';
 
 /**
@@ -67,12 +69,16 @@ export async function submitCommand<Payload>(
 ): Promise<void> {
   const { database, user, deviceNumber, occurredAt, businessDate } = transaction;
   const commandId = transaction.createId();
-  const store = createLocalStore(database);
+  const writtenRows: UnconfirmedRow[] = [];
+  const store = trackWrites(createLocalStore(database), writtenRows);
   await command.execute(
     { store, user, commandId, occurredAt, businessDate, editedAt: occurredAt, flagForReview: ignoreFlag },
     payload,
     'phone',
   );
+  for (const rows of splitIntoChunks(writtenRows, ROWS_PER_STATEMENT)) {
+    await database.insertInto('unconfirmedRows').values(rows).execute();
+  }
 
   const sequence = await incrementCounter(database, 'command');
   const envelope: CommandEnvelope = {

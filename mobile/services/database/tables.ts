@@ -74,6 +74,12 @@ interface StagedChanges {
   rows: string;
 }
 
+/** A synced row that a local command wrote and that no pull has overwritten since. */
+export interface UnconfirmedRow {
+  tableName: string;
+  id: string;
+}
+
 interface Counter {
   name: string;
   value: number;
@@ -97,6 +103,7 @@ export interface LocalTables extends SyncedTables {
   photos: Photo;
   stagedChanges: StagedChanges;
   syncState: SyncState;
+  unconfirmedRows: UnconfirmedRow;
 }
 
 export type LocalDatabase = Kysely<LocalTables>;

@@ -1,3 +1,4 @@
+import { listCreditNoteLines } from '@carreta/domain/queries/orders';
 import { buildIssuer } from '@carreta/domain/rules/parties';
 import { describeOrderParties } from './describeOrder';
 import {
@@ -15,12 +16,7 @@ export async function describeCreditNote(
 ): Promise<PrintDocument> {
   const { reader, company, t } = context;
   const note = await reader.getRow('creditNotes', creditNoteId);
-  const lines = await reader
-    .selectFrom('creditNoteLines')
-    .selectAll()
-    .where('creditNoteId', '=', creditNoteId)
-    .orderBy('position')
-    .execute();
+  const lines = await listCreditNoteLines(reader, creditNoteId);
   // The invoice may be older than the phone's history.
   const invoice = await reader.findRow('orders', note.orderId);
   const parties = invoice

@@ -1,5 +1,6 @@
 import type { Order } from '@carreta/domain/models/order';
 import { parseParty } from '@carreta/domain/models/party';
+import { listDocumentPayments, listOrderLines } from '@carreta/domain/queries/orders';
 import {
   describeAmounts,
   describeLines,
@@ -38,18 +39,8 @@ export function describeOrderParties(
 export async function describeOrder(context: DocumentContext, orderId: string): Promise<PrintDocument> {
   const { reader, t, formatters } = context;
   const order = await reader.getRow('orders', orderId);
-  const lines = await reader
-    .selectFrom('orderLines')
-    .selectAll()
-    .where('orderId', '=', orderId)
-    .orderBy('position')
-    .execute();
-  const payments = await reader
-    .selectFrom('payments')
-    .selectAll()
-    .where('documentId', '=', orderId)
-    .orderBy('id')
-    .execute();
+  const lines = await listOrderLines(reader, orderId);
+  const payments = await listDocumentPayments(reader, orderId);
   const isPreorder = order.kind === 'preorder';
   const notes = [
     order.note,

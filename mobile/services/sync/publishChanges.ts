@@ -40,6 +40,15 @@ async function importRows(
   const values = knownColumns.map((column) => sql`value ->> ${sql.lit(columns.indexOf(column))}`);
   await sql`insert or replace into ${sql.table(table)} (${sql.join(names)})
     select ${sql.join(values)} from json_each(${rowsJson})`.execute(database);
+  await database
+    .deleteFrom('unconfirmedRows')
+    .where('tableName', '=', table)
+    .where(
+      'id',
+      'in',
+      sql<string>`(select value ->> ${sql.lit(columns.indexOf('id'))} from json_each(${rowsJson}))`,
+    )
+    .execute();
 }
 
 /** Empties the synced tables for a snapshot. The outbox, drafts and counters stay. */
@@ -47,6 +56,7 @@ async function replaceLocalData(database: LocalDatabase, historyStartDate: strin
   for (const table of SYNCED_TABLE_NAMES) {
     await sql`delete from ${sql.table(table)}`.execute(database);
   }
+  await database.deleteFrom('unconfirmedRows').execute();
   await updateSyncState(database, { historyStartDate, stagedHistoryStartDate: null });
 }
 

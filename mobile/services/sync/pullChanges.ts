@@ -19,6 +19,11 @@ async function storePage(database: LocalDatabase, page: PullResponse): Promise<b
     return false;
   }
   await publishChanges(database, page.changes);
+  if (await database.selectFrom('unconfirmedRows').select('id').limit(1).executeTakeFirst()) {
+    // The server rejected a command or applied it to other rows, which only a snapshot can undo here.
+    await updateSyncState(database, { cursor: null });
+    return false;
+  }
   await deleteExpiredCommands(database, page.serverTime);
   await updateSyncState(database, { lastSyncedAt: page.serverTime });
   return true;
@@ -37,14 +42,14 @@ function correctClockOffset(
   return Math.min(Math.max(offsetMs, serverTime - endTime), serverTime - startTime);
 }
 
-/** Returns false when a command was made during the pull: it must be pushed before the pages are published. */
+/** Returns false when another push and pull are needed: a command was made meanwhile, or a snapshot is due. */
 export async function pullChanges(
   session: Session,
   onProgress: (fraction: number) => void,
 ): Promise<boolean> {
   const { database, api, runtime } = session;
   let page: PullResponse;
-  let isPublished: boolean;
+  let isComplete: boolean;
   do {
     const state = await getSyncState(database);
     const startTime = runtime.getTime().getTime();
@@ -60,14 +65,12 @@ export async function pullChanges(
       runtime.getTime().getTime(),
     );
     onProgress(page.progress);
-    isPublished = await database.transaction().execute(async (transaction) => {
+    isComplete = await database.transaction().execute(async (transaction) => {
       await updateSyncState(transaction, { clockOffsetMs });
       return storePage(transaction, page);
     });
   } while (page.hasMore);
 
-  if (isPublished) {
-    session.dataChanges.emit('sync');
-  }
-  return isPublished;
+  session.dataChanges.emit('sync');
+  return isComplete;
 }

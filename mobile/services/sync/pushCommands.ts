@@ -12,13 +12,13 @@ import type { Session } from '../session/session';
 /** Keeps a request well below the server's body limit, and short enough for a weak signal. */
 const MAX_BATCH_LENGTH = 1_000_000;
 
-type BatchEntry = Pick<OutboxEntry, 'sequence' | 'commandId' | 'envelope' | 'status' | 'reason'>;
+type BatchEntry = Pick<OutboxEntry, 'sequence' | 'commandId' | 'envelope'>;
 
 /** Deferred commands are sent again to learn whether the server has applied them since. */
 async function readBatch(database: LocalDatabase, afterSequence: number): Promise<BatchEntry[]> {
   const entries = await database
     .selectFrom('outbox')
-    .select(['sequence', 'commandId', 'envelope', 'status', 'reason'])
+    .select(['sequence', 'commandId', 'envelope'])
     .where('status', 'in', ['pending', 'deferred'])
     .where('sequence', '>', afterSequence)
     .orderBy('sequence')
@@ -55,10 +55,6 @@ async function storeOutcomes(
       .set({ status, reason, acknowledgedAt })
       .where('sequence', '=', entry.sequence)
       .execute();
-    if (entry.status === 'pending' && status !== 'applied') {
-      // The server's result differs from the local one, which only a snapshot can undo.
-      await updateSyncState(database, { cursor: null });
-    }
   }
 }
 

@@ -69,6 +69,18 @@ test('undoes the local effect of a rejected command', async ({ server }) => {
   expect((await seller.reader.getRow('customers', customerId)).creditLimitCents).toBe(100_00);
 });
 
+test('needs no snapshot after a flagged sale', async ({ server }) => {
+  const scenario = await createRouteScenario(server, { truckUnits: 5 });
+  await sellUnits(scenario.admin, scenario, 4);
+  await synchronizeSession(scenario.admin);
+  await sellUnits(scenario.seller, scenario, 4);
+  const sendRequest = vi.spyOn(scenario.seller.api, 'sendRequest');
+
+  await synchronizeSession(scenario.seller);
+
+  expect(sendRequest).toHaveLastResolvedWith(expect.objectContaining({ snapshot: null }));
+});
+
 test('syncs the valid invoices behind a rejected command', async ({ server }) => {
   const scenario = await createRouteScenario(server);
   const { seller, customerId } = scenario;

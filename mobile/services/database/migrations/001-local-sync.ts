@@ -43,6 +43,8 @@ export async function createLocalSyncTables(database: Kysely<unknown>): Promise<
     .addColumn('position', 'integer', (column) => column.primaryKey());
   await addColumns(stagedChanges, { tableName: text, columns: text, rows: text }).execute();
 
+  await addColumns(schema.createTable('unconfirmedRows'), { tableName: text, id: text }).execute();
+
   await addColumns(schema.createTable('counters'), { name: text, value: integer })
     .addPrimaryKeyConstraint('counters_pkey', ['name'])
     .execute();
