@@ -1,5 +1,6 @@
 import { synchronizeSessions } from '@carreta/dev/testing/accounts';
 import { buildCustomerFields, buildProductFields, unwrapResult } from '@carreta/dev/testing/builders';
+import { backdateSession } from '@carreta/dev/testing/routeRuns';
 import { createRouteScenario } from '@carreta/dev/testing/routeScenario';
 import { buildReturnLine } from '@carreta/dev/testing/salesActions';
 import { addDays, getBusinessDate } from '@carreta/domain/rules/dates';
@@ -12,7 +13,6 @@ import { createProduct } from '@carreta/mobile/services/entities/productService'
 import { recordReturn } from '@carreta/mobile/services/entities/returnService';
 import { receiveStock, transferStock } from '@carreta/mobile/services/entities/stockService';
 
-const DAY_MS = 86_400_000;
 const IVA = { taxPercent: '13', taxRateCode: '08' };
 
 const PRODUCTS_BY_CATEGORY = {
@@ -52,13 +52,6 @@ async function loadProducts({ admin, warehouseId, truckId }) {
   });
   await transferStock(admin, { fromLocationId: warehouseId, toLocationId: truckId, lines });
   return productIds;
-}
-
-function backdateSession(session, dayCount) {
-  return {
-    ...session,
-    runtime: { ...session.runtime, getTime: () => new Date(Date.now() - dayCount * DAY_MS) },
-  };
 }
 
 /** A route scenario for screenshots: a small catalog, three customers and three weeks of documents. */

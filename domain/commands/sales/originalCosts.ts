@@ -25,3 +25,14 @@ export async function recordMoveCostsAtOriginal(
   });
   await recordMoveCosts(context, costedMoves);
 }
+
+/** Costs the moves that reverse a voided document's lines. */
+export function recordReversalCosts(
+  context: CommandContext,
+  lines: readonly { id: string; quantity: Quantity }[],
+): Promise<void> {
+  return recordMoveCostsAtOriginal(
+    context,
+    lines.map(({ id, quantity }) => ({ id: getReversalMoveId(id), originalMoveId: id, quantity: -quantity })),
+  );
+}

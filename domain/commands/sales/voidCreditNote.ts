@@ -1,5 +1,5 @@
 import { buildReturnMove } from './issueCreditNote';
-import { getReversalMoveId, recordMoveCostsAtOriginal } from './originalCosts';
+import { getReversalMoveId, recordReversalCosts } from './originalCosts';
 import { allocateCustomerCredit, changeCustomerBalance } from './receivables';
 import {
   reopenInvoices,
@@ -76,15 +76,6 @@ export const voidCreditNoteCommand = defineCommand({
       await allocateCustomerCredit(context, creditNote.customerId);
     }
   },
-  async applyCosts(context, { id }) {
-    const lines = await listCreditNoteLines(context.store, id);
-    await recordMoveCostsAtOriginal(
-      context,
-      lines.map((line) => ({
-        id: getReversalMoveId(line.id),
-        originalMoveId: line.id,
-        quantity: -line.quantity,
-      })),
-    );
-  },
+  applyCosts: async (context, { id }) =>
+    recordReversalCosts(context, await listCreditNoteLines(context.store, id)),
 });

@@ -1,5 +1,5 @@
 import { getOrderOfKind } from './orderDocument';
-import { getReversalMoveId, recordMoveCostsAtOriginal } from './originalCosts';
+import { getReversalMoveId, recordReversalCosts } from './originalCosts';
 import { allocateCustomerCredit, changeCustomerBalance } from './receivables';
 import {
   insertReversingAllocations,
@@ -93,15 +93,6 @@ export const voidInvoiceCommand = defineCommand({
       await allocateCustomerCredit(context, invoice.customerId);
     }
   },
-  async applyCosts(context, { id }) {
-    const lines = await listOrderLines(context.store, id);
-    await recordMoveCostsAtOriginal(
-      context,
-      lines.map((line) => ({
-        id: getReversalMoveId(line.id),
-        originalMoveId: line.id,
-        quantity: -line.quantity,
-      })),
-    );
-  },
+  applyCosts: async (context, { id }) =>
+    recordReversalCosts(context, await listOrderLines(context.store, id)),
 });
