@@ -7,15 +7,22 @@ import { registerPasswordRoutes } from './auth/passwordRoutes';
 import type { ServerDependencies } from './dependencies';
 import { registerPhotoRoutes } from './files/photoRoutes';
 import { sendErrorResponse, sendNotFoundResponse } from './http/errors';
+import { buildLoggerOptions } from './http/logging';
+import { registerOperationRoutes } from './http/operationRoutes';
 import { createRouter } from './http/router';
 import { ALL_JOBS } from './jobs/registry';
 import { registerStockRoutes } from './stock/stockRoutes';
 import { registerSyncRoutes } from './sync/syncRoutes';
+import { registerDeviceRoutes } from './team/deviceRoutes';
 import { registerTeamRoutes } from './team/teamRoutes';
 
 /** Starts the job queue and returns a server that is ready to listen. Closing it closes the database. */
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
-  const server = createFastify({ bodyLimit: MAX_BODY_BYTES, logger: { level: dependencies.logLevel } });
+  const server = createFastify({
+    bodyLimit: MAX_BODY_BYTES,
+    logger: buildLoggerOptions(dependencies.logLevel),
+    trustProxy: dependencies.trustedProxies,
+  });
   const context = { ...dependencies, log: server.log };
 
   server.decorateRequest('caller');
@@ -24,9 +31,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   server.setErrorHandler(sendErrorResponse);
   server.setNotFoundHandler(sendNotFoundResponse);
   await server.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip'] });
+  await registerOperationRoutes(server, context);
 
   const router = createRouter(server, context);
   registerAuthRoutes(router, context);
+  registerDeviceRoutes(router, context);
   registerPasswordRoutes(router, context);
   registerPhotoRoutes(router, context);
   registerStockRoutes(router, context);
@@ -34,6 +43,12 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   registerTeamRoutes(router, context);
 
   await dependencies.jobQueue.start(ALL_JOBS, context);
+  // A connection that stayed open after its last response would delay the shutdown until it timed out.
+  server.addHook('onSend', async (_request, reply) => {
+    if (!server.server.listening) {
+      void reply.header('connection', 'close');
+    }
+  });
   server.addHook('onClose', async () => {
     await dependencies.jobQueue.stop();
     await dependencies.database.connection.destroy();

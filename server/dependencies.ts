@@ -14,5 +14,9 @@ export interface ServerDependencies {
   clock: Clock;
   /** 32 bytes that encrypt stored secrets. */
   encryptionKey: Buffer;
+  /** Per 15 minutes. */
+  maxPublicRequestsPerAddress: number;
+  /** Addresses of the reverse proxies whose X-Forwarded-For header is believed, separated by commas. */
+  trustedProxies: string;
   logLevel: 'silent' | 'error' | 'warn' | 'info' | 'debug';
 }

@@ -10,6 +10,8 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().default('Carreta <carreta@localhost>'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  TRUSTED_PROXIES: z.string().default('loopback'),
+  MAX_PUBLIC_REQUESTS_PER_ADDRESS: z.coerce.number().int().positive().default(200),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
 });
 

@@ -16,6 +16,8 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     clock: { getTime: () => new Date() },
     encryptionKey: environment.ENCRYPTION_KEY,
+    maxPublicRequestsPerAddress: environment.MAX_PUBLIC_REQUESTS_PER_ADDRESS,
+    trustedProxies: environment.TRUSTED_PROXIES,
     logLevel: environment.LOG_LEVEL,
   });
   for (const signal of ['SIGINT', 'SIGTERM']) {

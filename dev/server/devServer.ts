@@ -1,16 +1,11 @@
 import type { ApiConfiguration } from '@carreta/mobile/services/http/apiClient';
-import { hashPassword } from '@carreta/server/auth/accounts';
-import { createUser } from '@carreta/server/auth/createUser';
 import { createServer } from '@carreta/server/createServer';
-import { writeCompanyData } from '@carreta/server/database/companyTransaction';
 import { migrateServerDatabase } from '@carreta/server/database/migrations/migrateServerDatabase';
 import type { ServerDependencies } from '@carreta/server/dependencies';
-import { createRouter } from '@carreta/server/http/router';
 import { createSmtpMailer } from '@carreta/server/mail/mailer';
 import type { ServerContext } from '@carreta/server/serverContext';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
-import { devUserEndpoint } from './devUserEndpoint';
 import { registerFaultRoutes } from './faultRoutes';
 import { registerMailRoutes } from './mailRoutes';
 import { createFakeClock, type FakeClock } from '../fakes/fakeClock';
@@ -27,16 +22,6 @@ export interface DevServer {
   /** Reaches the server in process, whether or not it is listening. */
   api: ApiConfiguration;
   close(): Promise<void>;
-}
-
-function registerUserRoute(fastify: FastifyInstance, context: ServerContext): void {
-  createRouter(fastify, context).addRoute(devUserEndpoint, async ({ password, ...user }, caller) => {
-    const passwordHash = await hashPassword(password);
-    await writeCompanyData(context, caller.companyId, (transaction) =>
-      createUser(context, transaction, { ...user, passwordHash }),
-    );
-    return {};
-  });
 }
 
 function createInProcessApi(fastify: FastifyInstance): ApiConfiguration {
@@ -59,6 +44,8 @@ export async function createDevServer(
     mailer: createSmtpMailer(smtpServer.url, 'Carreta <no-reply@carreta.test>'),
     clock,
     encryptionKey: DEV_ENCRYPTION_KEY,
+    maxPublicRequestsPerAddress: Infinity,
+    trustedProxies: 'loopback',
     logLevel: 'error',
     ...overrides,
   };
@@ -69,7 +56,6 @@ export async function createDevServer(
   await fastify.register(cors);
   registerFaultRoutes(fastify);
   registerMailRoutes(fastify, smtpServer.inbox);
-  registerUserRoute(fastify, context);
 
   return {
     fastify,

@@ -6,8 +6,7 @@ import type { RestoreBackup } from './backups';
 import { createSimulatedPhone, type SimulatedPhone } from './simulatedPhone';
 import { createRandom, type Random } from '../seed/random';
 import type { DevServer } from '../server/devServer';
-import { devUserEndpoint } from '../server/devUserEndpoint';
-import { createTestEmail, synchronizeSessions, TEST_PASSWORD } from '../testing/accounts';
+import { addTestUser, synchronizeSessions } from '../testing/accounts';
 import { buildCustomerFields } from '../testing/builders';
 import { createRouteScenario, type RouteScenario } from '../testing/routeScenario';
 
@@ -50,15 +49,7 @@ export async function createSimulationState(
     product: { price: '4.43', taxPercent: '13' },
   });
   const { admin, seller, truckId, customerId } = scenario;
-  const email = createTestEmail();
-  await admin.api.sendRequest(devUserEndpoint, {
-    name: 'Karla',
-    email,
-    role: 'seller',
-    password: TEST_PASSWORD,
-  });
-  const secondPhone = await createSimulatedPhone(server, email);
-  await synchronizeSessions(admin);
+  const secondSeller = await addTestUser(server, admin);
 
   const secondCustomerId = await createCustomer(
     admin,
@@ -68,17 +59,21 @@ export async function createSimulationState(
   const routeFields = {
     name: 'Barva',
     weekdays: '1',
-    sellerId: secondPhone.session.userId,
+    sellerId: secondSeller.userId,
     truckId,
     archivedAt: null,
   };
   await createRoute(admin, routeFields, [customerId, secondCustomerId]);
-  await synchronizeSessions(admin, secondPhone.session);
+  await synchronizeSessions(admin);
   const { id: companyId } = await getCompany(admin.reader);
-  await Promise.all([admin, seller].map(deleteLocalData));
+  await Promise.all([admin, seller, secondSeller].map(deleteLocalData));
 
   const adminPhone = await createSimulatedPhone(server, admin.email);
-  const phones = [adminPhone, secondPhone, await createSimulatedPhone(server, seller.email)];
+  const phones = [
+    adminPhone,
+    await createSimulatedPhone(server, seller.email),
+    await createSimulatedPhone(server, secondSeller.email),
+  ];
   return {
     server,
     random: createRandom(seed),

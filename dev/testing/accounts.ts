@@ -5,12 +5,12 @@ import {
   type Credentials,
   type NewCompany,
 } from '@carreta/domain/api/auth';
+import { createInviteEndpoint, redeemInviteEndpoint } from '@carreta/domain/api/team';
 import type { Role } from '@carreta/domain/models/user';
 import { createApiClient } from '@carreta/mobile/services/http/apiClient';
 import { openSession, type Session } from '@carreta/mobile/services/session/session';
 import { synchronizeSession } from '@carreta/mobile/services/sync/synchronizeSession';
 import { createNodeRuntime, type ServerHandle } from '../fakes/nodeRuntime';
-import { devUserEndpoint } from '../server/devUserEndpoint';
 
 // Each function here returns a synced phone without screens. It syncs again only through synchronizeSession.
 
@@ -67,9 +67,15 @@ export async function addTestUser(
   overrides: { name?: string; email?: string; role?: Role } = {},
 ): Promise<Session> {
   const { name = 'Luis Mora', email = createTestEmail(), role = 'seller' } = overrides;
-  await admin.api.sendRequest(devUserEndpoint, { name, email, role, password: TEST_PASSWORD });
+  const { code } = await admin.api.sendRequest(createInviteEndpoint, { email, role, language: 'es' });
+  const credentials = await admin.api.sendRequest(redeemInviteEndpoint, {
+    code,
+    email,
+    name,
+    password: TEST_PASSWORD,
+  });
   await synchronizeSession(admin);
-  return signInOnNewDevice(server, email);
+  return openSyncedSession(server, credentials);
 }
 
 /** Syncs the sessions one after another. */

@@ -27,6 +27,7 @@ export const signInEndpoint = defineEndpoint({
   path: '/auth/signin',
   summary: 'Exchange an email and password for a bearer token',
   access: 'public',
+  rateLimit: { maxCount: 10, counts: 'failures' },
   input: z.object({ email: emailSchema, password: passwordSchema }),
   output: credentialsSchema,
 });
@@ -62,6 +63,7 @@ export const createCompanyEndpoint = defineEndpoint({
   path: '/companies',
   summary: 'Create a company and its first administrator',
   access: 'public',
+  rateLimit: { maxCount: 5, counts: 'requests' },
   input: newCompanySchema,
   output: credentialsSchema,
 });

@@ -11,6 +11,8 @@ export interface Endpoint<Input extends z.ZodType = z.ZodType, Output extends z.
    * "member" is an active user of either role.
    */
   access: 'public' | 'session' | 'member' | 'admin';
+  /** Per 15 minutes, and per user or, for a public endpoint, per email. */
+  rateLimit?: { maxCount: number; counts: 'requests' | 'failures' };
   input: Input;
   output: Output;
 }

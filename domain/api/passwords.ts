@@ -14,6 +14,7 @@ export const requestPasswordResetEndpoint = defineEndpoint({
   path: '/auth/password-reset',
   summary: 'Mail a reset code. The answer is the same for an unknown email',
   access: 'public',
+  rateLimit: { maxCount: 3, counts: 'requests' },
   input: z.object({ email: emailSchema, language: languageSchema }),
   output: emptyObjectSchema,
 });
@@ -24,6 +25,7 @@ export const confirmPasswordResetEndpoint = defineEndpoint({
   path: '/auth/password-reset/confirm',
   summary: "Set a new password with a mailed code, and end the account's sessions",
   access: 'public',
+  rateLimit: { maxCount: 10, counts: 'failures' },
   input: z.object({ email: emailSchema, code: accessCodeSchema, password: newPasswordSchema }),
   output: credentialsSchema,
 });
@@ -34,6 +36,7 @@ export const changePasswordEndpoint = defineEndpoint({
   path: '/account/password',
   summary: "Change the password, and end the account's other sessions",
   access: 'member',
+  rateLimit: { maxCount: 5, counts: 'requests' },
   input: z.object({ currentPassword: passwordSchema, newPassword: newPasswordSchema }),
   output: emptyObjectSchema,
 });

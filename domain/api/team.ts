@@ -27,6 +27,7 @@ export const createInviteEndpoint = defineEndpoint({
   path: '/invites',
   summary: "Mail an invite code. It replaces the email's earlier invite",
   access: 'admin',
+  rateLimit: { maxCount: 50, counts: 'requests' },
   input: z.object({ email: emailSchema, role: roleSchema, language: languageSchema }),
   output: inviteSchema,
 });
@@ -46,6 +47,7 @@ export const redeemInviteEndpoint = defineEndpoint({
   path: '/invites/redeem',
   summary: 'Join a company with an invite code',
   access: 'public',
+  rateLimit: { maxCount: 10, counts: 'failures' },
   input: z.object({
     code: accessCodeSchema,
     email: emailSchema,

@@ -43,6 +43,14 @@ test('a team with a deactivated seller', async ({ phone, server }) => {
   await expect(phone.getText(t('team.held.badge'))).toBeVisible();
   await captureScreen(phone, 'team-list');
 
+  await phone.pressButton(t('team.devices.title'));
+  await phone.pressButton(t('team.devices.revoke'));
+  await captureScreen(phone, 'device-revoke');
+  await phone.confirmDialog(t('team.devices.revoke'));
+  await expect(phone.getText(t('team.devices.revokedMessage'))).toBeVisible();
+  await captureScreen(phone, 'device-list');
+
+  await phone.goBack();
   await phone.pressRow('Luis Mora');
   await captureScreen(phone, 'team-member-deactivated');
 

@@ -5,7 +5,7 @@ import { hashToken } from './sessions';
 import { HttpError } from '../http/errors';
 import type { ServerContext } from '../serverContext';
 
-const SESSION_IDLE_TIMEOUT_DAYS = 60;
+export const SESSION_IDLE_TIMEOUT_DAYS = 60;
 /** lastUsedAt is written at most this often, so that most requests only read. */
 const LAST_USE_RESOLUTION_MINUTES = 10;
 

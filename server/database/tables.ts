@@ -34,6 +34,12 @@ interface PasswordReset {
   expiresAt: Instant;
 }
 
+interface RateLimit {
+  keyHash: string;
+  attemptCount: number;
+  expiresAt: Instant;
+}
+
 interface Session {
   tokenHash: string;
   userId: string;
@@ -84,5 +90,6 @@ export interface ServerTables extends VersionedTables {
   invites: Invite & { companyId: string };
   passwordResets: PasswordReset;
   photos: Photo;
+  rateLimits: RateLimit;
   sessions: Session;
 }

@@ -1,16 +1,19 @@
 import type { Endpoint } from '@carreta/domain/api/endpoint';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { errorResponseSchema } from '@carreta/domain/api/errors';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import type { z } from 'zod';
+import { countAttempt, refundAttempt } from './rateLimit';
 import { authenticateRequest, type Caller } from '../auth/authentication';
 import type { ServerContext } from '../serverContext';
 
 export interface Router {
-  /** The handler runs only for a caller with the endpoint's access level. */
+  /** The handler runs only for a caller with the endpoint's access level. Its rate limit is per user. */
   addRoute<Input extends z.ZodType, Output extends z.ZodType>(
     endpoint: Endpoint<Input, Output>,
     handleRequest: (input: z.output<Input>, caller: Caller) => Promise<z.output<Output>>,
   ): void;
-  addPublicRoute<Input extends z.ZodType, Output extends z.ZodType>(
+  /** The endpoint's rate limit is per email. All public routes also share a limit per IP address. */
+  addPublicRoute<Input extends z.ZodType<{ email: string }>, Output extends z.ZodType>(
     endpoint: Endpoint<Input, Output>,
     handleRequest: (input: z.output<Input>) => Promise<z.output<Output>>,
   ): void;
@@ -23,36 +26,67 @@ function getInputSource(endpoint: Endpoint): 'params' | 'query' | 'body' {
   return endpoint.method === 'GET' ? 'query' : 'body';
 }
 
+function buildSchema(endpoint: Endpoint): FastifySchema {
+  const source = getInputSource(endpoint);
+  return {
+    summary: endpoint.summary,
+    tags: [endpoint.access],
+    security: endpoint.access === 'public' ? [] : [{ bearerToken: [] }],
+    [source === 'query' ? 'querystring' : source]: endpoint.input,
+    response: { 200: endpoint.output, default: errorResponseSchema },
+  };
+}
+
 export function createRouter(server: FastifyInstance, context: ServerContext): Router {
   function registerEndpoint<Input extends z.ZodType>(
     endpoint: Endpoint<Input>,
     handleRequest: (input: z.output<Input>, request: FastifyRequest) => Promise<unknown>,
   ): void {
-    const { method, path, summary, access, input, output } = endpoint;
-    const source = getInputSource(endpoint);
     server.route({
-      method,
-      url: path,
-      schema: { summary, [source === 'query' ? 'querystring' : source]: input, response: { 200: output } },
-      // Authenticating before the body is read keeps anonymous clients from making the server parse it.
+      method: endpoint.method,
+      url: endpoint.path,
+      schema: buildSchema(endpoint),
+      // This runs before the body is read, so a refused client cannot make the server parse it.
       async onRequest(request) {
-        if (access !== 'public') {
+        if (endpoint.access === 'public') {
+          await countAttempt(context, request.ip, context.maxPublicRequestsPerAddress);
+        } else {
           request.setDecorator(
             'caller',
-            await authenticateRequest(context, request.headers.authorization, access),
+            await authenticateRequest(context, request.headers.authorization, endpoint.access),
           );
         }
       },
-      // The validator has replaced request[source] with the output of the input schema.
-      handler: (request) => handleRequest(request[source] as z.output<Input>, request),
+      // The validator has replaced this part of the request with the output of the input schema.
+      handler: (request) => handleRequest(request[getInputSource(endpoint)] as z.output<Input>, request),
     });
+  }
+
+  async function runWithRateLimit(
+    { path, rateLimit }: Endpoint,
+    subject: string,
+    run: () => Promise<unknown>,
+  ): Promise<unknown> {
+    const key = `${path} ${subject}`;
+    if (rateLimit) {
+      await countAttempt(context, key, rateLimit.maxCount);
+    }
+    const output = await run();
+    if (rateLimit?.counts === 'failures') {
+      await refundAttempt(context, key);
+    }
+    return output;
   }
 
   return {
     addRoute: (endpoint, handleRequest) =>
-      registerEndpoint(endpoint, (input, request) =>
-        handleRequest(input, request.getDecorator<Caller>('caller')),
+      registerEndpoint(endpoint, (input, request) => {
+        const caller = request.getDecorator<Caller>('caller');
+        return runWithRateLimit(endpoint, caller.userId, () => handleRequest(input, caller));
+      }),
+    addPublicRoute: (endpoint, handleRequest) =>
+      registerEndpoint(endpoint, (input) =>
+        runWithRateLimit(endpoint, input.email, () => handleRequest(input)),
       ),
-    addPublicRoute: registerEndpoint,
   };
 }

@@ -1,4 +1,5 @@
+import { deleteExpiredRowsJob } from './deleteExpiredRowsJob';
 import type { Job } from './jobQueue';
 import { sendMailJob } from '../mail/sendMailJob';
 
-export const ALL_JOBS: readonly Job[] = [sendMailJob];
+export const ALL_JOBS: readonly Job[] = [deleteExpiredRowsJob, sendMailJob];

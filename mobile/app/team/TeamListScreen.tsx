@@ -3,6 +3,7 @@ import { buildSearchText, filterBySearch } from '@carreta/domain/rules/search';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '../../components/buttons/AddButton';
+import { Button } from '../../components/buttons/Button';
 import { Avatar, getInitials } from '../../components/cards/Avatar';
 import { Badge } from '../../components/cards/Badge';
 import { Banner } from '../../components/cards/Banner';
@@ -112,8 +113,17 @@ function TeamList({ users }: { users: readonly User[] }): ReactElement {
 
 export function TeamListScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const devicesButton = (
+    <Button
+      variant="text"
+      icon="cellphone"
+      label={t('team.devices.title')}
+      onPress={() => navigation.navigate('DeviceList')}
+    />
+  );
   return (
-    <Screen title={t('team.title')}>
+    <Screen title={t('team.title')} actions={devicesButton}>
       <QueryView query={useUsers()} skeleton="rows">
         {(users) => <TeamList users={users} />}
       </QueryView>

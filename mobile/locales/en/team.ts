@@ -61,6 +61,20 @@ export const team = {
     changed: 'Access updated',
     lastAdmin: 'The company needs an administrator. Name another one first.',
   },
+  devices: {
+    title: 'Phones',
+    subtitle: 'Block one that is lost or stolen',
+    number: 'No. {{deviceNumber}}',
+    lastUsed: 'Last used {{time}}',
+    signedOut: 'Signed out',
+    current: 'This phone',
+    revoked: 'Blocked',
+    revoke: 'Block',
+    revokeTitle: 'Block phone {{deviceNumber}} of {{name}}?',
+    revokeConsequence:
+      'At its next connection it hands in its unsent work for your approval and erases the company’s data. Its user can sign in on another phone.',
+    revokedMessage: 'Phone blocked',
+  },
   held: {
     badge: 'To approve',
     title_one: '{{count}} change awaits your approval',

@@ -58,6 +58,20 @@ export const team = {
     changed: 'Acceso actualizado',
     lastAdmin: 'La empresa necesita un administrador. Nombre primero a otro.',
   },
+  devices: {
+    title: 'Teléfonos',
+    subtitle: 'Bloquee uno perdido o robado',
+    number: 'N.º {{deviceNumber}}',
+    lastUsed: 'Último uso: {{time}}',
+    signedOut: 'Sin sesión',
+    current: 'Este teléfono',
+    revoked: 'Bloqueado',
+    revoke: 'Bloquear',
+    revokeTitle: '¿Bloquear el teléfono {{deviceNumber}} de {{name}}?',
+    revokeConsequence:
+      'Al conectarse entregará el trabajo sin enviar para que usted lo apruebe y borrará los datos de la empresa. La persona podrá entrar desde otro teléfono.',
+    revokedMessage: 'Teléfono bloqueado',
+  },
   held: {
     badge: 'Por aprobar',
     title_one: '{{count}} cambio espera su aprobación',

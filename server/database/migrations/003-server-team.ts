@@ -9,6 +9,11 @@ export async function createTeamTables(database: Kysely<unknown>): Promise<void>
     indexes: [['companyId']],
   });
 
+  await createServerTable(database, 'rateLimits', {
+    columns: { keyHash: text, attemptCount: integer, expiresAt: text },
+    primaryKey: ['keyHash'],
+  });
+
   await createServerTable(database, 'passwordResets', {
     columns: { userId: text, codeHash: text, attemptCount: integer, expiresAt: text },
     primaryKey: ['userId'],

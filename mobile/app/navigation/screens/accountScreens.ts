@@ -4,6 +4,7 @@ import { CompanyFormScreen } from '../../settings/CompanyFormScreen';
 import { PrinterSettingsScreen } from '../../settings/PrinterSettingsScreen';
 import { SettingsScreen } from '../../settings/SettingsScreen';
 import { SyncStatusScreen } from '../../sync/SyncStatusScreen';
+import { DeviceListScreen } from '../../team/DeviceListScreen';
 import { InviteDetailScreen } from '../../team/InviteDetailScreen';
 import { InviteFormScreen } from '../../team/InviteFormScreen';
 import { TeamListScreen } from '../../team/TeamListScreen';
@@ -18,6 +19,7 @@ export type AccountParamList = {
   SyncStatus: undefined;
   TeamList: undefined;
   TeamMember: { userId: string };
+  DeviceList: undefined;
   InviteForm: undefined;
   InviteDetail: { invite: Invite };
 };
@@ -30,6 +32,7 @@ export const accountScreens: ScreenDefinition<AccountParamList>[] = [
   { name: 'SyncStatus', component: SyncStatusScreen },
   { name: 'TeamList', component: TeamListScreen, isAdminOnly: true },
   { name: 'TeamMember', component: TeamMemberScreen, isAdminOnly: true },
+  { name: 'DeviceList', component: DeviceListScreen, isAdminOnly: true },
   { name: 'InviteForm', component: InviteFormScreen, isAdminOnly: true },
   { name: 'InviteDetail', component: InviteDetailScreen, isAdminOnly: true },
 ];
