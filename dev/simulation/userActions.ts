@@ -7,11 +7,15 @@ import { recordPayment, reversePayment } from '@carreta/mobile/services/entities
 import { recordReturn } from '@carreta/mobile/services/entities/returnService';
 import { updateRoute } from '@carreta/mobile/services/entities/routeService';
 import { transferStock } from '@carreta/mobile/services/entities/stockService';
+import { sql, type SqlBool } from 'kysely';
 import type { SimulatedPhone } from './simulatedPhone';
 import type { IssuedDocument, SimulationState } from './simulationState';
 import { buildCustomerFields } from '../testing/builders';
 import { buildInvoiceInput } from '../testing/routeScenario';
 import { buildReturnLine } from '../testing/salesActions';
+
+/** A seller keeps their documents of a reassigned customer, but can no longer change them. */
+const IS_ACTIONABLE = sql<SqlBool>`(customer_id is null or customer_id in (select id from customers))`;
 
 // An action does nothing when the phone holds no row to act on or when a business rule refuses it.
 type UserAction = (state: SimulationState, phone: SimulatedPhone) => Promise<void>;
@@ -69,7 +73,12 @@ const returnGoods: UserAction = async (state, phone) => {
   const { session } = phone;
   const invoice = await pickRow(
     state,
-    session.reader.selectFrom('orders').select('id').where('status', '!=', 'voided').orderBy('number'),
+    session.reader
+      .selectFrom('orders')
+      .select('id')
+      .where(IS_ACTIONABLE)
+      .where('status', '!=', 'voided')
+      .orderBy('number'),
   );
   if (!invoice) {
     return;
@@ -82,7 +91,12 @@ const returnGoods: UserAction = async (state, phone) => {
 const useCreditNote: UserAction = async (state, { session }) => {
   const note = await pickRow(
     state,
-    session.reader.selectFrom('creditNotes').select('id').where('status', '=', 'open').orderBy('number'),
+    session.reader
+      .selectFrom('creditNotes')
+      .select('id')
+      .where(IS_ACTIONABLE)
+      .where('status', '=', 'open')
+      .orderBy('number'),
   );
   if (note) {
     await state.random.pickItem([applyCreditNote, refundCreditNote])(session, { creditNoteId: note.id });
@@ -90,7 +104,10 @@ const useCreditNote: UserAction = async (state, { session }) => {
 };
 
 const voidSale: UserAction = async (state, { session }) => {
-  const invoice = await pickRow(state, session.reader.selectFrom('orders').select('id').orderBy('number'));
+  const invoice = await pickRow(
+    state,
+    session.reader.selectFrom('orders').select('id').where(IS_ACTIONABLE).orderBy('number'),
+  );
   if (invoice) {
     await voidInvoice(session, invoice.id, 'Wrong customer');
   }

@@ -96,3 +96,12 @@ export const pullEndpoint = defineEndpoint({
 });
 export type PullRequest = z.infer<typeof pullEndpoint.input>;
 export type PullResponse = z.infer<typeof pullEndpoint.output>;
+
+export const historyEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/sync/history/:id',
+  summary: "Read all documents of a customer, document or route run within the user's scope, however old",
+  access: 'member',
+  input: z.object({ id: idSchema }),
+  output: z.array(tableChangesSchema),
+});

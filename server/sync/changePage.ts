@@ -18,7 +18,11 @@ interface ChangePage {
   lastVersion: number | null;
 }
 
-function encodeRows(caller: Caller, table: SyncedTableName, rows: Record<string, SqlValue>[]): TableChanges {
+export function encodeRows(
+  caller: Caller,
+  table: SyncedTableName,
+  rows: Record<string, SqlValue>[],
+): TableChanges {
   const roleColumns = caller.role === 'seller' ? SELLER_HIDDEN_COLUMNS[table] : undefined;
   const hiddenColumns = [...SERVER_ONLY_COLUMNS, ...(roleColumns ?? [])];
   const columns = Object.keys(rows[0] ?? {}).filter((column) => !hiddenColumns.includes(column));

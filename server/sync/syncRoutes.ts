@@ -1,7 +1,13 @@
-import { pullEndpoint, pushEndpoint, registerDeviceEndpoint } from '@carreta/domain/api/sync';
+import {
+  historyEndpoint,
+  pullEndpoint,
+  pushEndpoint,
+  registerDeviceEndpoint,
+} from '@carreta/domain/api/sync';
 import { registerDevice } from './devices';
 import { pullChanges } from './pullChanges';
 import { pushCommands } from './pushCommands';
+import { readHistory } from './readHistory';
 import { writeCompanyData } from '../database/companyTransaction';
 import type { Router } from '../http/router';
 import type { ServerContext } from '../serverContext';
@@ -14,4 +20,7 @@ export function registerSyncRoutes(router: Router, context: ServerContext): void
   );
   router.addRoute(pushEndpoint, (request, caller) => pushCommands(context, caller, request));
   router.addRoute(pullEndpoint, (request, caller) => pullChanges(context, caller, request));
+  router.addRoute(historyEndpoint, ({ id }, caller) =>
+    context.database.readSnapshot((connection) => readHistory(connection, caller, id)),
+  );
 }

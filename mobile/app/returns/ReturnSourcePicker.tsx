@@ -14,6 +14,7 @@ import { useOptionalRow } from '../../hooks/core/useOptionalRow';
 import { useReturnableInvoices, useReturnableLines } from '../../hooks/returns/useReturns';
 import type { ReturnSearch } from '../../services/entities/salesListQueries';
 import { DocumentRow } from '../salesDocuments/DocumentItems';
+import { useCompleteHistory } from '../../hooks/sync/useHistory';
 
 const SEARCH_MODES = ['invoice', 'product'] as const;
 
@@ -75,6 +76,7 @@ export function ReturnSourcePicker({ customerId }: { customerId: string | null }
   const { historyStartDate } = useProfile();
   const { formatDate } = useFormatters();
   const customer = useOptionalRow('customers', customerId ?? undefined).data;
+  useCompleteHistory(customerId);
   const [mode, setMode] = useState<(typeof SEARCH_MODES)[number]>('invoice');
   const [query, setQuery] = useState('');
   const SourceList = mode === 'invoice' ? InvoiceSources : ProductSources;

@@ -10,11 +10,13 @@ import { useFormatters } from '../../hooks/core/useFormatters';
 import { useOptionalRow } from '../../hooks/core/useOptionalRow';
 import { useCustomerHistory } from '../../hooks/salesDocuments/useSalesDocuments';
 import type { ScreenProps } from '../navigation/types';
+import { useCompleteHistory } from '../../hooks/sync/useHistory';
 
 export function CustomerHistoryScreen({ route }: ScreenProps<'CustomerHistory'>): ReactElement {
   const { customerId } = route.params;
   const { t } = useTranslation();
   const { historyStartDate } = useProfile();
+  const isComplete = useCompleteHistory(route.params.customerId);
   const { formatDate } = useFormatters();
   const customer = useOptionalRow('customers', customerId).data;
   return (
@@ -23,9 +25,11 @@ export function CustomerHistoryScreen({ route }: ScreenProps<'CustomerHistory'>)
         list={useCustomerHistory(customerId)}
         renderItem={(document) => <DocumentRow document={document} />}
         footer={
-          <AppText variant="caption" color="onSurfaceVariant" align="center">
-            {t('orders.history.coverage', { date: formatDate(historyStartDate) })}
-          </AppText>
+          !isComplete && (
+            <AppText variant="caption" color="onSurfaceVariant" align="center">
+              {t('orders.history.coverage', { date: formatDate(historyStartDate) })}
+            </AppText>
+          )
         }
         emptyState={
           <EmptyState

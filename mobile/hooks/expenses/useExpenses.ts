@@ -14,6 +14,7 @@ import {
 import { recordExpense, voidExpense } from '../../services/entities/expenseService';
 import { useLocalQuery, usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
+import { useDocumentQuery } from '../sync/useHistory';
 
 export const EXPENSE_TOTAL_DAY_COUNT = 30;
 
@@ -30,9 +31,7 @@ export function useRecentExpenseTotal(filter: ExpenseFilter): UseQueryResult<num
 
 export function useExpenseDetails(expenseId: string): UseQueryResult<ExpenseDetails> {
   const { today } = useProfile();
-  return useLocalQuery(['expense', expenseId, today], (session) =>
-    getExpenseDetails(session, expenseId, today),
-  );
+  return useDocumentQuery('expenses', expenseId, (session) => getExpenseDetails(session, expenseId, today));
 }
 
 /** The truck, route and run that a new expense starts with. */

@@ -25,6 +25,7 @@ import {
   type SalesDocument,
 } from '../../services/entities/salesListQueries';
 import { useLocalQuery, usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
+import { useDocumentQuery } from '../sync/useHistory';
 
 const RECENT_DOCUMENT_COUNT = 4;
 
@@ -77,15 +78,13 @@ export function usePendingDocuments(customerId: string): UseQueryResult<SalesDoc
 }
 
 export function useOrderDetail(orderId: string): UseQueryResult<OrderDetail> {
-  return useLocalQuery(['orderDetail', orderId], (session) => getOrderDetail(session, orderId));
+  return useDocumentQuery('orders', orderId, getOrderDetail);
 }
 
 export function usePaymentDetail(paymentId: string): UseQueryResult<PaymentDetail> {
-  return useLocalQuery(['paymentDetail', paymentId], (session) => getPaymentDetail(session, paymentId));
+  return useDocumentQuery('payments', paymentId, getPaymentDetail);
 }
 
 export function useCreditNoteDetail(creditNoteId: string): UseQueryResult<CreditNoteDetail> {
-  return useLocalQuery(['creditNoteDetail', creditNoteId], (session) =>
-    getCreditNoteDetail(session, creditNoteId),
-  );
+  return useDocumentQuery('creditNotes', creditNoteId, getCreditNoteDetail);
 }

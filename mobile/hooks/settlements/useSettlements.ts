@@ -10,15 +10,14 @@ import {
 import { approveSettlement, closeRouteRun } from '../../services/entities/settlementService';
 import { useLocalQuery, usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
+import { useDocumentQuery } from '../sync/useHistory';
 
 export function useSettlementList(): PagedQuery<SettlementListItem> {
   return usePagedQuery(['settlements'], listSettlements);
 }
 
 export function useSettlementDetails(settlementId: string): UseQueryResult<SettlementDetails> {
-  return useLocalQuery(['settlement', settlementId], (session) =>
-    getSettlementDetails(session, settlementId),
-  );
+  return useDocumentQuery('routeSettlements', settlementId, getSettlementDetails);
 }
 
 export function useSettlementPreview(routeRunId: string): UseQueryResult<SettlementPreview> {

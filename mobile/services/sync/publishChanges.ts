@@ -4,6 +4,10 @@ import { sql, type Expression } from 'kysely';
 import { getSyncState, updateSyncState } from '../database/syncState';
 import type { LocalDatabase } from '../database/tables';
 
+interface EncodedRows extends Omit<TableChanges, 'rows'> {
+  rowsJson: Expression<unknown>;
+}
+
 export async function stageChanges(database: LocalDatabase, changes: readonly TableChanges[]): Promise<void> {
   for (const { table, columns, rows } of changes) {
     await database
@@ -24,9 +28,8 @@ function normalizeColumnName(name: string): string {
  */
 async function importRows(
   database: LocalDatabase,
-  table: string,
-  columns: string[],
-  rowsJson: Expression<unknown>,
+  { table, columns, rowsJson }: EncodedRows,
+  onConflict: 'replace' | 'ignore',
 ): Promise<void> {
   if (!syncedTableNameSchema.safeParse(table).success) {
     return;
@@ -38,8 +41,13 @@ async function importRows(
   const knownColumns = columns.filter((column) => localNames.has(normalizeColumnName(column)));
   const names = knownColumns.map((column) => sql.ref(column));
   const values = knownColumns.map((column) => sql`value ->> ${sql.lit(columns.indexOf(column))}`);
-  await sql`insert or replace into ${sql.table(table)} (${sql.join(names)})
+  await sql`insert or ${sql.raw(onConflict)} into ${sql.table(table)} (${sql.join(names)})
     select ${sql.join(values)} from json_each(${rowsJson})`.execute(database);
+}
+
+async function overwriteRows(database: LocalDatabase, encodedRows: EncodedRows): Promise<void> {
+  const { table, columns, rowsJson } = encodedRows;
+  await importRows(database, encodedRows, 'replace');
   await database
     .deleteFrom('unconfirmedRows')
     .where('tableName', '=', table)
@@ -77,11 +85,21 @@ export async function publishChanges(
     .execute();
   for (const { position, tableName, columns } of staged) {
     const rowsJson = database.selectFrom('stagedChanges').select('rows').where('position', '=', position);
-    await importRows(database, tableName, columns.split(','), rowsJson);
+    await overwriteRows(database, { table: tableName, columns: columns.split(','), rowsJson });
   }
   await database.deleteFrom('stagedChanges').execute();
 
   for (const { table, columns, rows } of lastPage) {
-    await importRows(database, table, columns, sql.val(rows));
+    await overwriteRows(database, { table, columns, rowsJson: sql.val(rows) });
+  }
+}
+
+/** Safe while commands are pending, because they cannot have written a row that the phone lacks. */
+export async function addMissingRows(
+  database: LocalDatabase,
+  changes: readonly TableChanges[],
+): Promise<void> {
+  for (const { table, columns, rows } of changes) {
+    await importRows(database, { table, columns, rowsJson: sql.val(rows) }, 'ignore');
   }
 }
