@@ -16,6 +16,7 @@ interface FakeDeviceHost extends Pick<DeviceServices, 'files' | 'languageCode'> 
 /** How a test plays the phone's surroundings. The preview exposes it as window.device. */
 export interface DeviceControls extends CameraControls, PrinterControls {
   setConnected(isConnected: boolean): void;
+  setDiskFull(isFull: boolean): void;
   pressBackButton(): void;
   openedUrls: string[];
   sharedTexts: string[];
@@ -28,6 +29,7 @@ export interface FakeDevice {
 
 export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
   const connection = createObservable(true);
+  const isDiskFull = createObservable(false);
   const backButtonListeners: (() => void)[] = [];
   const openedUrls: string[] = [];
   const sharedTexts: string[] = [];
@@ -38,6 +40,18 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
   const { api } = host.runtime;
   const runtime: Runtime = {
     ...host.runtime,
+    async openDatabase(name) {
+      const database = await host.runtime.openDatabase(name);
+      return {
+        getAllAsync: (source, parameters) => database.getAllAsync(source, parameters),
+        isInTransactionAsync: () => database.isInTransactionAsync(),
+        closeAsync: () => database.closeAsync(),
+        execAsync: (source) =>
+          source === 'commit' && isDiskFull.getValue()
+            ? Promise.reject(new Error('database or disk is full'))
+            : database.execAsync(source),
+      };
+    },
     api: {
       ...api,
       fetch: (url, request) =>
@@ -75,6 +89,7 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
       ...camera.controls,
       ...printer.controls,
       setConnected: connection.setValue,
+      setDiskFull: isDiskFull.setValue,
       pressBackButton: () => backButtonListeners.at(-1)?.(),
       openedUrls,
       sharedTexts,

@@ -1,4 +1,7 @@
+import { listRunStockCounts } from '@carreta/domain/queries/routeRuns';
+import { getRequiredValue } from '@carreta/domain/rules/collections';
 import { buildIssuer } from '@carreta/domain/rules/parties';
+import { sumCountDifferences } from '@carreta/domain/rules/stockCounts';
 import { describePayments } from './describeStatement';
 import {
   describeAmounts,
@@ -13,30 +16,17 @@ async function describeStockDifferences(
   { reader, t, formatters: { formatQuantity } }: DocumentContext,
   routeRunId: string,
 ): Promise<PrintedTable> {
-  const counts = await reader
-    .selectFrom('stockCounts')
-    .innerJoin('products', 'products.id', 'stockCounts.productId')
-    .select(['name', 'expectedQuantity', 'countedQuantity'])
-    .where('routeRunId', '=', routeRunId)
-    .where('phase', '=', 'closing')
-    .whereRef('expectedQuantity', '!=', 'countedQuantity')
-    .orderBy('searchText')
-    .execute();
+  const differences = sumCountDifferences(await listRunStockCounts(reader, routeRunId));
+  const products = await reader.getRows(
+    'products',
+    differences.map((difference) => difference.productId),
+  );
   return {
-    columns: [
-      t('printing.stockDifferences'),
-      t('printing.expected'),
-      t('printing.counted'),
-      t('printing.difference'),
-    ],
-    rows: counts.map(({ name, expectedQuantity, countedQuantity }) => {
-      const expected = formatQuantity(expectedQuantity);
-      const counted = formatQuantity(countedQuantity);
-      return {
-        cells: [name, expected, counted, formatQuantity(countedQuantity - expectedQuantity)],
-        compactDetail: t('printing.countedOf', { counted, expected }),
-      };
-    }),
+    columns: [t('printing.stockDifferences'), t('printing.columns.quantity')],
+    rows: differences.map(({ productId, quantity }) => ({
+      cells: [getRequiredValue(products, productId).name, formatQuantity(quantity)],
+      compactDetail: quantity < 0 ? t('printing.cash.short') : t('printing.cash.over'),
+    })),
   };
 }
 
