@@ -17,8 +17,8 @@ import { Icon } from '../components/text/Icon';
 import { useColors } from '../styles/theme';
 import { radius, SCREEN_MARGIN } from '../styles/tokens';
 
-/** Keeps the snackbar clear of the tab bar and of a screen's primary button. */
-const BOTTOM_OFFSET = 72;
+/** Keeps the snackbar clear of the tab bar. */
+const DEFAULT_BOTTOM_OFFSET = 64;
 
 const MESSAGE_STYLES = {
   success: { icon: 'check-circle', background: 'onSurface', foreground: 'surface', durationMs: 2500 },
@@ -28,6 +28,8 @@ const MESSAGE_STYLES = {
 interface Feedback {
   showSuccess(text: string): void;
   showError(text: string): void;
+  /** Shows messages this far above the bottom safe area until the returned function is called. */
+  raiseMessages(offset: number): () => void;
 }
 
 interface Message {
@@ -42,7 +44,15 @@ export function useFeedback(): Feedback {
   return useRequiredContext(FeedbackContext, 'FeedbackProvider');
 }
 
-function MessageBar({ message, onDismiss }: { message: Message; onDismiss(): void }): ReactElement {
+function MessageBar({
+  message,
+  bottomOffset,
+  onDismiss,
+}: {
+  message: Message;
+  bottomOffset: number;
+  onDismiss(): void;
+}): ReactElement {
   const colors = useColors();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const { icon, background, foreground, durationMs } = MESSAGE_STYLES[message.kind];
@@ -51,7 +61,7 @@ function MessageBar({ message, onDismiss }: { message: Message; onDismiss(): voi
       visible
       duration={durationMs}
       onDismiss={onDismiss}
-      wrapperStyle={[styles.wrapper, { bottom: BOTTOM_OFFSET + keyboardHeight }]}
+      wrapperStyle={[styles.wrapper, { bottom: bottomOffset + keyboardHeight }]}
       style={[styles.snackbar, { backgroundColor: colors[background] }]}
       pointerEvents="none"
     >
@@ -68,6 +78,7 @@ function MessageBar({ message, onDismiss }: { message: Message; onDismiss(): voi
 export function FeedbackProvider({ children }: PropsWithChildren): ReactElement {
   const { haptics } = useServices();
   const [message, setMessage] = useState<Message | null>(null);
+  const [bottomOffset, setBottomOffset] = useState(DEFAULT_BOTTOM_OFFSET);
   const dismissMessage = useCallback(() => setMessage(null), []);
   const feedback = useMemo<Feedback>(() => {
     function showMessage(kind: Message['kind'], text: string): void {
@@ -77,13 +88,24 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
     return {
       showSuccess: (text) => showMessage('success', text),
       showError: (text) => showMessage('error', text),
+      raiseMessages(offset) {
+        setBottomOffset(offset);
+        return () => setBottomOffset(DEFAULT_BOTTOM_OFFSET);
+      },
     };
   }, [haptics]);
 
   return (
     <FeedbackContext value={feedback}>
       {children}
-      {message && <MessageBar key={message.text} message={message} onDismiss={dismissMessage} />}
+      {message && (
+        <MessageBar
+          key={message.text}
+          message={message}
+          bottomOffset={bottomOffset}
+          onDismiss={dismissMessage}
+        />
+      )}
     </FeedbackContext>
   );
 }

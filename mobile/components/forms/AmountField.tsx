@@ -7,13 +7,14 @@ import type { FormBinding } from './TextField';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useColors } from '../../styles/theme';
 import { TOUCH_TARGET_SIZE } from '../../styles/tokens';
+import { groupDigits } from '../../utils/groupDigits';
 import type { ButtonAction } from '../buttons/Button';
 import { LinkButton } from '../buttons/LinkButton';
 import { Card } from '../cards/Card';
 import { Column, Row } from '../layout/Row';
 import { AppText } from '../text/AppText';
 
-const MAX_DISPLAY_LENGTH = 11;
+const MAX_DISPLAY_LENGTH = 9;
 
 interface AmountFieldProps extends PropsWithChildren {
   label: string;
@@ -49,8 +50,9 @@ export function AmountField<Values extends FieldValues, Output>({
         <Row gap="none">
           <AppText variant={variant}>{currencySymbol}</AppText>
           <BareInput
-            {...{ ref, label, variant, value, autoFocus, onBlur }}
-            onChangeText={onChange}
+            {...{ ref, label, variant, autoFocus, onBlur }}
+            value={groupDigits(value)}
+            onChangeText={(text) => onChange(text.replace(/\s/g, ''))}
             placeholder="0"
             inputMode="decimal"
             maxLength={20}

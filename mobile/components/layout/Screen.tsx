@@ -1,7 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   useContext,
+  useEffect,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -11,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenHeader, TabHeader, type HeaderProps } from './ScreenHeader';
+import { useFeedback } from '../../context/FeedbackContext';
 import { useColors } from '../../styles/theme';
 import { SCREEN_MARGIN, spacing } from '../../styles/tokens';
 
@@ -22,39 +25,56 @@ interface FrameProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
+function Footer({
+  onHeightChange,
+  children,
+}: PropsWithChildren<{ onHeightChange(height: number): void }>): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { raiseMessages } = useFeedback();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  const distanceFromBottom = tabBarHeight ?? insets.bottom;
+  const messageOffset = distanceFromBottom - insets.bottom + useContext(FooterHeightContext);
+
+  useEffect(
+    () => (isFocused ? raiseMessages(messageOffset) : undefined),
+    [isFocused, raiseMessages, messageOffset],
+  );
+
+  return (
+    <KeyboardStickyView offset={{ opened: distanceFromBottom }}>
+      <View style={{ backgroundColor: colors.surface, paddingBottom: bottomInset }}>
+        <View
+          onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+          style={[styles.footer, { borderColor: colors.outlineVariant }]}
+        >
+          {children}
+        </View>
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
 /** A screen without a standard header. It keeps its content and footer clear of the bottom safe area. */
 export function ScreenFrame({ footer, children }: FrameProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
-  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
-
   return (
-    <View
-      style={[styles.screen, { backgroundColor: colors.background, paddingBottom: footer ? 0 : bottomInset }]}
-    >
-      <FooterHeightContext value={footer ? footerHeight : 0}>
+    <FooterHeightContext value={footer ? footerHeight : 0}>
+      <View
+        style={[
+          styles.screen,
+          { backgroundColor: colors.background, paddingBottom: footer || isTab ? 0 : insets.bottom },
+        ]}
+      >
         <View style={styles.screen}>{children}</View>
-      </FooterHeightContext>
-      {footer && (
-        <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
-            style={[
-              styles.footer,
-              {
-                backgroundColor: colors.surface,
-                borderColor: colors.outlineVariant,
-                paddingBottom: spacing.md + bottomInset,
-              },
-            ]}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      )}
-    </View>
+        {footer && <Footer onHeightChange={setFooterHeight}>{footer}</Footer>}
+      </View>
+    </FooterHeightContext>
   );
 }
 
@@ -71,5 +91,10 @@ export function Screen({ footer, children, ...header }: FrameProps & HeaderProps
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.md, borderTopWidth: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+  },
 });

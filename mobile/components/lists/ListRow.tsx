@@ -8,6 +8,9 @@ import { Column } from '../layout/Row';
 import { AppText } from '../text/AppText';
 import { Icon, type IconName } from '../text/Icon';
 
+/** A longer value is set smaller, to leave room for the title. */
+const MAX_VALUE_LENGTH = 12;
+
 interface ListRowProps {
   title: string;
   subtitle?: string | null;
@@ -38,6 +41,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     onPress,
   } = props;
   const { hasChevron = onPress !== undefined && value === undefined } = props;
+  const isValueLong = value !== undefined && value.length > MAX_VALUE_LENGTH;
   const content = (
     <>
       {icon ? <Icon name={icon} size={22} color="primary" /> : leading}
@@ -54,14 +58,14 @@ export function ListRow(props: ListRowProps): ReactElement {
       {(value !== undefined || trailing) && (
         <Column gap="xs" align="flex-end">
           {value !== undefined && (
-            <AppText variant="bodyStrong" color={valueColor} isNumeric>
+            <AppText variant={isValueLong ? 'label' : 'bodyStrong'} color={valueColor} isNumeric>
               {value}
             </AppText>
           )}
           {trailing}
         </Column>
       )}
-      {hasChevron && <Icon name="chevron-right" size={20} />}
+      {hasChevron && !isValueLong && <Icon name="chevron-right" size={20} />}
     </>
   );
   if (!onPress) {
