@@ -69,6 +69,7 @@ Carreta is running.
   Phone (Metro)     http://${lanAddress}:${METRO_PORT}
   API               http://localhost:${API_PORT}
   Mail inbox        http://localhost:${API_PORT}/dev/mail
+  Fake Hacienda     http://localhost:${API_PORT}/dev/hacienda/<tax ID>
 
 Test logins, all with the password ${TEST_PASSWORD}
   Administrator     ${DEMO_ADMIN.email}

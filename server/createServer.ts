@@ -5,6 +5,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { registerAuthRoutes } from './auth/authRoutes';
 import { registerPasswordRoutes } from './auth/passwordRoutes';
 import type { ServerDependencies } from './dependencies';
+import { registerEBillingRoutes } from './ebilling/eBillingRoutes';
 import { registerPhotoRoutes } from './files/photoRoutes';
 import { sendErrorResponse, sendNotFoundResponse } from './http/errors';
 import { buildLoggerOptions } from './http/logging';
@@ -36,6 +37,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   const router = createRouter(server, context);
   registerAuthRoutes(router, context);
   registerDeviceRoutes(router, context);
+  registerEBillingRoutes(router, context);
   registerPasswordRoutes(router, context);
   registerPhotoRoutes(router, context);
   registerStockRoutes(router, context);

@@ -1,4 +1,5 @@
 import type { ServerDatabase } from './database/serverDatabase';
+import type { HaciendaAddresses } from './ebilling/hacienda/addresses';
 import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './mail/mailer';
 
@@ -11,6 +12,7 @@ export interface ServerDependencies {
   database: ServerDatabase;
   jobQueue: JobQueue;
   mailer: Mailer;
+  haciendaAddresses: HaciendaAddresses;
   clock: Clock;
   /** 32 bytes that encrypt stored secrets. */
   encryptionKey: Buffer;

@@ -1,6 +1,7 @@
 import { createServer } from './createServer';
 import { migrateServerDatabase } from './database/migrations/migrateServerDatabase';
 import { createPostgresDatabase } from './database/postgresDatabase';
+import { HACIENDA_ADDRESSES } from './ebilling/hacienda/addresses';
 import { parseEnvironment } from './environment';
 import { createPostgresJobQueue } from './jobs/postgresJobQueue';
 import { createSmtpMailer } from './mail/mailer';
@@ -14,6 +15,7 @@ async function main(): Promise<void> {
     database,
     jobQueue: createPostgresJobQueue(environment.DATABASE_URL),
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    haciendaAddresses: HACIENDA_ADDRESSES,
     clock: { getTime: () => new Date() },
     encryptionKey: environment.ENCRYPTION_KEY,
     maxPublicRequestsPerAddress: environment.MAX_PUBLIC_REQUESTS_PER_ADDRESS,

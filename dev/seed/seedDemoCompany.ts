@@ -8,6 +8,7 @@ import { DEMO_ADMIN, DEMO_SELLERS } from './demoUsers';
 import { createRandom } from './random';
 import { seedProducts, seedWholesalePrices } from './seedCatalog';
 import { seedRoutes } from './seedCustomers';
+import { seedFiscalResults } from './seedEBilling';
 import { loadTruck, restockWarehouse } from './seedStock';
 import { getCostaRicaTimeMs, seedPastDay, seedPreorders, seedToday } from './seedTrade';
 import type { DevServer } from '../server/devServer';
@@ -76,5 +77,6 @@ export async function seedDemoCompany(server: DevServer): Promise<void> {
   await seedToday(company, routes, today, now.getTime());
 
   server.clock.setTime(Date.now());
+  await seedFiscalResults(company);
   await synchronizeSessions(...sessions);
 }

@@ -5,6 +5,7 @@ import { savePreorder } from '@carreta/mobile/services/entities/preorderService'
 import { approveSettlement } from '@carreta/mobile/services/entities/settlementService';
 import type { DemoCompany, DemoRoute } from './demoCompany';
 import { getItemAt } from './random';
+import { enableDemoEBilling } from './seedEBilling';
 import { seedRouteRun, seedSettlement } from './seedRouteRun';
 import { loadTruck, restockWarehouse } from './seedStock';
 import { buildUsualLines } from './seedVisit';
@@ -101,6 +102,7 @@ export async function seedToday(
   const startTimeMs = Math.max(getCostaRicaTimeMs(today, 0), nowMs - 4 * HOUR_MS);
   const todayRoutes = filterRoutesByDate(routes, today);
   company.clock.setTime(startTimeMs);
+  await enableDemoEBilling(company);
   await prepareTrucks(company, today);
   for (const [index, progress] of TODAY_PROGRESS.entries()) {
     await seedRouteRun(company, getItemAt(todayRoutes, index), { startTimeMs, endTimeMs: nowMs, progress });

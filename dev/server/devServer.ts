@@ -7,9 +7,11 @@ import type { ServerContext } from '@carreta/server/serverContext';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import { registerFaultRoutes } from './faultRoutes';
+import { registerHaciendaRoutes } from './haciendaRoutes';
 import { registerMailRoutes } from './mailRoutes';
 import { createFakeClock, type FakeClock } from '../fakes/fakeClock';
 import { startFakeSmtpServer, type ReceivedMail } from '../fakes/fakeSmtpServer';
+import { startFakeHacienda, type FakeHacienda } from '../fakes/hacienda/fakeHacienda';
 
 const DEV_ENCRYPTION_KEY = Buffer.alloc(32, 'carreta-dev');
 
@@ -19,6 +21,7 @@ export interface DevServer {
   context: ServerContext;
   clock: FakeClock;
   inbox: ReceivedMail[];
+  hacienda: FakeHacienda;
   /** Reaches the server in process, whether or not it is listening. */
   api: ApiConfiguration;
   close(): Promise<void>;
@@ -40,9 +43,11 @@ export async function createDevServer(
   await migrateServerDatabase(overrides.database);
   const smtpServer = await startFakeSmtpServer();
   const clock = createFakeClock();
+  const hacienda = await startFakeHacienda(clock);
   const dependencies: ServerDependencies = {
     mailer: createSmtpMailer(smtpServer.url, 'Carreta <no-reply@carreta.test>'),
     clock,
+    haciendaAddresses: hacienda.addresses,
     encryptionKey: DEV_ENCRYPTION_KEY,
     maxPublicRequestsPerAddress: Infinity,
     trustedProxies: 'loopback',
@@ -55,6 +60,7 @@ export async function createDevServer(
   // The browser preview is served from another origin.
   await fastify.register(cors);
   registerFaultRoutes(fastify);
+  registerHaciendaRoutes(fastify, context, hacienda);
   registerMailRoutes(fastify, smtpServer.inbox);
 
   return {
@@ -62,10 +68,12 @@ export async function createDevServer(
     context,
     clock,
     inbox: smtpServer.inbox,
+    hacienda,
     api: createInProcessApi(fastify),
     async close() {
       await fastify.close();
       await smtpServer.close();
+      await hacienda.close();
     },
   };
 }

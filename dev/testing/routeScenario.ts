@@ -25,7 +25,7 @@ export interface RouteScenario {
   routeId: string;
 }
 
-interface ScenarioOptions {
+export interface ScenarioOptions {
   product?: Partial<ProductFields>;
   customer?: Partial<CustomerFields>;
   unitCost?: Decimal;

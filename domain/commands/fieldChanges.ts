@@ -29,7 +29,7 @@ type EditableTableName = {
 }[SyncedTableName];
 
 export async function applyFieldChanges<Table extends EditableTableName>(
-  context: CommandContext,
+  context: Pick<CommandContext, 'store' | 'editedAt'>,
   table: Table,
   { id, changes }: { id: string; changes: Partial<SyncedTables[Table]> },
 ): Promise<void> {

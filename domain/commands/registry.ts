@@ -1,6 +1,7 @@
 import type { Command } from './command';
 import { companyCommands } from './company/companyCommands';
 import { customerCommands } from './customers/customerCommands';
+import { issueFiscalDocumentCommand } from './ebilling/issueFiscalDocument';
 import { officeCommands } from './officeCommands';
 import { routeRunCommands } from './routeRuns/routeRunCommands';
 import { salesCommands } from './sales/salesCommands';
@@ -11,6 +12,7 @@ export const ALL_COMMANDS: readonly Command[] = [
   ...officeCommands,
   ...routeRunCommands,
   ...salesCommands,
+  issueFiscalDocumentCommand,
 ];
 
 export function findCommand(type: string): Command | undefined {

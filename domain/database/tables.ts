@@ -5,7 +5,9 @@ import type { CostChange, ProductCost, StockMoveCost } from '../models/cost';
 import type { CreditNote, CreditNoteLine } from '../models/creditNote';
 import type { CreditOverride } from '../models/creditOverride';
 import type { Customer } from '../models/customer';
+import type { EBillingSettings } from '../models/eBillingSettings';
 import type { Expense } from '../models/expense';
+import type { FiscalDocument } from '../models/fiscalDocument';
 import type { Order, OrderLine } from '../models/order';
 import type { Allocation, Payment } from '../models/payment';
 import type { PriceList, PriceListItem } from '../models/priceList';
@@ -34,6 +36,8 @@ export interface SyncedTables {
   creditOverrides: CreditOverride;
   customers: Customer;
   expenses: Expense;
+  fiscalDocuments: FiscalDocument;
+  fiscalSettings: EBillingSettings;
   orderLines: OrderLine;
   orders: Order;
   payments: Payment;
@@ -75,6 +79,8 @@ export const SYNCED_TABLE_NAMES = [
   'creditOverrides',
   'customers',
   'expenses',
+  'fiscalDocuments',
+  'fiscalSettings',
   'orderLines',
   'orders',
   'payments',

@@ -10,6 +10,8 @@ export type ReviewKind =
   | 'excess_return'
   | 'closed_preorder'
   | 'cash_mismatch'
+  | 'missing_fiscal_document'
+  | 'voided_fiscal_document'
   | 'reassigned_customer'
   | 'reassigned_route'
   | 'reassigned_truck';

@@ -43,9 +43,15 @@ export interface Formatters {
   formatFullDate(date: BusinessDate): string;
   /** Tuesday, 12 January */
   formatLongDate(date: BusinessDate): string;
+  /** January 2027, from YYYY-MM. */
+  formatMonth(month: string): string;
   formatTime(instant: Instant): string;
   /** The time alone for today, otherwise the date and time. */
   formatDateTime(instant: Instant): string;
+}
+
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 function createFormatters({ language, currency, timeZone, today }: FormatSettings): Formatters {
@@ -89,10 +95,9 @@ function createFormatters({ language, currency, timeZone, today }: FormatSetting
     formatPercent: (percent) => `${numberFormat.format(Number(percent))}%`,
     formatInput,
     formatCentsInput: (cents) => formatInput(convertCentsToDecimal(cents)),
-    formatLongDate(date) {
-      const text = dayjs(date).locale(language).format(LONG_DATE_PATTERNS[language]);
-      return text.charAt(0).toUpperCase() + text.slice(1);
-    },
+    formatLongDate: (date) =>
+      capitalizeText(dayjs(date).locale(language).format(LONG_DATE_PATTERNS[language])),
+    formatMonth: (month) => capitalizeText(dayjs(month).locale(language).format('MMMM YYYY')),
     formatDateTime(instant) {
       const date = getBusinessDate(instant, timeZone);
       return date === today ? formatTime(instant) : `${formatDate(date)}, ${formatTime(instant)}`;

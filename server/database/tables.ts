@@ -1,7 +1,8 @@
 import type { CommandOutcome } from '@carreta/domain/api/sync';
 import type { Invite } from '@carreta/domain/api/team';
 import type { SyncedTableName, SyncedTables } from '@carreta/domain/database/tables';
-import type { Instant } from '@carreta/domain/models/primitives';
+import type { Environment } from '@carreta/domain/models/eBillingSettings';
+import type { BusinessDate, Instant } from '@carreta/domain/models/primitives';
 
 /** One row per company. Every write transaction locks it. */
 interface CompanyCounters {
@@ -77,6 +78,23 @@ interface Photo {
   base64: string;
 }
 
+interface FiscalCredentials {
+  companyId: string;
+  environment: Environment;
+  /** HaciendaCredentials as JSON, encrypted with the server's key. */
+  ciphertext: string;
+}
+
+/** The exact bytes of a signed document and its reply. The law requires them for five years from issueDate. */
+export interface FiscalArchiveEntry {
+  companyId: string;
+  clave: string;
+  environment: Environment;
+  issueDate: BusinessDate;
+  xmlBase64: string;
+  replyBase64: string | null;
+}
+
 type VersionedTables = {
   [Table in SyncedTableName]: SyncedTables[Table] & { companyId: string; version: number };
 };
@@ -86,6 +104,8 @@ export interface ServerTables extends VersionedTables {
   commandLog: CommandLogEntry;
   companyCounters: CompanyCounters;
   devices: Device;
+  fiscalArchive: FiscalArchiveEntry;
+  fiscalCredentials: FiscalCredentials;
   historyTokens: HistoryToken;
   invites: Invite & { companyId: string };
   passwordResets: PasswordReset;

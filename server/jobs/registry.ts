@@ -1,5 +1,12 @@
 import { deleteExpiredRowsJob } from './deleteExpiredRowsJob';
 import type { Job } from './jobQueue';
+import { mailFiscalDocumentJob } from '../ebilling/delivery/mailFiscalDocumentJob';
+import { sendFiscalDocumentJob } from '../ebilling/sending/sendFiscalDocumentJob';
 import { sendMailJob } from '../mail/sendMailJob';
 
-export const ALL_JOBS: readonly Job[] = [deleteExpiredRowsJob, sendMailJob];
+export const ALL_JOBS: readonly Job[] = [
+  deleteExpiredRowsJob,
+  mailFiscalDocumentJob,
+  sendFiscalDocumentJob,
+  sendMailJob,
+];

@@ -18,9 +18,14 @@ export function buildHistoryFilters(
     .unionAll(reader.selectFrom('routeSettlements').select('id').where('approvedAt', 'is', null));
   // Closing or approving a route run needs all of its documents, however old the run is.
   const isRecentOrUnapproved = sql<SqlBool>`(${isRecent} or route_run_id in ${unapprovedRunIds})`;
-  const isRecentOrOpen = sql<SqlBool>`(${isRecentOrUnapproved} or status = 'open')`;
+  const unresolvedSourceIds = reader
+    .selectFrom('fiscalDocuments')
+    .select('sourceId')
+    .where('resolvedAt', 'is', null);
+  const isRecentOrOpen = sql<SqlBool>`(${isRecentOrUnapproved} or status = 'open' or id in ${unresolvedSourceIds})`;
   const orderIds = reader.selectFrom('orders').select('id').where(isRecentOrOpen);
   const creditNoteIds = reader.selectFrom('creditNotes').select('id').where(isRecentOrOpen);
+  const creditedOrderIds = reader.selectFrom('creditNotes').select('orderId').where(isRecentOrOpen);
 
   return {
     allocations: sql`(${isRecent} or order_id in ${orderIds})`,
@@ -29,6 +34,7 @@ export function buildHistoryFilters(
     creditNotes: isRecentOrOpen,
     creditOverrides: sql`(${isRecent} or status in ('requested', 'granted'))`,
     expenses: isRecentOrUnapproved,
+    fiscalDocuments: sql`(${isChanged} or order_id in ${orderIds} or order_id in ${creditedOrderIds})`,
     orderLines: sql`(${isChanged} or order_id in ${orderIds})`,
     orders: isRecentOrOpen,
     payments: sql`(${isRecentOrUnapproved} or unallocated_cents > 0 or reversal_date >= ${window.historyStartDate})`,

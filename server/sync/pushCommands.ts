@@ -7,6 +7,7 @@ import { getCompanyHistory, verifyHistoryToken } from './history';
 import type { Caller } from '../auth/authentication';
 import { writeCompanyData, type CompanyTransaction } from '../database/companyTransaction';
 import type { CommandLogEntry } from '../database/tables';
+import { enqueueNewFiscalDocuments } from '../ebilling/sending/sendFiscalDocumentJob';
 import type { ServerContext } from '../serverContext';
 
 async function getStoredOutcomes(
@@ -68,6 +69,7 @@ async function applyBatch(
   for (const outcome of await retryDeferredCommands(context, transaction)) {
     outcomes.set(outcome.commandId, outcome);
   }
+  await enqueueNewFiscalDocuments(context, transaction);
   return {
     deviceNumber: device.deviceNumber,
     outcomes: request.commands.map((command) => getRequiredValue(outcomes, command.commandId)),

@@ -39,6 +39,8 @@ export function buildSellerFilters(
     creditOverrides: sql`customer_id in ${customerIds}`,
     customers: sql`id in ${customerIds}`,
     expenses: ownRows,
+    fiscalDocuments: documents,
+    fiscalSettings: allRows,
     orderLines: sql`order_id in ${orderIds}`,
     orders: documents,
     payments: documents,

@@ -3,6 +3,7 @@ import { documentNumberSchema } from '@carreta/domain/models/primitives';
 import { groupBy } from '@carreta/domain/rules/collections';
 import { z } from 'zod';
 import { writeCompanyData } from '../database/companyTransaction';
+import { enqueueNewFiscalDocuments } from '../ebilling/sending/sendFiscalDocumentJob';
 import type { ServerContext } from '../serverContext';
 import { retryDeferredCommands } from '../sync/deferredCommands';
 
@@ -44,5 +45,6 @@ export function decideHeldCommands(
       .where('userId', '=', userId)
       .execute();
     await retryDeferredCommands(context, transaction);
+    await enqueueNewFiscalDocuments(context, transaction);
   });
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { orderDocumentSchema } from './orderDocument';
 import { documentOriginSchema } from '../../models/document';
+import { fiscalIdentitySchema } from '../../models/fiscalDocument';
 import { termsSchema } from '../../models/order';
 import { tenderSchema, type Tender } from '../../models/payment';
 import { idSchema } from '../../models/primitives';
@@ -28,6 +29,7 @@ export const invoicePayloadSchema = orderDocumentSchema
     tenders: z.array(tenderSchema).max(MAX_TENDERS_PER_INVOICE),
     creditOverrideId: idSchema.nullable(),
     preorderId: idSchema.nullable(),
+    fiscalIdentity: fiscalIdentitySchema.optional(),
   })
   .refine(
     (invoice) =>

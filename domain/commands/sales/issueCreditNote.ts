@@ -5,12 +5,14 @@ import { verifyVoidPermission } from './reversals';
 import { allocateCreditNote } from './settleCreditNote';
 import { returnLineSchema, type CreditNote, type CreditNoteLine } from '../../models/creditNote';
 import { documentOriginSchema } from '../../models/document';
+import { fiscalIdentitySchema } from '../../models/fiscalDocument';
 import { orderLineFieldsSchema, type Order } from '../../models/order';
 import { documentNumberSchema, idSchema, MAX_LINES_PER_DOCUMENT, noteSchema } from '../../models/primitives';
 import { calculateTotals } from '../../rules/lineAmounts';
 import { addReturnToLine, calculateReturnAmounts } from '../../rules/returns';
 import { CommandRejectedError, defineCommand, type CommandContext } from '../command';
 import { buildDocumentHeader, verifyDocumentOrigin } from '../documentOrigin';
+import { recordFiscalDocument } from '../ebilling/fiscalDocuments';
 import { markStopVisited } from '../routeRuns/visits';
 import { recordStockMoves, type StockMoveInput } from '../stock/stockMoves';
 
@@ -30,6 +32,7 @@ const payloadSchema = z.strictObject({
     .min(1)
     .max(2 * MAX_LINES_PER_DOCUMENT),
   reason: noteSchema.nullable(),
+  fiscalIdentity: fiscalIdentitySchema.optional(),
 });
 type Payload = z.infer<typeof payloadSchema>;
 
@@ -136,6 +139,7 @@ async function applyCreditNote(context: CommandContext, payload: Payload): Promi
   const lines = await recordReturnedLines(context, payload, invoice);
   await context.store.insertRows('creditNotes', [creditNote]);
   await context.store.insertRows('creditNoteLines', lines);
+  await recordFiscalDocument(context, creditNote, payload.fiscalIdentity);
   await recordStockMoves(
     context,
     { referenceId: id, referenceNumber: number, reason },

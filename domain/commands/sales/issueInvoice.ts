@@ -9,6 +9,7 @@ import { addDays } from '../../rules/dates';
 import { calculateTotals } from '../../rules/lineAmounts';
 import { defineCommand, type CommandContext } from '../command';
 import { buildDocumentHeader } from '../documentOrigin';
+import { recordFiscalDocument } from '../ebilling/fiscalDocuments';
 import { markStopVisited } from '../routeRuns/visits';
 import { recordMoveCostsAtAverage } from '../stock/costs';
 import { recordStockMoves, type StockMoveInput } from '../stock/stockMoves';
@@ -62,6 +63,7 @@ async function applyInvoice(context: CommandContext, invoice: InvoicePayload): P
   await context.store.insertRows('orders', [order]);
   await context.store.insertRows('orderLines', buildOrderLineRows(invoice));
   await context.store.insertRows('payments', payments);
+  await recordFiscalDocument(context, { ...order, orderId }, invoice.fiscalIdentity);
   await recordStockMoves(
     context,
     { referenceId: orderId, referenceNumber: number, reason: null },

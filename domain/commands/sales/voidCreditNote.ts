@@ -13,6 +13,7 @@ import { listNetAllocations } from '../../queries/receivables';
 import { sumBy } from '../../rules/collections';
 import { addReturnToLine } from '../../rules/returns';
 import { defineCommand, type CommandContext } from '../command';
+import { withdrawFiscalDocuments } from '../ebilling/fiscalDocuments';
 import { recordStockMoves } from '../stock/stockMoves';
 
 async function reverseReturnedLines(
@@ -57,6 +58,7 @@ export const voidCreditNoteCommand = defineCommand({
     if (creditNote.status === 'voided') {
       return;
     }
+    await withdrawFiscalDocuments(context, id);
     await context.store.updateRow('creditNotes', id, {
       status: 'voided',
       remainingCents: 0,

@@ -12,6 +12,7 @@ import type { Order } from '../../models/order';
 import { listActiveCreditNotes, listOrderLines } from '../../queries/orders';
 import { listNetAllocations } from '../../queries/receivables';
 import { defineCommand, type CommandContext } from '../command';
+import { withdrawFiscalDocuments } from '../ebilling/fiscalDocuments';
 import { recordStockMoves } from '../stock/stockMoves';
 
 /**
@@ -78,6 +79,7 @@ export const voidInvoiceCommand = defineCommand({
     if (invoice.status === 'voided') {
       return;
     }
+    await withdrawFiscalDocuments(context, id);
     await context.store.updateRow('orders', id, {
       status: 'voided',
       balanceDueCents: 0,

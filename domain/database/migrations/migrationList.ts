@@ -5,6 +5,7 @@ import { createStockTables } from './003-stock';
 import { createCustomerTables } from './004-customers';
 import { createSalesTables } from './005-sales';
 import { createRouteRunTables } from './006-route-runs';
+import { createEBillingTables } from './007-e-billing';
 import type { SyncedMigration, SyncedSchemaBuilder } from './schemaBuilder';
 
 /** Released migrations are never edited: stored databases have already run them. */
@@ -15,6 +16,7 @@ const SYNCED_MIGRATIONS: Record<string, SyncedMigration> = {
   '004-customers': createCustomerTables,
   '005-sales': createSalesTables,
   '006-route-runs': createRouteRunTables,
+  '007-e-billing': createEBillingTables,
 };
 
 /** By name. Synced migrations and a side's own migrations run together in name order. */

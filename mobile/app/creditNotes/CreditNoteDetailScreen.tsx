@@ -1,3 +1,4 @@
+import { isTransmitted } from '@carreta/domain/ebilling/status';
 import { canVoidDocument } from '@carreta/domain/rules/reversals';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,10 +11,12 @@ import { RefreshableContent } from '../../components/layout/ScrollContent';
 import { DocumentActions } from '../../components/printing/DocumentActions';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useProfile } from '../../context/SessionContext';
+import { useFiscalState } from '../../hooks/eBilling/useFiscalDocuments';
 import { useVoidCreditNote } from '../../hooks/returns/useReturns';
 import { useCreditNoteDetail } from '../../hooks/salesDocuments/useSalesDocuments';
 import { useSalesErrorText } from '../../hooks/salesDocuments/useSalesErrorText';
 import type { CreditNoteDetail } from '../../services/entities/salesDetailQueries';
+import { FiscalDocumentSection } from '../eBilling/FiscalDocumentSection';
 import type { ScreenProps } from '../navigation/types';
 import { DocumentSection } from '../salesDocuments/DocumentItems';
 import { DocumentSummaryCard } from '../salesDocuments/DocumentSummaryCard';
@@ -52,6 +55,8 @@ function CreditNoteView({ detail }: { detail: CreditNoteDetail }): ReactElement 
   const { creditNote, uses } = detail;
   const { id, number, status } = creditNote;
   const hasRefund = uses.some(({ document }) => document.kind === 'refund');
+  const fiscalDocument = useFiscalState({ sourceType: 'credit_note', sourceId: id }).data?.document;
+  const isSent = fiscalDocument ? isTransmitted(fiscalDocument) : false;
 
   async function confirmVoid(reason: string): Promise<void> {
     const result = await voidCreditNote(id, reason);
@@ -90,6 +95,7 @@ function CreditNoteView({ detail }: { detail: CreditNoteDetail }): ReactElement 
             <DetailRow label={t('common.fields.reason')} value={creditNote.reason} />
           )}
         </DocumentSummaryCard>
+        <FiscalDocumentSection sourceType="credit_note" sourceId={id} />
         <DocumentActions kind="creditNote" id={id} />
         <LinesCard
           lines={detail.lines}
@@ -100,7 +106,7 @@ function CreditNoteView({ detail }: { detail: CreditNoteDetail }): ReactElement 
         />
         <DocumentSection title={t('returns.uses')} links={uses} />
         <DocumentSection title={t(`returns.source.${creditNote.kind}`)} links={detail.sourceInvoices} />
-        {status !== 'voided' && canVoidDocument(user, creditNote, today) && (
+        {status !== 'voided' && !isSent && canVoidDocument(user, creditNote, today) && (
           <VoidButton
             label={t('returns.void.action')}
             title={t('orders.void.title', { number })}

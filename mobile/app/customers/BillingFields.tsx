@@ -1,6 +1,7 @@
+import type { Taxpayer } from '@carreta/domain/api/eBilling';
 import { getTaxIdTypes } from '@carreta/domain/countries/countries';
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../../components/forms/FieldFrame';
 import { SelectField } from '../../components/forms/Select';
@@ -8,6 +9,7 @@ import { EmailField, TextField } from '../../components/forms/TextField';
 import { SectionHeader } from '../../components/layout/Section';
 import { useProfile } from '../../context/SessionContext';
 import type { CustomerFormOutput, CustomerFormValues } from '../../hooks/customers/customerFormSchema';
+import { TaxpayerLookup } from '../eBilling/TaxpayerLookup';
 
 interface BillingFieldsProps {
   form: UseFormReturn<CustomerFormValues, unknown, CustomerFormOutput>;
@@ -21,6 +23,16 @@ export function BillingFields({ form }: BillingFieldsProps): ReactElement {
     value: type,
     label: t(`common.taxIdTypes.${type}`),
   }));
+  const taxIdText = useWatch({ control, name: 'taxIdNumber' });
+  const isCostaRica = company.country === 'CR';
+
+  function applyTaxpayer({ name, taxIdType }: Taxpayer): void {
+    form.setValue('legalName', name, { shouldDirty: true });
+    if (taxIdType !== null) {
+      form.setValue('taxIdType', taxIdType, { shouldDirty: true });
+    }
+  }
+
   return (
     <>
       <SectionHeader title={t('customers.form.billingSection')} />
@@ -41,12 +53,27 @@ export function BillingFields({ form }: BillingFieldsProps): ReactElement {
           isFlexible
         />
       </FieldRow>
+      {isCostaRica && (
+        <TaxpayerLookup
+          taxIdText={taxIdText}
+          onFind={applyTaxpayer}
+          onSelectActivity={(code) => form.setValue('activityCode', code, { shouldDirty: true })}
+        />
+      )}
       <TextField
         control={control}
         name="legalName"
         label={t('customers.form.legalName')}
         autoCapitalize="words"
       />
+      {isCostaRica && (
+        <TextField
+          control={control}
+          name="activityCode"
+          label={t('eBilling.setup.activityCode')}
+          keyboardType="numbers-and-punctuation"
+        />
+      )}
       <EmailField control={control} name="email" label={t('common.fields.email')} />
     </>
   );

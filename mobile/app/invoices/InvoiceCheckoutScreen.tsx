@@ -20,6 +20,7 @@ import { useCheckout } from '../../hooks/orders/useCheckout';
 import { useIssueInvoice, useOrderCatalog } from '../../hooks/orders/useOrders';
 import { useSalesErrorText } from '../../hooks/salesDocuments/useSalesErrorText';
 import type { OrderCatalog } from '../../services/entities/orderEditorQueries';
+import { FiscalIssueNotice } from '../eBilling/FiscalIssues';
 import { replaceScreens } from '../navigation/replaceScreens';
 import type { AppParamList, ScreenProps } from '../navigation/types';
 
@@ -40,7 +41,8 @@ function InvoiceCheckout({
   const describeError = useSalesErrorText();
   const issueInvoice = useIssueInvoice();
   const checkout = useCheckout(catalog, sale.lines);
-  const { form, values, credit, totalCents } = checkout;
+  const { form, values, credit, totalCents, fiscalIssues } = checkout;
+  const isCreditRefused = credit !== null && credit.status !== 'within_limit' && credit.status !== 'granted';
 
   function changeTerms(terms: Terms): void {
     form.reset({ ...EXACT_CASH_VALUES, terms, partialTenders: values.partialTenders, note: values.note });
@@ -61,7 +63,7 @@ function InvoiceCheckout({
       subtitle={catalog.customer?.name ?? t('common.walkInCustomer')}
       form={form}
       submitLabel={t('orders.checkout.submit')}
-      isSubmitDisabled={credit !== null && credit.status !== 'within_limit' && credit.status !== 'granted'}
+      isSubmitDisabled={isCreditRefused || fiscalIssues.length > 0}
       hasUnsavedInput={checkout.hasTypedInput}
       onSubmit={saveInvoice}
     >
@@ -73,6 +75,7 @@ function InvoiceCheckout({
           <FittedText align="center">{formatMoney(totalCents)}</FittedText>
         </Column>
       </Card>
+      <FiscalIssueNotice issues={fiscalIssues} />
       {(credit !== null || (canTakeCredit(catalog.customer) && totalCents > 0)) && (
         <SegmentedControl
           label={t('orders.termsLabel')}

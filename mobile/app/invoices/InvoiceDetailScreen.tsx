@@ -1,7 +1,9 @@
+import { isActive } from '@carreta/domain/ebilling/status';
 import { getReturnableQuantity, hasReturns } from '@carreta/domain/rules/returns';
 import { canVoidDocument } from '@carreta/domain/rules/reversals';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CancelInvoiceButton } from './CancelInvoiceButton';
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/cards/Banner';
 import { DetailRow } from '../../components/cards/DetailRow';
@@ -13,10 +15,12 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
+import { useFiscalState } from '../../hooks/eBilling/useFiscalDocuments';
 import { useVoidInvoice } from '../../hooks/orders/useOrders';
 import { useOrderDetail } from '../../hooks/salesDocuments/useSalesDocuments';
 import { useSalesErrorText } from '../../hooks/salesDocuments/useSalesErrorText';
 import type { OrderDetail } from '../../services/entities/salesDetailQueries';
+import { FiscalDocumentSection } from '../eBilling/FiscalDocumentSection';
 import type { ScreenProps } from '../navigation/types';
 import { DocumentSection } from '../salesDocuments/DocumentItems';
 import { DocumentSummaryCard } from '../salesDocuments/DocumentSummaryCard';
@@ -56,7 +60,8 @@ function CorrectionButtons({ detail: { order, lines } }: InvoiceProps): ReactNod
   const navigation = useAppNavigation();
   const describeError = useSalesErrorText();
   const voidInvoice = useVoidInvoice();
-  if (order.status === 'voided') {
+  const { data: fiscalState } = useFiscalState({ sourceType: 'invoice', sourceId: order.id });
+  if (order.status === 'voided' || !fiscalState) {
     return null;
   }
 
@@ -70,10 +75,12 @@ function CorrectionButtons({ detail: { order, lines } }: InvoiceProps): ReactNod
   }
 
   const kind = order.kind === 'opening_balance' ? order.kind : 'invoice';
-  const canVoid = canVoidDocument(user, order, today) && !hasReturns(lines);
+  const canVoid = canVoidDocument(user, order, today);
+  const canReturn = lines.some((line) => getReturnableQuantity(line) > 0);
+  const hasActiveReceipt = fiscalState.document !== null && isActive(fiscalState.document);
   return (
     <>
-      {lines.some((line) => getReturnableQuantity(line) > 0) && (
+      {canReturn && (
         <Button
           variant="tonal"
           icon="keyboard-return"
@@ -83,7 +90,8 @@ function CorrectionButtons({ detail: { order, lines } }: InvoiceProps): ReactNod
           }
         />
       )}
-      {canVoid && (
+      {canVoid && hasActiveReceipt && canReturn && <CancelInvoiceButton order={order} />}
+      {canVoid && !hasActiveReceipt && !hasReturns(lines) && (
         <VoidButton
           label={t(`orders.void.action.${kind}`)}
           title={t('orders.void.title', { number: order.number })}
@@ -127,6 +135,7 @@ function InvoiceDetail({ detail }: InvoiceProps): ReactElement {
             message={creditOverride.reason}
           />
         )}
+        <FiscalDocumentSection sourceType="invoice" sourceId={order.id} />
         {order.kind === 'invoice' && <DocumentActions kind="invoice" id={order.id} />}
         <LinesCard
           lines={detail.lines}

@@ -1,3 +1,4 @@
+import { supportsEBilling } from '@carreta/domain/ebilling/validation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
@@ -53,6 +54,14 @@ export function SettingsScreen(): ReactElement {
               title={t('settings.company.title')}
               subtitle={company.name}
               onPress={() => navigation.navigate('CompanyForm')}
+            />
+          )}
+          {isAdmin && supportsEBilling(company) && (
+            <ListRow
+              icon="file-certificate-outline"
+              title={t('eBilling.title')}
+              subtitle={company.eBillingEnabledAt === null ? t('eBilling.off') : t('eBilling.on')}
+              onPress={() => navigation.navigate('EBilling')}
             />
           )}
           <ListRow

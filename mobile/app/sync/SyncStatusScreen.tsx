@@ -19,6 +19,7 @@ import {
   type SyncStatus,
 } from '../../hooks/sync/useSyncStatus';
 import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
+import { FiscalAlertsSection } from '../eBilling/FiscalAlertsSection';
 
 function getIdleExplanation({ pending, rejected }: SyncStatus): 'sending' | 'rejected' | 'synced' {
   if (pending.length > 0) {
@@ -90,6 +91,7 @@ export function SyncStatusScreen(): ReactElement {
               <>
                 <SummaryCard status={status} />
                 <ChangeSection status={status} group="rejected" />
+                <FiscalAlertsSection />
                 {status.pending.length > 0 && <SectionHeader title={t('sync.sections.pending')} />}
               </>
             }

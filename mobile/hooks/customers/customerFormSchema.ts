@@ -1,5 +1,6 @@
 import type { CountryCode } from '@carreta/domain/countries/countries';
 import { isValidTaxId, normalizeTaxId } from '@carreta/domain/countries/taxId';
+import { activityCodeSchema } from '@carreta/domain/ebilling/validation';
 import { customerFieldsSchema, type Customer, type CustomerFields } from '@carreta/domain/models/customer';
 import { taxIdSchema, taxIdTypeSchema } from '@carreta/domain/models/party';
 import { idSchema } from '@carreta/domain/models/primitives';
@@ -17,6 +18,7 @@ const valuesSchema = customerFieldsSchema.extend({
   phone: allowEmpty(shape.phone),
   email: allowEmpty(shape.email),
   address: allowEmpty(shape.address),
+  activityCode: allowEmpty(activityCodeSchema),
   creditLimitCents: defaultToZero(centsInput.pipe(shape.creditLimitCents)),
   creditDays: defaultToZero(integerInput.pipe(shape.creditDays)),
   priceListId: allowEmpty(idSchema),
@@ -65,7 +67,7 @@ export function buildCustomerFormValues(
     email: customer?.email ?? '',
     address: customer?.address ?? '',
     postalCode: customer?.postalCode ?? null,
-    activityCode: customer?.activityCode ?? null,
+    activityCode: customer?.activityCode ?? '',
     latitude: customer?.latitude ?? null,
     longitude: customer?.longitude ?? null,
     creditLimitCents: formatInput(convertCentsToDecimal(customer?.creditLimitCents ?? 0)),

@@ -1,3 +1,4 @@
+import { listFiscalIssues, type FiscalIssue } from '@carreta/domain/ebilling/validation';
 import type { CreditOverride } from '@carreta/domain/models/creditOverride';
 import type { Customer } from '@carreta/domain/models/customer';
 import type { BusinessDate } from '@carreta/domain/models/primitives';
@@ -52,6 +53,7 @@ export interface Checkout extends CheckoutPreview {
   totalCents: number;
   /** Null on cash terms. */
   credit: CreditCheck | null;
+  fiscalIssues: FiscalIssue[];
 }
 
 export function useCheckout({ customer, pricing }: OrderCatalog, lines: readonly DraftLine[]): Checkout {
@@ -59,7 +61,8 @@ export function useCheckout({ customer, pricing }: OrderCatalog, lines: readonly
   const overrides = useCreditOverrides(customer?.id ?? null);
   // A sync may archive a product at this step. Saving then refuses the invoice and names the product.
   const linesOnSale = lines.filter((line) => pricing.products.has(line.productId));
-  const { totalCents } = calculateTotals(priceOrderLines(pricing, linesOnSale));
+  const pricedLines = priceOrderLines(pricing, linesOnSale);
+  const { totalCents } = calculateTotals(pricedLines);
   const amounts = { totalCents, cashRoundingCents: company.cashRoundingCents };
   const form = useZodForm(createCheckoutSchema(amounts, useSalesErrorText()), EXACT_CASH_VALUES);
   const values = useWatch({
@@ -80,5 +83,6 @@ export function useCheckout({ customer, pricing }: OrderCatalog, lines: readonly
           status: getCreditStatus(customer, overrides, financedCents, today),
         }
       : null;
-  return { ...preview, form, values, totalCents, credit };
+  const fiscalIssues = listFiscalIssues({ company, customer, lines: pricedLines, terms: values.terms });
+  return { ...preview, form, values, totalCents, credit, fiscalIssues };
 }

@@ -1,5 +1,5 @@
 import { applyCreditNote, refundCreditNote, voidCreditNote } from '../../services/entities/creditNoteService';
-import { recordReturn } from '../../services/entities/returnService';
+import { cancelInvoiceByCreditNote, recordReturn } from '../../services/entities/returnService';
 import {
   listReturnableInvoices,
   listReturnableLines,
@@ -24,6 +24,10 @@ export function useReturnableLines(search: ReturnSearch): PagedQuery<ReturnableL
 
 export function useRecordReturn(): SessionAction<typeof recordReturn> {
   return useSessionAction(recordReturn);
+}
+
+export function useCancelInvoiceByCreditNote(): SessionAction<typeof cancelInvoiceByCreditNote> {
+  return useSessionAction(cancelInvoiceByCreditNote);
 }
 
 export function useApplyCreditNote(): SessionAction<typeof applyCreditNote> {

@@ -1,12 +1,14 @@
 import { MAX_CENTS, MAX_LINES_PER_DOCUMENT } from '@carreta/domain/models/primitives';
 import { useTranslation } from 'react-i18next';
+import type { FiscalDocumentError } from '../../services/eBilling/fiscalDocumentService';
 import type { ExcessCreditError } from '../../services/entities/creditNoteService';
 import type { InvoiceError, VoidError } from '../../services/entities/invoiceService';
 import type { PaymentError } from '../../services/entities/paymentService';
 import type { ReturnError } from '../../services/entities/returnService';
 import { useFormatters } from '../core/useFormatters';
 
-type SalesError = InvoiceError | VoidError | PaymentError | ReturnError | ExcessCreditError;
+type SalesError =
+  InvoiceError | VoidError | PaymentError | ReturnError | ExcessCreditError | FiscalDocumentError;
 
 export type DescribeSalesError = (error: SalesError) => string;
 
@@ -40,6 +42,13 @@ export function useSalesErrorText(): DescribeSalesError {
         return t('returns.errors.exceedsInvoice', { quantity: formatQuantity(error.returnableQuantity) });
       case 'amount_exceeds_credit':
         return t('returns.errors.exceedsCredit', { amount: formatMoney(error.maximumCents) });
+      case 'invalid_fiscal_data':
+        return error.issues.map(({ name, code }) => `${name}: ${t(`eBilling.issues.${code}`)}`).join('\n');
+      case 'has_fiscal_document':
+      case 'already_sent':
+      case 'not_synced':
+      case 'fiscal_document_not_needed':
+        return t(`eBilling.errors.${error.code}`);
       default:
         return t(`orders.errors.${error.code}`);
     }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSyncActivity, useSyncStatus } from './useSyncStatus';
 import type { IconName } from '../../components/text/Icon';
 import type { Tone } from '../../styles/colors';
+import { useEBillingAlerts } from '../eBilling/useFiscalDocuments';
 
 interface SyncSummary {
   label: string;
@@ -14,6 +15,7 @@ export function useSyncSummary(): SyncSummary | null {
   const { t } = useTranslation();
   const { data: status } = useSyncStatus();
   const { failure } = useSyncActivity();
+  const rejectedReceiptCount = useEBillingAlerts()?.rejected.length ?? 0;
   if (!status) {
     return null;
   }
@@ -23,9 +25,10 @@ export function useSyncSummary(): SyncSummary | null {
       ? { label, icon: 'cloud-off-outline', tone: 'warning' }
       : { label, icon: 'cloud-upload-outline', tone: 'info' };
   }
-  if (status.rejected.length > 0) {
+  const failedCount = status.rejected.length + rejectedReceiptCount;
+  if (failedCount > 0) {
     return {
-      label: t('sync.failed', { count: status.rejected.length }),
+      label: t('sync.failed', { count: failedCount }),
       icon: 'cloud-alert-outline',
       tone: 'error',
     };

@@ -82,6 +82,16 @@ export const reviews = {
       message:
         'Another phone had already invoiced or cancelled this pre-order. Open the invoice and void it if it is a duplicate.',
     },
+    missing_fiscal_document: {
+      title: 'No electronic receipt',
+      message:
+        'The phone did not know yet that electronic billing is on. Issue the receipt so that Hacienda gets this document.',
+    },
+    voided_fiscal_document: {
+      title: 'Voided while at Hacienda',
+      message:
+        'Its receipt had already been sent. If Hacienda accepts it, ask your accountant to reverse it there.',
+    },
     cash_mismatch: {
       title: 'Closing differs from its documents',
       message:

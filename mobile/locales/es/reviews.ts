@@ -81,6 +81,16 @@ export const reviews = {
       message:
         'Esta preventa ya se había facturado o anulado en otro teléfono. Abra la factura y anúlela si está repetida.',
     },
+    missing_fiscal_document: {
+      title: 'Sin comprobante electrónico',
+      message:
+        'El teléfono aún no sabía que la facturación electrónica está activa. Emita el comprobante para que Hacienda reciba este documento.',
+    },
+    voided_fiscal_document: {
+      title: 'Anulado mientras estaba en Hacienda',
+      message:
+        'Su comprobante ya se había enviado. Si Hacienda lo acepta, pida a su contador que lo reverse allá.',
+    },
     cash_mismatch: {
       title: 'La liquidación no cuadra con sus documentos',
       message:

@@ -1,9 +1,11 @@
+import { cancelFiscalDocumentEndpoint } from '@carreta/domain/api/eBilling';
 import {
   applyCreditNoteCommand,
   refundCreditNoteCommand,
 } from '@carreta/domain/commands/sales/settleCreditNote';
 import { voidCreditNoteCommand } from '@carreta/domain/commands/sales/voidCreditNote';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
+import { findCurrentFiscalDocument } from '@carreta/domain/queries/fiscalDocuments';
 import { listOpenInvoices } from '@carreta/domain/queries/receivables';
 import { allocateOldestFirst, calculateApplicableCents } from '@carreta/domain/rules/allocation';
 import { canVoidDocument } from '@carreta/domain/rules/reversals';
@@ -12,6 +14,7 @@ import { getCurrentOrigin } from './documentOrigin';
 import type { VoidError } from './invoiceService';
 import { takeDocumentNumber } from '../commands/documentNumbers';
 import { runTransaction, submitCommand } from '../commands/transaction';
+import { catchRefusal } from '../http/catchRefusal';
 import type { Session } from '../session/session';
 
 export interface ExcessCreditError {
@@ -86,11 +89,21 @@ export function refundCreditNote(
   });
 }
 
-export function voidCreditNote(
+/** A note with a clave needs a connection, because only the server knows whether it was sent. */
+export async function voidCreditNote(
   session: Session,
   id: string,
   reason: string,
 ): Promise<Result<null, VoidError>> {
+  if (await findCurrentFiscalDocument(session.reader, id)) {
+    const cancellation = await catchRefusal(session.api.sendRequest(cancelFiscalDocumentEndpoint, { id }), [
+      'already_sent',
+      'not_found',
+    ]);
+    if (!cancellation.ok) {
+      return createFailure({ code: cancellation.error === 'not_found' ? 'not_synced' : cancellation.error });
+    }
+  }
   return runTransaction(session, async (transaction): Promise<Result<null, VoidError>> => {
     const creditNote = await transaction.reader.getRow('creditNotes', id);
     if (!canVoidDocument(transaction.user, creditNote, transaction.businessDate)) {

@@ -1,10 +1,17 @@
 import { calculateFinancedCents } from '@carreta/domain/commands/sales/invoicePayload';
 import { issueInvoiceCommand } from '@carreta/domain/commands/sales/issueInvoice';
 import { voidInvoiceCommand } from '@carreta/domain/commands/sales/voidInvoice';
+import { isActive } from '@carreta/domain/ebilling/status';
+import {
+  getInvoiceDocumentType,
+  listFiscalIssues,
+  type FiscalValidationError,
+} from '@carreta/domain/ebilling/validation';
 import type { Customer } from '@carreta/domain/models/customer';
 import type { Terms } from '@carreta/domain/models/order';
 import type { Tender } from '@carreta/domain/models/payment';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
+import { findCurrentFiscalDocument } from '@carreta/domain/queries/fiscalDocuments';
 import { listOrderLines } from '@carreta/domain/queries/orders';
 import { getStockByProductId } from '@carreta/domain/queries/stockLevels';
 import { authorizeCredit, type CreditError } from '@carreta/domain/rules/credit';
@@ -20,6 +27,7 @@ import { getCurrentOrigin } from './documentOrigin';
 import { deleteOrderDraft, priceOrderDraft, type OrderDraftError } from './orderDrafts';
 import { takeDocumentNumber } from '../commands/documentNumbers';
 import { runTransaction, submitCommand, type Transaction } from '../commands/transaction';
+import { takeFiscalIdentity } from '../eBilling/fiscalIdentity';
 import type { Session } from '../session/session';
 
 export interface InvoiceInput {
@@ -37,7 +45,8 @@ export interface InvoiceInput {
 
 type InvoicePaymentError =
   CreditError | InsufficientTenderError | { code: 'tender_mismatch'; totalCents: number };
-export type InvoiceError = OrderDraftError | InsufficientStockError | InvoicePaymentError;
+export type InvoiceError =
+  OrderDraftError | InsufficientStockError | InvoicePaymentError | FiscalValidationError;
 
 /** Checks how the total is paid: the tenders now, and the rest on the customer's credit. */
 async function buildInvoicePayment(
@@ -89,9 +98,17 @@ export function issueInvoice(session: Session, input: InvoiceInput): Promise<Res
     if (!payment.ok) {
       return payment;
     }
+    const issues = listFiscalIssues({ company, customer, lines: lines.value, terms });
+    if (issues.length > 0) {
+      return createFailure({ code: 'invalid_fiscal_data', issues });
+    }
 
     const id = transaction.createId();
     const number = await takeDocumentNumber(transaction, 'invoice');
+    const fiscalIdentity =
+      company.eBillingEnabledAt === null
+        ? undefined
+        : await takeFiscalIdentity(transaction, getInvoiceDocumentType(customer));
     await submitCommand(
       transaction,
       issueInvoiceCommand,
@@ -108,6 +125,7 @@ export function issueInvoice(session: Session, input: InvoiceInput): Promise<Res
         ...payment.value,
         preorderId,
         note,
+        fiscalIdentity,
       },
       { subject: 'invoice', number, name: customer?.name, amountCents: totalCents },
     );
@@ -117,7 +135,7 @@ export function issueInvoice(session: Session, input: InvoiceInput): Promise<Res
 }
 
 export interface VoidError {
-  code: 'void_not_allowed' | 'has_credit_notes';
+  code: 'void_not_allowed' | 'has_credit_notes' | 'has_fiscal_document' | 'already_sent' | 'not_synced';
 }
 
 export function voidInvoice(session: Session, id: string, reason: string): Promise<Result<null, VoidError>> {
@@ -129,6 +147,10 @@ export function voidInvoice(session: Session, id: string, reason: string): Promi
     }
     if (hasReturns(await listOrderLines(reader, id))) {
       return createFailure({ code: 'has_credit_notes' });
+    }
+    const fiscalDocument = await findCurrentFiscalDocument(reader, id);
+    if (fiscalDocument && isActive(fiscalDocument)) {
+      return createFailure({ code: 'has_fiscal_document' });
     }
     await submitCommand(
       transaction,

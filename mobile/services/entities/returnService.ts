@@ -1,6 +1,8 @@
 import { issueCreditNoteCommand } from '@carreta/domain/commands/sales/issueCreditNote';
+import { listFiscalIssues, type FiscalValidationError } from '@carreta/domain/ebilling/validation';
 import type { CreditNote } from '@carreta/domain/models/creditNote';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
+import { isElectronicInvoice } from '@carreta/domain/queries/fiscalDocuments';
 import { listOrderLines } from '@carreta/domain/queries/orders';
 import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
 import {
@@ -14,6 +16,7 @@ import { getCurrentOrigin } from './documentOrigin';
 import type { VoidError } from './invoiceService';
 import { takeDocumentNumber } from '../commands/documentNumbers';
 import { runTransaction, submitCommand, type Transaction } from '../commands/transaction';
+import { takeFiscalIdentity } from '../eBilling/fiscalIdentity';
 import type { Session } from '../session/session';
 
 interface ReturnInput {
@@ -23,14 +26,14 @@ interface ReturnInput {
   reason?: string | null;
 }
 
-export type ReturnError = ExcessReturnError | { code: 'nothing_to_return' };
+export type ReturnError = ExcessReturnError | FiscalValidationError | { code: 'nothing_to_return' };
 
 async function issueCreditNote(
   transaction: Transaction,
   kind: CreditNote['kind'],
   { orderId, lines: inputLines, reason = null }: ReturnInput,
 ): Promise<Result<string, ReturnError>> {
-  const { reader, user } = transaction;
+  const { reader, user, company } = transaction;
   const invoice = await reader.getRow('orders', orderId);
   const returnedLines = inputLines.filter((line) => line.quantity > 0);
   if (
@@ -45,16 +48,23 @@ async function issueCreditNote(
   if (!lines.ok) {
     return lines;
   }
+  const isElectronic = await isElectronicInvoice(reader, orderId);
+  // The note repeats the invoice's receiver and products, so only the issuer needs checking.
+  const issues = isElectronic ? listFiscalIssues({ company, customer: null, lines: [] }) : [];
+  if (issues.length > 0) {
+    return createFailure({ code: 'invalid_fiscal_data', issues });
+  }
 
   // Returned goods enter the truck of whoever takes them back. Cancelled goods never left the invoice's truck.
   const origin = await getCurrentOrigin(reader, user.id);
   const truckId = kind === 'return' ? (origin.truckId ?? invoice.truckId) : invoice.truckId;
   const id = transaction.createId();
   const number = await takeDocumentNumber(transaction, 'creditNote');
+  const fiscalIdentity = isElectronic ? await takeFiscalIdentity(transaction, 'credit_note') : undefined;
   await submitCommand(
     transaction,
     issueCreditNoteCommand,
-    { id, number, kind, orderId, origin: { ...origin, truckId }, lines: lines.value, reason },
+    { id, number, kind, orderId, origin: { ...origin, truckId }, lines: lines.value, reason, fiscalIdentity },
     {
       subject: 'creditNote',
       number,

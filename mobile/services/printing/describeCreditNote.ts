@@ -1,5 +1,6 @@
 import { listCreditNoteLines } from '@carreta/domain/queries/orders';
 import { buildIssuer } from '@carreta/domain/rules/parties';
+import { addFiscalDetails } from './addFiscalDetails';
 import { describeOrderParties } from './describeOrder';
 import {
   describeLines,
@@ -30,7 +31,7 @@ export async function describeCreditNote(
       ? { ...line, productName: t('printing.damagedProduct', { name: line.productName }) }
       : line,
   );
-  return {
+  return addFiscalDetails(context, creditNoteId, {
     title: t('printing.titles.creditNote'),
     number: note.number,
     marks: note.status === 'voided' ? [t('printing.voidMark')] : [],
@@ -43,5 +44,5 @@ export async function describeCreditNote(
     totals: describeTotals(context, note, lines),
     notes: note.reason === null ? [] : [note.reason],
     signatureLabel: t('printing.customerSignature'),
-  };
+  });
 }

@@ -1,6 +1,7 @@
 import type { Order } from '@carreta/domain/models/order';
 import { parseParty } from '@carreta/domain/models/party';
 import { listDocumentPayments, listOrderLines } from '@carreta/domain/queries/orders';
+import { addFiscalDetails } from './addFiscalDetails';
 import {
   describeAmounts,
   describeLines,
@@ -49,7 +50,7 @@ export async function describeOrder(context: DocumentContext, orderId: string): 
       : null,
     isPreorder ? t('printing.preorderNote') : null,
   ];
-  return {
+  return addFiscalDetails(context, orderId, {
     title: isPreorder ? t('printing.titles.preorder') : t('printing.titles.invoice'),
     number: order.number,
     marks: order.status === 'voided' ? [t('printing.voidMark')] : [],
@@ -63,5 +64,5 @@ export async function describeOrder(context: DocumentContext, orderId: string): 
     ],
     notes: notes.filter((note) => note !== null),
     signatureLabel: order.terms === 'credit' && !isPreorder ? t('printing.customerSignature') : null,
-  };
+  });
 }

@@ -11,6 +11,7 @@ import { Migrator } from 'kysely/migration';
 import { createSyncTables } from './001-server-sync';
 import { createPhotoTable } from './002-server-photos';
 import { createTeamTables } from './003-server-team';
+import { createEBillingServerTables } from './007-server-e-billing';
 import type { ServerDatabase } from '../serverDatabase';
 
 function createSchemaBuilder({ schema }: Kysely<unknown>): SyncedSchemaBuilder {
@@ -38,6 +39,7 @@ const MIGRATIONS: Migrations = {
   '001-server-sync': createSyncTables,
   '002-server-photos': createPhotoTable,
   '003-server-team': createTeamTables,
+  '007-server-e-billing': createEBillingServerTables,
 };
 
 /** Runs the pending migrations. On PostgreSQL they share one transaction and an advisory lock. */

@@ -85,7 +85,7 @@ export function PriceFields({ form }: { form: ProductFormHandle }): ReactElement
         />
       </FieldRow>
       <LiveMargin form={form} />
-      {isCostaRica && <CabysField form={form} />}
+      {isCostaRica && <CabysField form={form} onRateChange={applyIvaRate} />}
     </>
   );
 }

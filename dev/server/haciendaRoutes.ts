@@ -1,0 +1,33 @@
+import { createRouter } from '@carreta/server/http/router';
+import type { ServerContext } from '@carreta/server/serverContext';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { haciendaModeEndpoint } from './haciendaModeEndpoint';
+import type { FakeHacienda } from '../fakes/hacienda/fakeHacienda';
+import { createTestCertificate, createTestCredentials } from '../fakes/hacienda/testCredentials';
+
+const paramsSchema = z.object({ issuerId: z.string() });
+
+/** Switches the fake's mode, and hands out the test credentials of any issuer. */
+export function registerHaciendaRoutes(
+  server: FastifyInstance,
+  context: ServerContext,
+  hacienda: FakeHacienda,
+): void {
+  createRouter(server, context).addPublicRoute(haciendaModeEndpoint, async ({ issuerId, mode }) => {
+    hacienda.modesByIssuerId.set(issuerId, mode);
+    return {};
+  });
+
+  server.get('/dev/hacienda/:issuerId', (request) => {
+    const { issuerId } = paramsSchema.parse(request.params);
+    const { username, password, pin } = createTestCredentials(issuerId);
+    return { username, password, pin, certificatePath: `/dev/hacienda/${issuerId}/certificate.p12` };
+  });
+
+  server.get('/dev/hacienda/:issuerId/certificate.p12', (request, reply) =>
+    reply
+      .type('application/x-pkcs12')
+      .send(createTestCertificate(paramsSchema.parse(request.params).issuerId)),
+  );
+}

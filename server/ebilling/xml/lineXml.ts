@@ -1,0 +1,62 @@
+import { getIvaRateId, IVA_RATES } from '@carreta/domain/countries/ivaRates';
+import type { OrderLineFields } from '@carreta/domain/models/order';
+import { calculateLineAmounts } from '@carreta/domain/rules/lineAmounts';
+import { convertCentsToDecimal, convertQuantityToDecimal } from '@carreta/domain/rules/money';
+import { writeElement, writeText } from './canonicalXml';
+import { IVA_TAX_CODE, UNIT_CODES } from '../hacienda/codes';
+
+const BONUS_DISCOUNT_CODE = '03';
+const COMMERCIAL_DISCOUNT_CODE = '07';
+const SELLER_CODE_TYPE = '01';
+const MAX_SELLER_CODE_LENGTH = 20;
+
+export function writeAmount(name: string, cents: number): string {
+  return writeText(name, convertCentsToDecimal(cents));
+}
+
+export function getTaxRateCode(line: OrderLineFields): string {
+  return String(line.taxRateCode ?? IVA_RATES[getIvaRateId(line)].taxRateCode);
+}
+
+/** IVA on a bonus is due on the amount before the discount. The issuer bears what the customer does not pay. */
+export function calculateIssuerTaxCents(line: OrderLineFields): number {
+  if (line.discountCode !== BONUS_DISCOUNT_CODE) {
+    return 0;
+  }
+  return calculateLineAmounts({ ...line, discountPercent: '0' }).taxCents - line.taxCents;
+}
+
+/** Writes the amounts that the phone printed. It does not calculate them again. */
+export function writeLine(line: OrderLineFields, index: number): string {
+  const unit = UNIT_CODES[line.unit];
+  const issuerTaxCents = calculateIssuerTaxCents(line);
+  return writeElement('LineaDetalle', [
+    writeText('NumeroLinea', index + 1),
+    line.cabys && writeText('CodigoCABYS', line.cabys),
+    line.sku.length <= MAX_SELLER_CODE_LENGTH &&
+      writeElement('CodigoComercial', [writeText('Tipo', SELLER_CODE_TYPE), writeText('Codigo', line.sku)]),
+    writeText('Cantidad', convertQuantityToDecimal(line.quantity)),
+    writeText('UnidadMedida', unit.code),
+    unit.tradeName && writeText('UnidadMedidaComercial', unit.tradeName),
+    writeText('Detalle', line.productName),
+    writeText('PrecioUnitario', line.unitPrice),
+    writeAmount('MontoTotal', line.grossCents),
+    line.discountCents > 0 &&
+      writeElement('Descuento', [
+        writeAmount('MontoDescuento', line.discountCents),
+        writeText('CodigoDescuento', line.discountCode ?? COMMERCIAL_DISCOUNT_CODE),
+      ]),
+    writeAmount('SubTotal', line.netCents),
+    line.factoryTaxCode && writeText('IVACobradoFabrica', line.factoryTaxCode),
+    writeAmount('BaseImponible', line.netCents),
+    writeElement('Impuesto', [
+      writeText('Codigo', IVA_TAX_CODE),
+      writeText('CodigoTarifaIVA', getTaxRateCode(line)),
+      writeText('Tarifa', line.taxPercent),
+      writeAmount('Monto', line.taxCents + issuerTaxCents),
+    ]),
+    writeAmount('ImpuestoAsumidoEmisorFabrica', issuerTaxCents),
+    writeAmount('ImpuestoNeto', line.taxCents),
+    writeAmount('MontoTotalLinea', line.totalCents),
+  ]);
+}
