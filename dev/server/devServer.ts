@@ -60,7 +60,7 @@ export async function createDevServer(
   // The browser preview is served from another origin.
   await fastify.register(cors);
   registerFaultRoutes(fastify);
-  registerHaciendaRoutes(fastify, context, hacienda);
+  registerHaciendaRoutes(fastify, hacienda);
   registerMailRoutes(fastify, smtpServer.inbox);
 
   return {

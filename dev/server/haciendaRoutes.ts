@@ -1,5 +1,3 @@
-import { createRouter } from '@carreta/server/http/router';
-import type { ServerContext } from '@carreta/server/serverContext';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { haciendaModeEndpoint } from './haciendaModeEndpoint';
@@ -9,12 +7,9 @@ import { createTestCertificate, createTestCredentials } from '../fakes/hacienda/
 const paramsSchema = z.object({ issuerId: z.string() });
 
 /** Switches the fake's mode, and hands out the test credentials of any issuer. */
-export function registerHaciendaRoutes(
-  server: FastifyInstance,
-  context: ServerContext,
-  hacienda: FakeHacienda,
-): void {
-  createRouter(server, context).addPublicRoute(haciendaModeEndpoint, async ({ issuerId, mode }) => {
+export function registerHaciendaRoutes(server: FastifyInstance, hacienda: FakeHacienda): void {
+  server.post(haciendaModeEndpoint.path, { schema: { body: haciendaModeEndpoint.input } }, (request) => {
+    const { issuerId, mode } = haciendaModeEndpoint.input.parse(request.body);
     hacienda.modesByIssuerId.set(issuerId, mode);
     return {};
   });
