@@ -14,7 +14,7 @@ import { createProduct } from '@carreta/mobile/services/entities/productService'
 import { cancelInvoiceByCreditNote } from '@carreta/mobile/services/entities/returnService';
 import { receiveStock, transferStock } from '@carreta/mobile/services/entities/stockService';
 import { updateCompany } from '@carreta/mobile/services/entities/teamService';
-import { createRandom, getItemAt, type Random } from '../seed/random';
+import { createRandom, getItemAt, type Random } from '@carreta/domain/rules/random';
 import { buildCustomerFields, buildProductFields, unwrapResult } from '../testing/builders';
 import { setHaciendaMode, transmitFiscalDocument, type EBillingScenario } from '../testing/eBilling';
 import { returnUnits } from '../testing/salesActions';

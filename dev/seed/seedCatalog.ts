@@ -6,7 +6,7 @@ import { createPriceList, setPriceOverride } from '@carreta/mobile/services/enti
 import { createProduct } from '@carreta/mobile/services/entities/productService';
 import type { Session } from '@carreta/mobile/services/session/session';
 import { CATALOG } from './catalogData';
-import type { Random } from './random';
+import type { Random } from '@carreta/domain/rules/random';
 import { buildProductFields } from '../testing/builders';
 
 const WHOLESALE_PRODUCT_COUNT = 12;

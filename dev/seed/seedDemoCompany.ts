@@ -5,7 +5,7 @@ import { createTruck } from '@carreta/mobile/services/entities/truckService';
 import { createWarehouse } from '@carreta/mobile/services/entities/warehouseService';
 import type { DemoCompany, DemoSeller } from './demoCompany';
 import { DEMO_ADMIN, DEMO_SELLERS } from './demoUsers';
-import { createRandom } from './random';
+import { createRandom } from '@carreta/domain/rules/random';
 import { seedProducts, seedWholesalePrices } from './seedCatalog';
 import { seedRoutes } from './seedCustomers';
 import { seedFiscalResults } from './seedEBilling';

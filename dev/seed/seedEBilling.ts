@@ -3,7 +3,7 @@ import { updateCustomer } from '@carreta/mobile/services/entities/customerServic
 import { issueInvoice } from '@carreta/mobile/services/entities/invoiceService';
 import { QUANTITY_SCALE } from '@carreta/domain/models/primitives';
 import type { DemoCompany } from './demoCompany';
-import { getItemAt } from './random';
+import { getItemAt } from '@carreta/domain/rules/random';
 import { synchronizeSessions } from '../testing/accounts';
 import { unwrapResult } from '../testing/builders';
 import {
