@@ -12,6 +12,7 @@ import { buildLoggerOptions } from './http/logging';
 import { registerOperationRoutes } from './http/operationRoutes';
 import { createRouter } from './http/router';
 import { ALL_JOBS } from './jobs/registry';
+import { registerReportRoutes } from './reports/reportRoutes';
 import { registerStockRoutes } from './stock/stockRoutes';
 import { registerSyncRoutes } from './sync/syncRoutes';
 import { registerDeviceRoutes } from './team/deviceRoutes';
@@ -40,6 +41,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   registerEBillingRoutes(router, context);
   registerPasswordRoutes(router, context);
   registerPhotoRoutes(router, context);
+  registerReportRoutes(router, context);
   registerStockRoutes(router, context);
   registerSyncRoutes(router, context);
   registerTeamRoutes(router, context);

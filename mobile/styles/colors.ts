@@ -29,6 +29,7 @@ export const lightColors = {
   warning: '#8A5300',
   warningContainer: '#FFF1D6',
   error: '#C62828',
+  errorStrong: '#6B1414',
   errorContainer: '#FDE8E7',
   onError: '#FFFFFF',
 };
@@ -54,6 +55,7 @@ export const darkColors: Colors = {
   warning: '#F5BE5B',
   warningContainer: '#372A10',
   error: '#FF8A85',
+  errorStrong: '#D93636',
   errorContainer: '#3B1B1A',
   onError: '#3B1B1A',
 };

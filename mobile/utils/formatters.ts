@@ -7,6 +7,7 @@ import {
   type Instant,
   type Quantity,
 } from '@carreta/domain/models/primitives';
+import type { DateRange } from '@carreta/domain/reports/reportRequest';
 import { getBusinessDate } from '@carreta/domain/rules/dates';
 import { convertCentsToDecimal, roundToCents } from '@carreta/domain/rules/money';
 import dayjs from 'dayjs';
@@ -14,6 +15,10 @@ import 'dayjs/locale/es';
 
 const LOCALES: Record<Language, string> = { es: 'es-CR', en: 'en-US' };
 const LONG_DATE_PATTERNS: Record<Language, string> = { es: 'dddd D [de] MMMM', en: 'dddd, D MMMM' };
+const COMPACT_SCALES = [
+  { size: 1_000_000, suffix: 'M' },
+  { size: 1000, suffix: 'K' },
+];
 
 interface FormatSettings {
   language: Language;
@@ -30,6 +35,8 @@ export interface Formatters {
   formatShortMoney(cents: number): string;
   /** 1,250.00 */
   formatAmount(cents: number): string;
+  /** 500K or 1.2M, for the axis of a chart. */
+  formatCompactAmount(cents: number): string;
   formatUnitPrice(price: Decimal): string;
   formatQuantity(quantity: Quantity): string;
   formatNumber(value: number): string;
@@ -45,6 +52,9 @@ export interface Formatters {
   formatLongDate(date: BusinessDate): string;
   /** January 2027, from YYYY-MM. */
   formatMonth(month: string): string;
+  formatWeekday(date: BusinessDate): string;
+  /** 5 Jan – 12 Jan, or one date for a single day. */
+  formatDateRange(range: DateRange): string;
   formatTime(instant: Instant): string;
   /** The time alone for today, otherwise the date and time. */
   formatDateTime(instant: Instant): string;
@@ -63,6 +73,13 @@ function createFormatters({ language, currency, timeZone, today }: FormatSetting
 
   function formatCents(cents: number, format: Intl.NumberFormat): string {
     return `${cents < 0 ? '−' : ''}${currencySymbol}${format.format(Math.abs(cents) / 100)}`;
+  }
+
+  // Hermes does not support Intl's compact notation on every platform.
+  function formatCompactAmount(cents: number): string {
+    const amount = Math.abs(cents) / 100;
+    const { size, suffix } = COMPACT_SCALES.find((scale) => amount >= scale.size) ?? { size: 1, suffix: '' };
+    return `${cents < 0 ? '−' : ''}${numberFormat.format(amount / size)}${suffix}`;
   }
 
   function formatDate(date: BusinessDate): string {
@@ -85,6 +102,10 @@ function createFormatters({ language, currency, timeZone, today }: FormatSetting
     currencySymbol,
     formatDate,
     formatTime,
+    formatCompactAmount,
+    formatWeekday: (date) => dayjs(date).locale(language).format('dddd'),
+    formatDateRange: ({ startDate, endDate }) =>
+      startDate === endDate ? formatDate(startDate) : `${formatDate(startDate)} – ${formatDate(endDate)}`,
     formatMoney: (cents) => formatCents(cents, moneyFormat),
     formatShortMoney: (cents) => formatCents(cents, cents % 100 === 0 ? numberFormat : moneyFormat),
     formatAmount: (cents) => moneyFormat.format(cents / 100).replace('-', '−'),

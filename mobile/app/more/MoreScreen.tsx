@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignOutButton } from './SignOutButton';
+import { useMenuBadges } from './useMenuBadges';
 import { Avatar, getInitials } from '../../components/cards/Avatar';
+import { Badge } from '../../components/cards/Badge';
 import { Screen } from '../../components/layout/Screen';
 import { RefreshableContent } from '../../components/layout/ScrollContent';
 import { Section } from '../../components/layout/Section';
@@ -33,6 +35,7 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const { user, company, isAdmin } = useProfile();
   const navigation = useAppNavigation();
+  const badges = useMenuBadges();
   // The stack registers only the screens that the user's role may open.
   const allowedScreens = navigation.getParent()?.getState().routeNames ?? [];
   const entries = MENU_ENTRIES.filter(
@@ -61,6 +64,7 @@ export function MoreScreen(): ReactElement {
                     key={screen}
                     icon={icon}
                     title={t(`navigation.menu.${screen}`)}
+                    trailing={badges[screen] && <Badge {...badges[screen]} />}
                     onPress={() => navigation.navigate(screen)}
                   />
                 ))}

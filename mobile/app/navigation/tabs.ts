@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { TabName } from './types';
 import type { IconName } from '../../components/text/Icon';
 import { CustomerListScreen } from '../customers/CustomerListScreen';
+import { DashboardScreen } from '../dashboard/DashboardScreen';
 import { InventoryScreen } from '../inventory/InventoryScreen';
 import { InvoiceListScreen } from '../invoices/InvoiceListScreen';
 import { MoreScreen } from '../more/MoreScreen';
@@ -18,6 +19,7 @@ interface TabDefinition {
 }
 
 export const TABS: readonly TabDefinition[] = [
+  { name: 'Dashboard', component: DashboardScreen, icon: 'view-dashboard-outline', roles: ['admin'] },
   { name: 'Route', component: TodayRouteScreen, icon: 'map-marker-path', roles: ['seller'] },
   {
     name: 'Customers',

@@ -69,9 +69,12 @@ export function StockMoveListScreen({ route }: ScreenProps<'StockMoveList'>): Re
   const { historyStartDate } = useProfile();
   const { formatDate } = useFormatters();
   const { data: product } = useOptionalRow('products', route.params.productId);
-  const { locationId = null, productId = null } = route.params;
-  const [editedFilter, setEditedFilter] = useState<StockMoveFilter | null>(null);
-  const filter = editedFilter ?? { ...EMPTY_STOCK_MOVE_FILTER, locationId, productId };
+  const { locationId = null, productId = null, dateRange = null } = route.params;
+  const baseFilter = { ...EMPTY_STOCK_MOVE_FILTER, locationId, productId };
+  const [editedFilter, setEditedFilter] = useState<StockMoveFilter | null>(
+    dateRange && { ...baseFilter, dateRange },
+  );
+  const filter = editedFilter ?? baseFilter;
   const list = useStockMoveList(filter);
   const showsHistoryStart = filter.dateRange === null && Boolean(list.query.data?.length);
 

@@ -31,6 +31,8 @@ export const common = {
     reason: 'Reason',
     route: 'Route',
     seller: 'Seller',
+    startDate: 'From',
+    endDate: 'To',
     taxId: 'Tax ID',
     taxIdType: 'ID type',
     truck: 'Truck',

@@ -109,8 +109,6 @@ export const stock = {
     emptyMessage: 'Every receive, load, sale and return is listed here.',
     since: 'Moves since {{date}}',
     dates: 'Dates',
-    startDate: 'From',
-    endDate: 'To',
     today: 'Today',
     lastDays: 'Last {{dayCount}} days',
     applyDates: 'Show moves',

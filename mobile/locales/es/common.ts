@@ -31,6 +31,8 @@ export const common = {
     reason: 'Motivo',
     route: 'Ruta',
     seller: 'Vendedor',
+    startDate: 'Desde',
+    endDate: 'Hasta',
     taxId: 'Identificación',
     taxIdType: 'Tipo de ID',
     truck: 'Camión',

@@ -116,8 +116,6 @@ export const stock = {
     emptyMessage: 'Aquí aparece cada ingreso, carga, venta y devolución.',
     since: 'Movimientos desde el {{date}}',
     dates: 'Fechas',
-    startDate: 'Desde',
-    endDate: 'Hasta',
     today: 'Hoy',
     lastDays: 'Últimos {{dayCount}} días',
     applyDates: 'Ver movimientos',

@@ -1,3 +1,4 @@
+import type { DateRange } from '@carreta/domain/reports/reportRequest';
 import { CategoryListScreen } from '../../categories/CategoryListScreen';
 import { PriceListDetailScreen } from '../../priceLists/PriceListDetailScreen';
 import { PriceListListScreen } from '../../priceLists/PriceListListScreen';
@@ -30,7 +31,7 @@ export type InventoryParamList = {
   StockReceipt: { warehouseId?: string };
   StockTransfer: { fromLocationId?: string; toLocationId?: string };
   StockAdjustment: { locationId: string; productId?: string };
-  StockMoveList: { locationId?: string; productId?: string };
+  StockMoveList: { locationId?: string; productId?: string; dateRange?: DateRange };
 };
 
 export const inventoryScreens: ScreenDefinition<InventoryParamList>[] = [

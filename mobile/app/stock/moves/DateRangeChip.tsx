@@ -1,18 +1,15 @@
-import type { StockMoveFilter } from '@carreta/domain/api/stockMoves';
+import type { DateRange } from '@carreta/domain/reports/reportRequest';
 import { addDays } from '@carreta/domain/rules/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { Chip, ChipRow } from '../../../components/buttons/Chip';
 import { Sheet } from '../../../components/dialogs/Sheet';
-import { DateInput } from '../../../components/forms/DateInput';
-import { FieldRow } from '../../../components/forms/FieldFrame';
+import { DateRangeFields } from '../../../components/forms/DateRangeFields';
 import { useProfile } from '../../../context/SessionContext';
 import { useFormatters } from '../../../hooks/core/useFormatters';
 
 const PRESET_DAY_COUNTS = [1, 7, 30];
-
-type DateRange = NonNullable<StockMoveFilter['dateRange']>;
 
 interface DateRangeProps {
   /** Null means no filter. */
@@ -41,25 +38,12 @@ function DateRangeSheet({ value, onChange, onClose }: DateRangeProps & { onClose
           />
         ))}
       </ChipRow>
-      <FieldRow>
-        <DateInput
-          label={t('stock.moves.startDate')}
-          value={range.startDate}
-          // Only administrators may read older moves from the server.
-          minimumDate={isAdmin ? undefined : historyStartDate}
-          maximumDate={range.endDate}
-          isFlexible
-          onChange={(startDate) => setRange({ ...range, startDate })}
-        />
-        <DateInput
-          label={t('stock.moves.endDate')}
-          value={range.endDate}
-          minimumDate={range.startDate}
-          maximumDate={today}
-          isFlexible
-          onChange={(endDate) => setRange({ ...range, endDate })}
-        />
-      </FieldRow>
+      <DateRangeFields
+        value={range}
+        // Only administrators may read older moves from the server.
+        minimumDate={isAdmin ? undefined : historyStartDate}
+        onChange={setRange}
+      />
       <Button label={t('stock.moves.applyDates')} onPress={() => applyRange(range)} />
       {value && (
         <Button variant="text" label={t('stock.moves.clearDates')} onPress={() => applyRange(null)} />
@@ -70,14 +54,12 @@ function DateRangeSheet({ value, onChange, onClose }: DateRangeProps & { onClose
 
 export function DateRangeChip({ value, onChange }: DateRangeProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDateRange } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
-  const formatRange = ({ startDate, endDate }: DateRange): string =>
-    startDate === endDate ? formatDate(startDate) : `${formatDate(startDate)} – ${formatDate(endDate)}`;
   return (
     <>
       <Chip
-        label={value ? formatRange(value) : t('stock.moves.dates')}
+        label={value ? formatDateRange(value) : t('stock.moves.dates')}
         isSelected={value !== null}
         opensMenu
         onPress={() => setIsOpen(true)}

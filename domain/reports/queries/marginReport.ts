@@ -1,0 +1,68 @@
+import { EXPENSE_COLUMNS, selectExpenses } from './expensesReport';
+import type { Reader } from '../../database/store';
+import {
+  CREDIT_NOTE_LINE_COLUMNS,
+  INVOICE_LINE_COLUMNS,
+  selectCreditNoteLines,
+  selectInvoiceLines,
+} from '../documentFacts';
+import { buildEquality, buildNegatedSum, buildSum, createFactSource } from '../factSource';
+import { calculatePercent, type Figures } from '../figures';
+import { buildPeriodReport } from '../periodReport';
+import type { Report } from '../report';
+import type { ReportRequest } from '../reportRequest';
+
+function deriveFigures({
+  subtotalCents = 0,
+  costCents = 0,
+  lossCents = 0,
+  expenseCents = 0,
+}: Figures): Figures {
+  const marginCents = subtotalCents - costCents;
+  return {
+    marginCents,
+    marginPercent: calculatePercent(marginCents, subtotalCents),
+    netCents: marginCents - lossCents - expenseCents,
+  };
+}
+
+/** Sales without tax against their cost at sale time, then losses and expenses. */
+export function getMarginReport(reader: Reader, request: ReportRequest): Promise<Report> {
+  const invoiceLines = selectInvoiceLines(reader).leftJoin(
+    'stockMoveCosts',
+    'stockMoveCosts.id',
+    'orderLines.id',
+  );
+  const creditNoteLines = selectCreditNoteLines(reader).leftJoin(
+    'stockMoveCosts',
+    'stockMoveCosts.id',
+    'creditNoteLines.id',
+  );
+  const invoices = createFactSource(invoiceLines, {
+    ...INVOICE_LINE_COLUMNS,
+    measures: {
+      productQuantity: buildSum('orderLines.quantity'),
+      subtotalCents: buildSum('orderLines.netCents'),
+      costCents: buildSum('stockMoveCosts.costCents'),
+    },
+  });
+  // The cost of damaged goods moves from costCents to lossCents, so that net deducts it once.
+  const creditNotes = createFactSource(creditNoteLines, {
+    ...CREDIT_NOTE_LINE_COLUMNS,
+    measures: {
+      productQuantity: buildNegatedSum('creditNoteLines.quantity'),
+      subtotalCents: buildNegatedSum('creditNoteLines.netCents'),
+      costCents: buildNegatedSum('stockMoveCosts.costCents'),
+      lossCents: buildSum('stockMoveCosts.costCents', buildEquality('creditNoteLines.condition', 'damaged')),
+    },
+  });
+  const expenses = createFactSource(selectExpenses(reader), {
+    ...EXPENSE_COLUMNS,
+    measures: { expenseCents: buildSum('amountCents') },
+  });
+  return buildPeriodReport(reader, request, {
+    sources: [invoices, creditNotes, expenses],
+    deriveFigures,
+    sortMeasure: 'netCents',
+  });
+}

@@ -1,0 +1,78 @@
+import { synchronizeSessions } from '@carreta/dev/testing/accounts';
+import { buildCustomerFields } from '@carreta/dev/testing/builders';
+import { test, type TestServer } from '@carreta/dev/testing/fixtures';
+import { runOnBothDatabases, tabulateRows } from '@carreta/dev/testing/reports';
+import { startScenarioRun } from '@carreta/dev/testing/routeRuns';
+import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
+import { preorderUnits } from '@carreta/dev/testing/salesActions';
+import { createCustomer } from '@carreta/mobile/services/entities/customerService';
+import { recordVisit } from '@carreta/mobile/services/entities/routeRunService';
+import { expect } from 'vitest';
+
+/** Five stops: two invoices at one, a pre-order, a closed shop, a skipped stop and a pending one. */
+async function createRunWithEveryOutcome(server: TestServer) {
+  const scenario = await createRouteScenario(server);
+  const { admin, seller, routeId } = scenario;
+  const addStop = (name: string) => createCustomer(admin, buildCustomerFields({ name }), routeId);
+  const preorderCustomerId = await addStop('Soda El Parque');
+  const closedCustomerId = await addStop('Bar La Cima');
+  const skippedCustomerId = await addStop('Súper Mercedes');
+  await addStop('Licorera Barva');
+  await synchronizeSessions(admin, seller);
+  const routeRunId = await startScenarioRun(scenario);
+  await sellUnits(seller, scenario, 1);
+  await sellUnits(seller, scenario, 1);
+  await preorderUnits(seller, { ...scenario, customerId: preorderCustomerId }, 1);
+  await recordVisit(seller, {
+    routeRunId,
+    customerId: closedCustomerId,
+    status: 'no_sale',
+    reason: 'closed',
+    note: null,
+  });
+  await recordVisit(seller, {
+    routeRunId,
+    customerId: skippedCustomerId,
+    status: 'skipped',
+    reason: 'no_time',
+    note: null,
+  });
+  return { seller, closedCustomerId };
+}
+
+test('counts each stop under its outcome', async ({ server }) => {
+  const { seller } = await createRunWithEveryOutcome(server);
+
+  const { totals } = await runOnBothDatabases(seller, 'visits');
+
+  expect(totals).toEqual({
+    plannedCount: 5,
+    unplannedCount: 0,
+    visitedCount: 3,
+    soldCount: 1,
+    otherVisitCount: 1,
+    noSaleCount: 1,
+    skippedCount: 1,
+    pendingCount: 1,
+    effectivenessPercent: 33.3,
+  });
+});
+
+test('counts the reasons of visits without a sale', async ({ server }) => {
+  const { seller } = await createRunWithEveryOutcome(server);
+
+  const { breakdown } = await runOnBothDatabases(seller, 'visits');
+
+  expect(tabulateRows(breakdown, 'noSaleCount')).toEqual([['closed', 1]]);
+});
+
+test('links an itemized visit to its customer', async ({ server }) => {
+  const { seller, closedCustomerId } = await createRunWithEveryOutcome(server);
+
+  const { rows } = await runOnBothDatabases(seller, 'visits', {
+    grouping: 'document',
+    filters: { customer: closedCustomerId },
+  });
+
+  expect(rows).toMatchObject([{ name: 'Bar La Cima', document: { targetId: closedCustomerId } }]);
+});

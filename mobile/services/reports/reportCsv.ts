@@ -1,0 +1,140 @@
+import type { Language } from '@carreta/domain/api/auth';
+import { getMeasureUnit, type Measure } from '@carreta/domain/reports/figures';
+import type { Report, ReportRow } from '@carreta/domain/reports/report';
+import {
+  listBreakdownMeasures,
+  listRowMeasures,
+  listTotalMeasures,
+} from '@carreta/domain/reports/reportColumns';
+import type { Grouping, ReportRequest } from '@carreta/domain/reports/reportRequest';
+import { splitIntoChunks } from '@carreta/domain/rules/collections';
+import { convertCentsToDecimal, convertQuantityToDecimal } from '@carreta/domain/rules/money';
+import type { TFunction } from 'i18next';
+import Papa from 'papaparse';
+import { getBreakdownLabel, getDocumentReference, getRowLabel } from '../../utils/reportLabels';
+import type { SharedFile } from '../device/deviceServices';
+
+const ROWS_PER_CHUNK = 500;
+const LINE_BREAK = '\r\n';
+
+/** Without it Excel reads the file in the system's legacy code page. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** Text that a spreadsheet would evaluate. A plain negative number is not a formula. */
+const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r]/;
+
+const CSV_FORMATS: Record<Language, { delimiter: string; decimalMark: string }> = {
+  en: { delimiter: ',', decimalMark: '.' },
+  es: { delimiter: ';', decimalMark: ',' },
+};
+
+interface CsvLocale {
+  t: TFunction;
+  language: Language;
+}
+
+interface CsvColumn {
+  header: string;
+  getCell(row: ReportRow): string | null | undefined;
+}
+
+function convertToDecimal(measure: Measure, value: number | undefined): string {
+  switch (getMeasureUnit(measure)) {
+    case 'Cents':
+      return convertCentsToDecimal(value ?? 0);
+    case 'Quantity':
+      return convertQuantityToDecimal(value ?? 0);
+    case 'Percent':
+      return String(value ?? '');
+    case 'Count':
+      return String(value ?? 0);
+  }
+}
+
+function buildMeasureColumn({ t, language }: CsvLocale, measure: Measure): CsvColumn {
+  return {
+    header: t(`reports.measures.${measure}`),
+    getCell: ({ figures }) =>
+      convertToDecimal(measure, figures[measure]).replace('.', CSV_FORMATS[language].decimalMark),
+  };
+}
+
+function buildLabelColumns(t: TFunction, grouping: Grouping): CsvColumn[] {
+  const getLabel = (row: ReportRow): string => getRowLabel(t, grouping, row);
+  switch (grouping) {
+    case 'document':
+      return [
+        { header: t('reports.groupings.day'), getCell: ({ document }) => document?.businessDate },
+        {
+          header: t('reports.csv.reference'),
+          getCell: ({ document }) => document && getDocumentReference(t, document),
+        },
+        { header: t('common.fields.name'), getCell: getLabel },
+      ];
+    case 'product':
+      return [
+        { header: t('reports.groupings.product'), getCell: getLabel },
+        { header: t('reports.csv.sku'), getCell: ({ product }) => product?.sku },
+        {
+          header: t('reports.csv.unit'),
+          getCell: ({ product }) => product && t(`common.units.${product.unit}`),
+        },
+      ];
+    default:
+      return [{ header: t(`reports.groupings.${grouping}`), getCell: getLabel }];
+  }
+}
+
+function buildFileName(t: TFunction, { kind, startDate, endDate }: ReportRequest): string {
+  const dates = startDate === endDate ? endDate : `${startDate}_${endDate}`;
+  return `${t(`reports.kinds.${kind}.fileName`)}_${dates}.csv`;
+}
+
+/** The rows, their total, and then the breakdown as a second table. */
+export function buildReportCsv(locale: CsvLocale, request: ReportRequest, report: Report): SharedFile {
+  const { t, language } = locale;
+  const options = {
+    delimiter: CSV_FORMATS[language].delimiter,
+    newline: LINE_BREAK,
+    escapeFormulae: FORMULA_PATTERN,
+  };
+  const formatHeader = (columns: CsvColumn[]): string =>
+    Papa.unparse([columns.map((column) => column.header)], options) + LINE_BREAK;
+  const formatRows = (columns: CsvColumn[], rows: ReportRow[]): string =>
+    Papa.unparse(
+      rows.map((row) => columns.map((column) => column.getCell(row))),
+      options,
+    ) + LINE_BREAK;
+
+  const labelColumns = buildLabelColumns(t, request.grouping);
+  const rowMeasures = listRowMeasures(request);
+  const totalMeasures = listTotalMeasures(request).filter((measure) => report.totals[measure] !== undefined);
+  const breakdownMeasures = listBreakdownMeasures(request.kind);
+  const emptyColumn: CsvColumn = { header: '', getCell: () => null };
+
+  return {
+    name: buildFileName(t, request),
+    mimeType: 'text/csv',
+    writeContent(write) {
+      const columns = [...labelColumns, ...rowMeasures.map((measure) => buildMeasureColumn(locale, measure))];
+      write(BYTE_ORDER_MARK + formatHeader(columns));
+      for (const rows of splitIntoChunks(report.rows, ROWS_PER_CHUNK)) {
+        write(formatRows(columns, rows));
+      }
+      if (totalMeasures.length > 0) {
+        const totalColumns = rowMeasures.map((measure) =>
+          totalMeasures.includes(measure) ? buildMeasureColumn(locale, measure) : emptyColumn,
+        );
+        const totalRow = { id: 'total', name: t('reports.csv.total'), figures: report.totals };
+        write(formatRows([...labelColumns, ...totalColumns], [totalRow]));
+      }
+      if (breakdownMeasures.length > 0 && report.breakdown.length > 0) {
+        const breakdownColumns: CsvColumn[] = [
+          { header: t('reports.csv.breakdown'), getCell: ({ id }) => getBreakdownLabel(t, request.kind, id) },
+          ...breakdownMeasures.map((measure) => buildMeasureColumn(locale, measure)),
+        ];
+        write(LINE_BREAK + formatHeader(breakdownColumns) + formatRows(breakdownColumns, report.breakdown));
+      }
+    },
+  };
+}
