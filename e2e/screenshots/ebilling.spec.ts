@@ -8,6 +8,7 @@ import {
   enableEBilling,
   setHaciendaMode,
   transmitFiscalDocument,
+  UNREGISTERED_TAX_ID,
 } from '@carreta/dev/testing/eBilling';
 import { sellUnits } from '@carreta/dev/testing/routeScenario';
 import { returnUnits } from '@carreta/dev/testing/salesActions';
@@ -19,7 +20,7 @@ import {
   openEBilling,
 } from '../support/eBilling';
 import { expect, test } from '../support/fixtures';
-import { openInvoiceEditor, PRODUCT_NAME } from '../support/sales';
+import { openCustomer, openInvoiceEditor, PRODUCT_NAME } from '../support/sales';
 import { captureScreen } from '../support/screenshots';
 
 const INCOMPLETE_DATA = { product: { cabys: null }, customer: { taxIdNumber: '40123' } };
@@ -39,7 +40,7 @@ test('e-billing setup', async ({ server, phone }) => {
   await fillSetupForm(phone, createIssuerId());
   await fillSecret(phone, t('eBilling.setup.pin'), '0000');
   await phone.pressButton(t('eBilling.setup.submit'));
-  await phone.getText(t('eBilling.setup.errors.wrong_pin')).scrollIntoViewIfNeeded();
+  await phone.getText(t('eBilling.setup.errors.wrong_pin')).evaluate((element) => element.scrollIntoView());
   await captureScreen(phone, 'ebilling-setup-wrong-pin');
   await fillSecret(phone, t('eBilling.setup.pin'), '1234');
   await phone.pressButton(t('eBilling.setup.submit'));
@@ -140,4 +141,23 @@ test('e-billing missing receipt', async ({ server, phone }) => {
   await captureScreen(phone, 'ebilling-review');
   await phone.pressButton('F02-000001');
   await captureScreen(phone, 'ebilling-invoice-missing');
+});
+
+test('e-billing overdue receipt', async ({ server, phone }) => {
+  const scenario = await createEBillingScenario(server);
+  await setHaciendaMode(scenario, 'unreachable');
+  await transmitFiscalDocument(scenario.seller, await sellUnits(scenario.seller, scenario, 6));
+  await phone.page.clock.setSystemTime(Date.now() + 4 * 86_400_000);
+  await phone.signIn(scenario.seller.email);
+  await phone.openSyncStatus();
+  await captureScreen(phone, 'ebilling-overdue');
+});
+
+test('e-billing unknown customer ID', async ({ server, phone }) => {
+  const { seller } = await createBillableScenario(server, { customer: { taxIdNumber: UNREGISTERED_TAX_ID } });
+  await openCustomer(phone, seller.email);
+  await phone.pressButton(phone.t('common.edit'));
+  await phone.pressButton(phone.t('eBilling.lookup.action'));
+  await expect(phone.getText(phone.t('eBilling.lookup.unknownTitle'))).toBeVisible();
+  await captureScreen(phone, 'ebilling-customer-unknown');
 });

@@ -21,7 +21,14 @@ export function buildHistoryFilters(
   const unresolvedSourceIds = reader
     .selectFrom('fiscalDocuments')
     .select('sourceId')
-    .where('resolvedAt', 'is', null);
+    .where('resolvedAt', 'is', null)
+    .unionAll(
+      reader
+        .selectFrom('reviewItems')
+        .select('referenceId as sourceId')
+        .where('kind', '=', 'missing_fiscal_document')
+        .where('resolvedAt', 'is', null),
+    );
   const isRecentOrOpen = sql<SqlBool>`(${isRecentOrUnapproved} or status = 'open' or id in ${unresolvedSourceIds})`;
   const orderIds = reader.selectFrom('orders').select('id').where(isRecentOrOpen);
   const creditNoteIds = reader.selectFrom('creditNotes').select('id').where(isRecentOrOpen);

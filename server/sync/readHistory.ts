@@ -35,6 +35,7 @@ function buildSubjectFilters(
     creditNotes,
     creditOverrides: isOfOrder,
     expenses: sql`(${isSubject} or ${isOfRun})`,
+    fiscalDocuments: sql`(${isOfOrder} or source_id in ${creditNoteIds})`,
     orderLines: isOfOrder,
     orders: isOfSubject,
     payments: sql`(${isOfSubject} or document_id = ${subjectId} or document_id in ${creditNoteIds})`,

@@ -30,9 +30,7 @@ function findRejection(state: HaciendaState, { clave, realm, issuerId, xml }: Su
     (document) => document.issuerId === issuerId && document.realm === realm,
   );
   const referencedClave = readElement(readElement(xml, 'InformacionReferencia'), 'Numero');
-  const hasAcceptedReference = earlierDocuments.some(
-    (document) => document.clave === referencedClave && !document.rejection,
-  );
+  const hasRejectedReference = Boolean(state.documentsByClave.get(referencedClave)?.rejection);
 
   if (readElement(readElement(xml, 'Emisor'), 'Numero') !== issuerId) {
     return { code: -85, text: 'El usuario que envía el comprobante pertenece a otro obligado tributario.' };
@@ -46,8 +44,8 @@ function findRejection(state: HaciendaState, { clave, realm, issuerId, xml }: Su
       text: 'La numeración consecutiva del comprobante ya existe en nuestras bases de datos.',
     };
   }
-  if (xml.includes('<NotaCreditoElectronica') && !hasAcceptedReference) {
-    return { code: -1, text: 'El documento de referencia no ha sido aceptado.' };
+  if (xml.includes('<NotaCreditoElectronica') && hasRejectedReference) {
+    return { code: -1, text: 'El documento de referencia fue rechazado.' };
   }
   if (
     state.modesByIssuerId.get(issuerId) === 'rechazado' ||

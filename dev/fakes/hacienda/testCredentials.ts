@@ -4,7 +4,7 @@ import forge from 'node-forge';
 
 /** Like Hacienda's passwords, it has characters that a form body must encode. */
 export const TEST_API_PASSWORD = 'prueba&+=%506';
-export const TEST_PIN = '1234';
+const TEST_PIN = '1234';
 
 const VALIDITY_MS = 4 * 365 * 86_400_000;
 

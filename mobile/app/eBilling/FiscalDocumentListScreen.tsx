@@ -23,7 +23,7 @@ function FiscalDocumentRow({ document }: { document: FiscalDocument }): ReactEle
   return (
     <ListRow
       title={document.customerName ?? t('common.walkInCustomer')}
-      subtitle={`${document.sourceNumber} · ${formatDateTime(document.issuedAt)}`}
+      subtitle={`${document.sourceNumber}\n${formatDateTime(document.issuedAt)}`}
       value={formatMoney(isInvoice ? document.totalCents : -document.totalCents)}
       trailing={<FiscalStatusBadge status={document.status} />}
       onPress={() => openDocument(isInvoice ? 'invoice' : 'creditNote', document.sourceId)}

@@ -1,3 +1,4 @@
+import { formatHaciendaMessage } from '@carreta/domain/ebilling/haciendaMessage';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,7 +20,7 @@ export function HaciendaMessage({ message }: { message: string | null }): ReactN
         {t('eBilling.receipt.haciendaMessage')}
       </AppText>
       <AppText variant="small" selectable>
-        {message}
+        {formatHaciendaMessage(message)}
       </AppText>
     </Column>
   );

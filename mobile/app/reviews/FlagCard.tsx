@@ -16,6 +16,7 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useResolveReviewItem } from '../../hooks/reviews/useReviews';
 import type { FlagEntry } from '../../services/entities/reviewQueries';
+import { IssueButton } from '../eBilling/FiscalDocumentActions';
 
 function FlagFigures({ entry }: { entry: FlagEntry }): ReactElement {
   const { t } = useTranslation();
@@ -59,6 +60,7 @@ export function FlagCard({ entry }: { entry: FlagEntry }): ReactElement {
   } = entry;
   const { icon, tone } = REVIEW_KINDS[kind];
   const isOpen = entry.resolvedAt === null;
+  const needsReceipt = isOpen && kind === 'missing_fiscal_document';
   const resolutionText =
     resolverName === null
       ? t('reviews.resolvedAutomatically')
@@ -98,8 +100,22 @@ export function FlagCard({ entry }: { entry: FlagEntry }): ReactElement {
           ))}
         </Row>
       )}
+      {needsReceipt && (
+        <IssueButton
+          source={{
+            sourceType: entry.documentType === 'creditNote' ? 'credit_note' : 'invoice',
+            sourceId: entry.referenceId,
+          }}
+          isRejected={false}
+        />
+      )}
       {isOpen && (
-        <Button variant="tonal" icon="check" label={t('reviews.markReviewed')} onPress={markReviewed} />
+        <Button
+          variant={needsReceipt ? 'text' : 'tonal'}
+          icon="check"
+          label={t('reviews.markReviewed')}
+          onPress={markReviewed}
+        />
       )}
     </Card>
   );

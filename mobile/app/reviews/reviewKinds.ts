@@ -6,7 +6,7 @@ interface ReviewKindDefinition {
   icon: IconName;
   tone: Tone;
   /** Where the administrator fixes the cause, when it is not the flagged document. */
-  resolution?: 'stock' | 'customer' | 'route' | 'truck' | 'fiscalDocument';
+  resolution?: 'stock' | 'customer' | 'route' | 'truck';
   /** The label of the item's amountCents or quantity, under reviews.figures. */
   figure?: 'stockLevel' | 'overLimit' | 'inFavor' | 'excess' | 'difference';
 }
@@ -27,7 +27,7 @@ export const REVIEW_KINDS: Record<ReviewKind, ReviewKindDefinition> = {
   excess_return: { icon: 'keyboard-return', tone: 'error', figure: 'excess' },
   closed_preorder: { icon: 'clipboard-text-clock-outline', tone: 'warning' },
   cash_mismatch: { icon: 'scale-balance', tone: 'error', figure: 'difference' },
-  missing_fiscal_document: { icon: 'file-certificate-outline', tone: 'error', resolution: 'fiscalDocument' },
+  missing_fiscal_document: { icon: 'file-certificate-outline', tone: 'error' },
   voided_fiscal_document: { icon: 'file-cancel-outline', tone: 'error' },
   reassigned_customer: { icon: 'storefront-outline', tone: 'info', resolution: 'customer' },
   reassigned_route: { icon: 'map-marker-path', tone: 'info', resolution: 'route' },

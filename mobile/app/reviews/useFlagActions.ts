@@ -45,13 +45,6 @@ export function useFlagActions(entry: FlagEntry): ButtonAction[] {
       label: t('reviews.actions.route'),
       onPress: () => navigation.navigate('RouteDetail', { routeId: referenceId }),
     });
-  } else if (resolution === 'fiscalDocument' && documentType !== null) {
-    const sourceType = documentType === 'creditNote' ? 'credit_note' : 'invoice';
-    actions.push({
-      icon: 'file-certificate-outline',
-      label: t('eBilling.issue.first'),
-      onPress: () => navigation.navigate('FiscalDocumentForm', { sourceType, sourceId: referenceId }),
-    });
   }
   if (documentType !== null) {
     actions.push({

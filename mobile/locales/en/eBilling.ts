@@ -78,7 +78,7 @@ export const eBilling = {
     action: 'Cancel with credit note',
     title: 'Cancel {{number}}?',
     consequence:
-      'It has an electronic receipt, so a credit note reverses it at Hacienda. The products go back to the truck, and anything paid can be refunded from the note.',
+      'It has an electronic receipt, so a credit note reverses it. The products go back to the truck, and anything paid can be refunded from the note.',
   },
   validation: {
     title: 'Hacienda would reject this receipt',

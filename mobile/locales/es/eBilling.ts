@@ -80,7 +80,7 @@ export const eBilling = {
     action: 'Anular con nota de crédito',
     title: '¿Anular {{number}}?',
     consequence:
-      'Tiene comprobante electrónico, así que una nota de crédito la anula ante Hacienda. Los productos vuelven al camión y lo pagado se puede reintegrar desde la nota.',
+      'Tiene comprobante electrónico, así que una nota de crédito la anula. Los productos vuelven al camión y lo pagado se puede reintegrar desde la nota.',
   },
   validation: {
     title: 'Hacienda rechazaría este comprobante',
@@ -186,7 +186,7 @@ export const eBilling = {
   cabys: {
     code: 'CABYS {{code}}',
     title: 'Buscar CABYS',
-    subtitle: 'Al elegir también se fija la tarifa de IVA.',
+    subtitle: 'También fija la tarifa de IVA.',
     placeholder: '¿Qué tipo de producto?',
     hint: 'Busque sin la marca, por ejemplo «galletas dulces».',
     searching: 'Buscando en el catálogo de Hacienda…',
@@ -204,7 +204,7 @@ export const eBilling = {
     title: 'Datos de Hacienda',
     subtitle: 'Contribuyente, usuario y llave',
     taxpayer: 'Contribuyente',
-    taxpayerHint: 'Como está inscrito en Hacienda',
+    taxpayerHint: 'Según su inscripción',
     legalName: 'Razón social',
     activityCode: 'Código de actividad',
     activityCodeHint: 'Con el punto, por ejemplo 4630.4',
@@ -235,7 +235,7 @@ export const eBilling = {
     replaceFile: 'Elegir otro archivo',
     pin: 'PIN de la llave',
     submit: 'Verificar y guardar',
-    saved: 'Verificado con Hacienda. La facturación electrónica está activa.',
+    saved: 'Datos verificados con Hacienda',
     errors: {
       credentials_required: 'Indique el usuario, la contraseña, la llave y el PIN de este ambiente.',
       invalid_certificate: 'Este archivo no es una llave criptográfica. Elija el .p12 de TRIBU-CR.',

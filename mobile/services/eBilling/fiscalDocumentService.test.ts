@@ -20,6 +20,7 @@ import { voidCreditNote } from '../entities/creditNoteService';
 import { updateCustomer } from '../entities/customerService';
 import { voidInvoice } from '../entities/invoiceService';
 import { cancelInvoiceByCreditNote } from '../entities/returnService';
+import { downloadHistory } from '../sync/downloadHistory';
 
 /** A credit sale of 2 units for 2,260 that Hacienda has answered. */
 async function createAnsweredSale(server: TestServer, taxIdNumber = '401230456') {
@@ -171,4 +172,27 @@ test('never sends a credit note that was voided while it was held', async ({ ser
   expect(server.hacienda.documentsByClave.has((await getFiscalDocument(seller, creditNoteId)).clave)).toBe(
     false,
   );
+});
+
+test('an invoice from the downloaded history comes with its receipt', async ({ server }) => {
+  const scenario = await createEBillingScenario(server);
+  const { sourceId } = await transmitFiscalDocument(
+    scenario.seller,
+    await sellUnits(scenario.seller, scenario, 1),
+  );
+  server.clock.advanceTime(50 * 86_400_000);
+  const phone = await signInOnNewDevice(server, scenario.seller.email);
+
+  await downloadHistory(phone, sourceId);
+
+  expect((await getFiscalDocument(phone, sourceId)).status).toBe('accepted');
+});
+
+test('raises an alert for a receipt that is unsent after one business day', async ({ server }) => {
+  const scenario = await createEBillingScenario(server);
+  await sellUnits(scenario.seller, scenario, 1);
+
+  server.clock.advanceTime(25 * 3_600_000);
+
+  expect((await getEBillingAlerts(scenario.seller)).overdue).toHaveLength(1);
 });
