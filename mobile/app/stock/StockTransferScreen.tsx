@@ -2,8 +2,10 @@ import { getTransferKind } from '@carreta/domain/models/stock';
 import type { ProductQuantity } from '@carreta/domain/rules/stockCheck';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PickListButton } from './editor/PickListButton';
 import { QuantityRow } from './editor/QuantityRow';
 import { StockEditor } from './editor/StockEditor';
+import { SuggestedLoadBanner } from './editor/SuggestedLoadBanner';
 import { TransferLocationFields } from './editor/TransferLocationFields';
 import { Button } from '../../components/buttons/Button';
 import { QuantitySheet } from '../../components/dialogs/QuantitySheet';
@@ -90,6 +92,14 @@ function TransferForm({ source, destination, products, locationFields }: Transfe
   const header = (
     <>
       {locationFields}
+      {kind === 'load' && (
+        <SuggestedLoadBanner
+          warehouseId={source.id}
+          truckId={destination.id}
+          lines={lines}
+          onChange={replaceLines}
+        />
+      )}
       {kind !== 'load' && sourceLines.length > 0 && (
         <Button
           variant="tonal"
@@ -106,6 +116,11 @@ function TransferForm({ source, destination, products, locationFields }: Transfe
       products={products}
       isListed={(product) => product.quantity > 0 && (kind !== 'load' || product.archivedAt === null)}
       lines={lines}
+      actions={
+        kind === 'load' && (
+          <PickListButton warehouseName={source.name} truckName={destination.name} lines={lines} />
+        )
+      }
       header={header}
       totalText={formatTotalQuantity(
         products.map(({ id, unit }) => ({ unit, quantity: findLine(id)?.quantity ?? 0 })),

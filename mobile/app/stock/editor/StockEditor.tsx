@@ -24,6 +24,8 @@ interface StockEditorProps extends PropsWithChildren, Pick<HeaderProps, 'title' 
   /** Whether a product is listed while it has no line. */
   isListed(product: StockedProduct): boolean;
   lines: readonly { productId: string }[];
+  /** Header buttons beside the scanner's. */
+  actions?: ReactNode;
   /** Scrolls with the list, above the search field. */
   header: ReactNode;
   /** Fixed above the total. */
@@ -46,6 +48,7 @@ export function StockEditor(props: StockEditorProps): ReactElement {
     products,
     isListed,
     lines,
+    actions,
     header,
     footerFields,
     totalText,
@@ -111,7 +114,12 @@ export function StockEditor(props: StockEditorProps): ReactElement {
     <Screen
       title={title}
       subtitle={subtitle}
-      actions={<ProductScanButton products={products} onSelect={onScan} />}
+      actions={
+        <>
+          {actions}
+          <ProductScanButton products={products} onSelect={onScan} />
+        </>
+      }
       footer={listedProducts.length > 0 && footer}
     >
       <VirtualList
