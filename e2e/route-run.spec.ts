@@ -23,6 +23,7 @@ test('an administrator starts their own route', async ({ phone, server }) => {
 
   await phone.pressButton('Start route');
   await phone.pressButton('Confirm load and start');
+  await phone.pressButton('Agree and continue');
 
   await expect(phone.getText('Next · stop 1')).toBeVisible();
 });
@@ -36,6 +37,7 @@ test("runs another weekday's route on a day without one", async ({ phone, server
   await phone.pressButton('Choose a route');
   await phone.pressRow('Heredia Centro');
   await phone.pressButton('Confirm load and start');
+  await phone.pressButton('Agree and continue');
 
   await expect(phone.getText('0 of 1')).toBeVisible();
 });
@@ -47,6 +49,7 @@ test('expects the reported load at closing', async ({ phone, server }) => {
   await phone.pressButton('Report a difference');
   await phone.pressButton('Remove one Agua Volcán 600 ml');
   await phone.pressButton('Start with 1 difference');
+  await phone.pressButton('Agree and continue');
   await phone.pressRow('Close day');
   await phone.pressButton('Continue');
 
@@ -151,6 +154,7 @@ test("after a whole offline day, one sync gives the administrator the seller's f
   await phone.pressButton('Start route');
   await phone.fillField('Opening cash', '20000');
   await phone.pressButton('Confirm load and start');
+  await phone.pressButton('Agree and continue');
   await phone.pressButton('Start visit');
   await phone.pressButton('New invoice');
   await invoiceOneUnit(phone, 'credit');
@@ -182,7 +186,9 @@ test("after a whole offline day, one sync gives the administrator the seller's f
   await expect(adminPhone.getRow(CUSTOMER_NAME)).toContainText('₡600');
   await adminPhone.openTab('Trucks');
   await adminPhone.pressRow('Truck A');
+  await adminPhone.pressButton('Stock');
   await expect(adminPhone.getRow('Agua Volcán 600 ml')).toContainText('18');
+  await adminPhone.goBack();
   await adminPhone.goBack();
   await adminPhone.openMenuEntry('SettlementList');
   await expect(adminPhone.getRow('₡20,600')).toContainText('Cash matches');

@@ -17,6 +17,7 @@ import { registerStockRoutes } from './stock/stockRoutes';
 import { registerSyncRoutes } from './sync/syncRoutes';
 import { registerDeviceRoutes } from './team/deviceRoutes';
 import { registerTeamRoutes } from './team/teamRoutes';
+import { registerTrackingRoutes } from './tracking/trackingRoutes';
 
 /** Starts the job queue and returns a server that is ready to listen. Closing it closes the database. */
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
@@ -45,6 +46,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   registerStockRoutes(router, context);
   registerSyncRoutes(router, context);
   registerTeamRoutes(router, context);
+  registerTrackingRoutes(router, context);
 
   await dependencies.jobQueue.start(ALL_JOBS, context);
   // A connection that stayed open after its last response would delay the shutdown until it timed out.

@@ -7,6 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import { browserFiles } from './browserFiles';
 import { drawSamplePhoto } from './drawSamplePhoto';
 
+// The browser's SQLite has room for six files, journals included, so the track queues stay in memory.
+const isTrackDatabase = (name: string): boolean => name.startsWith('carreta-tracks-');
+
 const { services, controls } = createFakeDevice({
   runtime: {
     // The end-to-end tests serve the exported preview from the API's own origin.
@@ -17,8 +20,11 @@ const { services, controls } = createFakeDevice({
     deviceName: 'Browser preview',
     getTime: () => new Date(),
     createId: () => crypto.randomUUID(),
-    openDatabase: openDatabaseAsync,
-    deleteDatabase: deleteDatabaseAsync,
+    openDatabase: (name) =>
+      isTrackDatabase(name)
+        ? openDatabaseAsync(':memory:', { useNewConnection: true })
+        : openDatabaseAsync(name),
+    deleteDatabase: (name) => (isTrackDatabase(name) ? Promise.resolve() : deleteDatabaseAsync(name)),
   },
   storage: {
     getItem: async (key) => localStorage.getItem(key),

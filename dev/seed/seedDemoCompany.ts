@@ -10,6 +10,7 @@ import { seedProducts, seedWholesalePrices } from './seedCatalog';
 import { seedRoutes } from './seedCustomers';
 import { seedFiscalResults } from './seedEBilling';
 import { loadTruck, restockWarehouse } from './seedStock';
+import { seedTracks } from './seedTracks';
 import { getCostaRicaTimeMs, seedPastDay, seedPreorders, seedToday } from './seedTrade';
 import type { DevServer } from '../server/devServer';
 import { addTestUser, createTestCompany, synchronizeSessions } from '../testing/accounts';
@@ -79,4 +80,5 @@ export async function seedDemoCompany(server: DevServer): Promise<void> {
   server.clock.setTime(Date.now());
   await seedFiscalResults(company);
   await synchronizeSessions(...sessions);
+  await seedTracks(company, today);
 }

@@ -1,4 +1,5 @@
 import type { BusinessDate, Instant } from './primitives';
+import type { TrackingState } from './tracking';
 
 /** One seller's working day on one truck. */
 export interface RouteRun {
@@ -10,5 +11,7 @@ export interface RouteRun {
   openingCashCents: number;
   startedAt: Instant;
   closedAt: Instant | null;
+  /** What the seller's phone last reported. Only the server writes it. */
+  trackingState: TrackingState | null;
   businessDate: BusinessDate;
 }

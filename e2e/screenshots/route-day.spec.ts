@@ -10,7 +10,7 @@ test('starting the route', async ({ phone, server }) => {
   const { t } = phone;
   await phone.signIn((await createRouteDayScenario(server)).seller.email);
   await captureScreen(phone, 'today-not-started');
-  await phone.pressButton(t('routeRuns.changeRoute'));
+  await phone.pressRow(t('routeRuns.changeRoute'));
   await captureScreen(phone, 'today-route-choice');
   await phone.pressRow('Heredia Centro');
   await phone.fillField(t('settlements.cash.opening'), '20000');

@@ -71,7 +71,9 @@ test('a truck', async ({ phone, server }) => {
   const { t } = phone;
   await phone.signIn((await createInventoryScenario(server)).admin.email);
   await phone.openTab('Trucks');
+  await phone.pressRow(t('tracking.trucks.allStock'));
   await captureScreen(phone, 'truck-list');
+  await phone.goBack();
   await phone.pressRow('CL 284913');
   await captureScreen(phone, 'truck-detail');
   await phone.pressButton(t('common.edit'));

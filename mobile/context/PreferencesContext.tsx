@@ -9,6 +9,7 @@ import { createTranslator } from '../locales/createTranslator';
 import {
   DEFAULT_PREFERENCES,
   loadPreferences,
+  resolveLanguage,
   savePreferences,
   type Preferences,
 } from '../services/preferences';
@@ -41,8 +42,7 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactNode 
   }, [settingsStorage]);
 
   const preferences = storedPreferences ?? DEFAULT_PREFERENCES;
-  const systemLanguage = languageCode === 'es' ? 'es' : 'en';
-  const language = preferences.language === 'system' ? systemLanguage : preferences.language;
+  const language = resolveLanguage(preferences, languageCode);
   const appearance = preferences.appearance === 'system' ? systemAppearance : preferences.appearance;
   const translator = useMemo(() => createTranslator(language), [language]);
   const value = useMemo<PreferencesValue>(

@@ -1,4 +1,4 @@
-import { languageSchema } from '@carreta/domain/api/auth';
+import { languageSchema, type Language } from '@carreta/domain/api/auth';
 import { z } from 'zod';
 import { bluetoothPrinterSchema } from './device/printerService';
 import type { KeyValueStorage } from './session/sessionManager';
@@ -21,4 +21,9 @@ export async function loadPreferences(storage: KeyValueStorage): Promise<Prefere
 
 export function savePreferences(storage: KeyValueStorage, preferences: Preferences): Promise<void> {
   return storage.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
+}
+
+export function resolveLanguage({ language }: Preferences, deviceLanguageCode: string | null): Language {
+  const deviceLanguage = deviceLanguageCode === 'es' ? 'es' : 'en';
+  return language === 'system' ? deviceLanguage : language;
 }

@@ -40,6 +40,8 @@ export interface Formatters {
   formatUnitPrice(price: Decimal): string;
   formatQuantity(quantity: Quantity): string;
   formatNumber(value: number): string;
+  /** 350 m or 12.4 km */
+  formatDistance(meters: number): string;
   formatPercent(percent: Decimal | number): string;
   /** A decimal as the text of an input field, which parseDecimalInput reads back unchanged. */
   formatInput(value: Decimal): string;
@@ -113,6 +115,12 @@ function createFormatters({ language, currency, timeZone, today }: FormatSetting
     formatUnitPrice: (price) => formatCents(roundToCents(price), moneyFormat),
     formatQuantity: (quantity) => numberFormat.format(quantity / QUANTITY_SCALE).replace('-', '−'),
     formatNumber: (value) => numberFormat.format(value),
+    formatDistance(meters) {
+      const roundedMeters = Math.round(meters / 10) * 10;
+      return roundedMeters < 1000
+        ? `${roundedMeters} m`
+        : `${numberFormat.format(Math.round(meters / 100) / 10)} km`;
+    },
     formatPercent: (percent) => `${numberFormat.format(Number(percent))}%`,
     formatInput,
     formatCentsInput: (cents) => formatInput(convertCentsToDecimal(cents)),

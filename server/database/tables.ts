@@ -3,6 +3,7 @@ import type { Invite } from '@carreta/domain/api/team';
 import type { SyncedTableName, SyncedTables } from '@carreta/domain/database/tables';
 import type { Environment } from '@carreta/domain/models/eBillingSettings';
 import type { BusinessDate, Instant } from '@carreta/domain/models/primitives';
+import type { TrackPoint } from '@carreta/domain/models/tracking';
 
 /** One row per company. Every write transaction locks it. */
 interface CompanyCounters {
@@ -112,4 +113,5 @@ export interface ServerTables extends VersionedTables {
   photos: Photo;
   rateLimits: RateLimit;
   sessions: Session;
+  trackPoints: TrackPoint & { companyId: string; routeRunId: string; sellerId: string; truckId: string };
 }

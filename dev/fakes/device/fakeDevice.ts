@@ -4,7 +4,9 @@ import { createSessionManager, type KeyValueStorage } from '@carreta/mobile/serv
 import { createObservable } from '@carreta/mobile/utils/emitter';
 import { createFakeCamera, type CameraControls } from './fakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
+import { createFakeLocation, type LocationControls } from './fakeLocation';
 import { createFakePrinter, type PrinterControls } from './fakePrinter';
+import { FakeMapView } from './map/FakeMapView';
 
 /** What differs between the browser preview and the screen tests. */
 interface FakeDeviceHost extends Pick<DeviceServices, 'files' | 'languageCode'> {
@@ -14,7 +16,9 @@ interface FakeDeviceHost extends Pick<DeviceServices, 'files' | 'languageCode'> 
 }
 
 /** How a test plays the phone's surroundings. The preview exposes it as window.device. */
-export interface DeviceControls extends CameraControls, PrinterControls {
+export interface DeviceControls extends CameraControls, LocationControls, PrinterControls {
+  /** Plays an Android build without a Maps key, from the next screen on. */
+  removeMap(): void;
   setConnected(isConnected: boolean): void;
   setDiskFull(isFull: boolean): void;
   pressBackButton(): void;
@@ -37,6 +41,8 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
   const printer = createFakePrinter((html, name) =>
     host.files.shareFile({ name, mimeType: 'text/html', writeContent: (write) => write(html) }),
   );
+  const location = createFakeLocation(host.runtime.getTime, host.storage);
+  let hasMap = true;
   const { api } = host.runtime;
   const runtime: Runtime = {
     ...host.runtime,
@@ -64,7 +70,7 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
   return {
     services: {
       runtime,
-      sessionManager: createSessionManager(runtime, host.storage),
+      sessionManager: createSessionManager(runtime, host.storage, location.service),
       settingsStorage: host.storage,
       languageCode: host.languageCode,
       network: { isConnected: async () => connection.getValue(), subscribe: connection.subscribe },
@@ -83,11 +89,17 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
       files: host.files,
       camera: camera.service,
       printer: printer.service,
+      location: location.service,
+      get MapView() {
+        return hasMap ? FakeMapView : null;
+      },
       DatePicker: FakeDatePicker,
     },
     controls: {
       ...camera.controls,
       ...printer.controls,
+      ...location.controls,
+      removeMap: () => void (hasMap = false),
       setConnected: connection.setValue,
       setDiskFull: isDiskFull.setValue,
       pressBackButton: () => backButtonListeners.at(-1)?.(),

@@ -38,7 +38,14 @@ async function applyStart(
   const { store, user, occurredAt, businessDate } = context;
   await store.getRows('routes', [fields.routeId]);
   await store.getRow('trucks', fields.truckId);
-  const run = { ...fields, sellerId: user.id, startedAt: occurredAt, closedAt: null, businessDate };
+  const run = {
+    ...fields,
+    sellerId: user.id,
+    startedAt: occurredAt,
+    closedAt: null,
+    trackingState: null,
+    businessDate,
+  };
   await store.insertRows('routeRuns', [run]);
   await store.insertRows(
     'visits',

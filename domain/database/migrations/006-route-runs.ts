@@ -8,6 +8,7 @@ export async function createRouteRunTables(schema: SyncedSchemaBuilder): Promise
     openingCashCents: integer,
     startedAt: text,
     closedAt: nullableText,
+    trackingState: nullableText,
     businessDate: text,
   });
   await schema.createIndex('routeRuns', ['sellerId', 'closedAt']);

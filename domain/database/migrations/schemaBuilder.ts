@@ -11,6 +11,7 @@ export const text: ColumnDefinition = { type: 'text', isNullable: false };
 export const nullableText: ColumnDefinition = { type: 'text', isNullable: true };
 export const integer: ColumnDefinition = { type: 'bigint', isNullable: false };
 export const nullableInteger: ColumnDefinition = { type: 'bigint', isNullable: true };
+export const real: ColumnDefinition = { type: 'double precision', isNullable: false };
 export const nullableReal: ColumnDefinition = { type: 'double precision', isNullable: true };
 
 /** Creates synced tables. The phone adds the id column; the server also adds the company and version. */

@@ -1,17 +1,20 @@
 import type { Customer } from '@carreta/domain/models/customer';
+import { hasCoordinates } from '@carreta/domain/rules/coordinates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../components/layout/Section';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useOpenUrl } from '../../hooks/core/useOpenUrl';
+import { useOpenDirections } from '../../hooks/maps/useMaps';
 import { buildPhoneUrl } from '../../utils/phoneUrl';
 
 export function ContactSection({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
+  const openDirections = useOpenDirections();
   const { phone, email, address, taxIdType, taxIdNumber, legalName } = customer;
-  if (!phone && !email && !address && !taxIdNumber) {
+  if (!phone && !email && !address && !taxIdNumber && !hasCoordinates(customer)) {
     return null;
   }
   return (
@@ -24,6 +27,14 @@ export function ContactSection({ customer }: { customer: Customer }): ReactNode 
           <ListRow icon="email-outline" title={email} onPress={() => openUrl(`mailto:${email}`)} />
         )}
         {address !== null && <ListRow icon="map-marker-outline" title={address} />}
+        {hasCoordinates(customer) && (
+          <ListRow
+            icon="navigation-variant-outline"
+            title={t('tracking.directions')}
+            subtitle={t('tracking.directionsHint')}
+            onPress={() => openDirections(customer)}
+          />
+        )}
         {taxIdType !== null && taxIdNumber !== null && (
           <ListRow
             icon="card-account-details-outline"

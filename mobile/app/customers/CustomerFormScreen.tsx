@@ -1,5 +1,6 @@
 import { pickChangedFields } from '@carreta/domain/commands/fieldChanges';
 import type { Customer } from '@carreta/domain/models/customer';
+import type { Coordinates } from '@carreta/domain/models/tracking';
 import { useState, type ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,7 @@ import {
   type CustomerFormValues,
 } from '../../hooks/customers/customerFormSchema';
 import { useCreateCustomer, useUpdateCustomer } from '../../hooks/customers/useCustomers';
+import { PinField } from '../maps/PinField';
 import type { ScreenProps } from '../navigation/types';
 
 interface FieldGroupProps {
@@ -65,7 +67,13 @@ function CreditFields({ control }: FieldGroupProps): ReactElement {
   );
 }
 
-function CustomerForm({ customer, routeId }: { customer: Customer | null; routeId: string }): ReactElement {
+interface CustomerFormProps {
+  customer: Customer | null;
+  routeId: string;
+  pickedPin: Coordinates | undefined;
+}
+
+function CustomerForm({ customer, routeId, pickedPin }: CustomerFormProps): ReactElement {
   const { t } = useTranslation();
   const { company, isAdmin } = useProfile();
   const { showSuccess } = useFeedback();
@@ -103,6 +111,7 @@ function CustomerForm({ customer, routeId }: { customer: Customer | null; routeI
       <TextField control={control} name="name" label={t('common.fields.name')} autoCapitalize="words" />
       <TextField control={control} name="phone" label={t('common.fields.phone')} inputMode="tel" />
       <TextField control={control} name="address" label={t('common.fields.address')} />
+      <PinField form={form} pickedPin={pickedPin} />
       {!original && routeOptions.length > 0 && (
         <SelectField
           control={control}
@@ -119,10 +128,10 @@ function CustomerForm({ customer, routeId }: { customer: Customer | null; routeI
 
 export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>): ReactElement {
   const { t } = useTranslation();
-  const { customerId, routeId = '' } = route.params;
+  const { customerId, routeId = '', pickedPin } = route.params;
   return (
     <QueryScreen title={t('customers.customer')} query={useOptionalRow('customers', customerId)}>
-      {(customer) => <CustomerForm customer={customer} routeId={routeId} />}
+      {(customer) => <CustomerForm customer={customer} routeId={routeId} pickedPin={pickedPin} />}
     </QueryScreen>
   );
 }

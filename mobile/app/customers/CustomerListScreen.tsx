@@ -4,6 +4,7 @@ import { CustomerCard } from './CustomerCard';
 import { AddButton } from '../../components/buttons/AddButton';
 import { Chip, ChipRow } from '../../components/buttons/Chip';
 import { FilterChip } from '../../components/buttons/FilterChip';
+import { IconButton } from '../../components/buttons/IconButton';
 import { SearchField } from '../../components/forms/SearchField';
 import { QueryView } from '../../components/layout/QueryView';
 import { Screen } from '../../components/layout/Screen';
@@ -72,8 +73,15 @@ export function CustomerListScreen(): ReactElement {
     label: t('customers.add'),
     onPress: (): void => navigation.navigate('CustomerForm', {}),
   };
+  const mapButton = (
+    <IconButton
+      icon="map-outline"
+      label={t('tracking.map.title')}
+      onPress={() => navigation.navigate('CustomerMap')}
+    />
+  );
   return (
-    <Screen title={t('customers.title')}>
+    <Screen title={t('customers.title')} actions={mapButton}>
       <QueryView query={useCustomerCounts()} skeleton="cards">
         {(counts) =>
           counts.active + counts.archived === 0 ? (

@@ -9,7 +9,7 @@ import { InvoiceListScreen } from '../invoices/InvoiceListScreen';
 import { MoreScreen } from '../more/MoreScreen';
 import { TodayRouteScreen } from '../routeRuns/TodayRouteScreen';
 import { SellerTruckScreen } from '../trucks/SellerTruckScreen';
-import { TruckListScreen } from '../trucks/TruckListScreen';
+import { TruckMapScreen } from '../trucks/map/TruckMapScreen';
 
 interface TabDefinition {
   name: TabName;
@@ -28,7 +28,7 @@ export const TABS: readonly TabDefinition[] = [
     roles: ['admin', 'seller'],
   },
   { name: 'Inventory', component: InventoryScreen, icon: 'package-variant-closed', roles: ['admin'] },
-  { name: 'Trucks', component: TruckListScreen, icon: 'truck-outline', roles: ['admin'] },
+  { name: 'Trucks', component: TruckMapScreen, icon: 'truck-outline', roles: ['admin'] },
   { name: 'Truck', component: SellerTruckScreen, icon: 'truck-outline', roles: ['seller'] },
   { name: 'Sales', component: InvoiceListScreen, icon: 'receipt-text-outline', roles: ['seller'] },
   { name: 'More', component: MoreScreen, icon: 'menu', roles: ['admin', 'seller'] },

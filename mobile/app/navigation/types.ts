@@ -7,6 +7,7 @@ import type { InventoryParamList } from './screens/inventoryScreens';
 import type { ReportParamList } from './screens/reportScreens';
 import type { RouteParamList } from './screens/routeScreens';
 import type { SalesParamList } from './screens/salesScreens';
+import type { TrackingParamList } from './screens/trackingScreens';
 
 export type TabName =
   'Dashboard' | 'Route' | 'Customers' | 'Inventory' | 'Trucks' | 'Truck' | 'Sales' | 'More';
@@ -18,7 +19,8 @@ export type AppParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefin
   InventoryParamList &
   ReportParamList &
   RouteParamList &
-  SalesParamList;
+  SalesParamList &
+  TrackingParamList;
 
 export interface ScreenProps<Name extends keyof AppParamList> {
   route: RouteProp<AppParamList, Name>;

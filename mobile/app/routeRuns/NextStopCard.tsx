@@ -1,7 +1,10 @@
+import type { BusinessDate } from '@carreta/domain/models/primitives';
+import { calculateDistanceMeters, hasCoordinates } from '@carreta/domain/rules/coordinates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
+import { LinkButton } from '../../components/buttons/LinkButton';
 import { Badge } from '../../components/cards/Badge';
 import { Card } from '../../components/cards/Card';
 import { Column, Row } from '../../components/layout/Row';
@@ -9,18 +12,30 @@ import { AppText } from '../../components/text/AppText';
 import { IconText } from '../../components/text/IconText';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
-import type { StopSummary } from '../../services/entities/routeDayQueries';
+import { useOpenDirections } from '../../hooks/maps/useMaps';
+import { useLastPoint } from '../../hooks/tracking/useTracking';
+import type { RouteDay, StopSummary } from '../../services/entities/routeDayQueries';
 import { spacing } from '../../styles/tokens';
 
-export function NextStopCard({ stop, onSkip }: { stop: StopSummary; onSkip(): void }): ReactElement {
+/** Only today's open run has a next stop. */
+export function findNextStop({ run, stops }: RouteDay, today: BusinessDate): StopSummary | undefined {
+  const isInProgress = run !== null && run.closedAt === null && run.businessDate >= today;
+  return isInProgress ? stops.find((stop) => stop.status === 'pending') : undefined;
+}
+
+export function NextStopCard({ stop, onSkip }: { stop: StopSummary; onSkip?(): void }): ReactElement {
   const { t } = useTranslation();
-  const { formatShortMoney } = useFormatters();
+  const { formatShortMoney, formatDistance } = useFormatters();
   const navigation = useAppNavigation();
+  const openDirections = useOpenDirections();
+  const lastPoint = useLastPoint();
+  const pin = hasCoordinates(stop) ? stop : null;
   return (
     <Card isEmphasized>
       <Row justify="space-between" isWrapping>
         <AppText variant="label" color="onPrimaryContainer">
           {t('routeRuns.nextStop', { number: stop.stopNumber })}
+          {pin && lastPoint && ` · ${formatDistance(calculateDistanceMeters(lastPoint, pin))}`}
         </AppText>
         {stop.overdueCents > 0 && (
           <Badge
@@ -29,26 +44,36 @@ export function NextStopCard({ stop, onSkip }: { stop: StopSummary; onSkip(): vo
           />
         )}
       </Row>
-      <Column gap="none">
-        <AppText variant="title" numberOfLines={2}>
-          {stop.name}
-        </AppText>
-        {stop.address !== null && (
-          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
-            {stop.address}
+      <Row gap="md">
+        <Column gap="none" isFlexible>
+          <AppText variant="title" numberOfLines={2}>
+            {stop.name}
           </AppText>
-        )}
-      </Column>
+          {stop.address !== null && (
+            <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+              {stop.address}
+            </AppText>
+          )}
+        </Column>
+        {onSkip && <LinkButton label={t('routeRuns.skip')} onPress={onSkip} />}
+      </Row>
       {stop.duePreorderCount > 0 && (
         <IconText
           icon="clipboard-text-clock-outline"
           text={t('routeRuns.preordersToDeliver', { count: stop.duePreorderCount })}
         />
       )}
-      <Row gap="md" style={styles.buttons}>
-        <View style={styles.secondaryButton}>
-          <Button variant="tonal" label={t('routeRuns.skip')} onPress={onSkip} />
-        </View>
+      <Row isWrapping style={styles.buttons}>
+        {pin && (
+          <View style={styles.secondaryButton}>
+            <Button
+              variant="tonal"
+              icon="navigation-variant-outline"
+              label={t('tracking.directions')}
+              onPress={() => openDirections(pin)}
+            />
+          </View>
+        )}
         <View style={styles.primaryButton}>
           <Button
             label={t('routeRuns.startVisit')}
@@ -62,6 +87,6 @@ export function NextStopCard({ stop, onSkip }: { stop: StopSummary; onSkip(): vo
 
 const styles = StyleSheet.create({
   buttons: { marginTop: spacing.xs },
-  secondaryButton: { flex: 2 },
-  primaryButton: { flex: 3 },
+  secondaryButton: { flexGrow: 1 },
+  primaryButton: { flexGrow: 4 },
 });

@@ -1,15 +1,15 @@
 import type { RouteRun } from '@carreta/domain/models/routeRun';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NextStopCard } from './NextStopCard';
+import { findNextStop, NextStopCard } from './NextStopCard';
 import { RouteHeader } from './RouteHeader';
+import { StopListHeader } from './StopListHeader';
 import { StopRow } from './StopRow';
 import { ActionTile } from '../../components/buttons/ActionTile';
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/cards/Banner';
 import { Row } from '../../components/layout/Row';
 import { ScreenFrame } from '../../components/layout/Screen';
-import { SectionHeader } from '../../components/layout/Section';
 import { EmptyState } from '../../components/lists/EmptyState';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { useProfile } from '../../context/SessionContext';
@@ -17,6 +17,7 @@ import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import type { RouteDay } from '../../services/entities/routeDayQueries';
 import type { Stop } from '../../services/entities/stopQueries';
+import { TrackingBanner } from '../tracking/TrackingNotices';
 import { VisitReasonSheet } from '../visits/VisitReasonSheet';
 
 function RunActions({ run, onCloseDay }: { run: RouteRun; onCloseDay(): void }): ReactElement {
@@ -52,7 +53,7 @@ export function OpenRunView({ day, run }: { day: RouteDay; run: RouteRun }): Rea
   const [stopToSkip, setStopToSkip] = useState<Stop | null>(null);
   const { stops } = day;
   const isFromEarlierDay = run.businessDate < today;
-  const nextStop = isFromEarlierDay ? undefined : stops.find((stop) => stop.status === 'pending');
+  const nextStop = findNextStop(day, today);
   const isComplete = !isFromEarlierDay && !nextStop && stops.some((stop) => !stop.isUnplanned);
   const openClosing = (): void => navigation.navigate('SettlementForm', { routeRunId: run.id });
 
@@ -77,8 +78,9 @@ export function OpenRunView({ day, run }: { day: RouteDay; run: RouteRun }): Rea
       )}
       {isComplete && closeButton}
       {nextStop && <NextStopCard stop={nextStop} onSkip={() => setStopToSkip(nextStop)} />}
+      <TrackingBanner hiddenStatus="background" onPress={() => navigation.navigate('TrackingDisclosure')} />
       {!isFromEarlierDay && <RunActions run={run} onCloseDay={openClosing} />}
-      {stops.length > 0 && <SectionHeader title={t('routeRuns.allStops')} />}
+      {stops.length > 0 && <StopListHeader title={t('routeRuns.allStops')} />}
     </>
   );
   return (

@@ -15,6 +15,7 @@ import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import type { RouteDay, StopSummary } from '../../services/entities/routeDayQueries';
 import { spacing } from '../../styles/tokens';
+import { TrackingBadge } from '../tracking/TrackingNotices';
 
 function HeaderFigure({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -97,6 +98,7 @@ export function RouteHeader({ day }: { day?: RouteDay }): ReactElement {
       </Row>
       {day?.run && <RunFigures day={day} />}
       {day?.route && !day.run && <PlanFigures stops={day.stops} />}
+      <TrackingBadge isOnHero />
     </HeroHeader>
   );
 }

@@ -24,6 +24,7 @@ import {
   useRouteStartOptions,
   useStartRouteRun,
 } from '../../hooks/routeRuns/useRouteRuns';
+import { useTrackingActions } from '../../hooks/tracking/useTracking';
 import type { RouteStartOptions } from '../../services/entities/routeDayQueries';
 import { centsInput, defaultToZero } from '../../utils/formSchemas';
 import type { ScreenProps } from '../navigation/types';
@@ -43,6 +44,7 @@ function RouteStartForm({ options: { route, trucks }, defaultTruckId }: RouteSta
   const { showSuccess, showError } = useFeedback();
   const navigation = useAppNavigation();
   const startRouteRun = useStartRouteRun();
+  const { isDisclosureDue } = useTrackingActions();
   const { control, handleSubmit, formState } = useZodForm(startFormSchema, {
     truckId: defaultTruckId,
     openingCashCents: '',
@@ -52,11 +54,16 @@ function RouteStartForm({ options: { route, trucks }, defaultTruckId }: RouteSta
   const [countedQuantities, setCountedQuantities] = useState<CountedQuantities | null>(null);
   const differenceCount = Object.keys(countedQuantities ?? {}).length;
   const { submitForm, isSavingRef } = useFormSubmission(handleSubmit, async (values) => {
+    const showsDisclosure = await isDisclosureDue();
     const result = await startRouteRun({
       ...values,
       routeId: route?.id ?? null,
       countedQuantities: countedQuantities ?? {},
     });
+    if (result.ok && showsDisclosure) {
+      navigation.replace('TrackingDisclosure');
+      return;
+    }
     navigation.goBack();
     if (result.ok) {
       showSuccess(t('routeRuns.start.started'));

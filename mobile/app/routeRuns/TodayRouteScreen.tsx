@@ -5,11 +5,11 @@ import { ClosedDayCard } from './ClosedDayCard';
 import { OpenRunView } from './OpenRunView';
 import { RouteChoiceSheet } from './RouteChoiceSheet';
 import { RouteHeader } from './RouteHeader';
+import { StopListHeader } from './StopListHeader';
 import { StopRow } from './StopRow';
 import { Button } from '../../components/buttons/Button';
 import { QueryView } from '../../components/layout/QueryView';
 import { ScreenFrame } from '../../components/layout/Screen';
-import { SectionHeader } from '../../components/layout/Section';
 import { EmptyState } from '../../components/lists/EmptyState';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
@@ -67,10 +67,12 @@ function PlannedDayView({ day, routeId, onChooseRoute }: DayViewProps & { routeI
         isBelowHero
         items={day.stops}
         header={
-          <SectionHeader
-            title={t('routeRuns.plannedStops')}
-            action={{ label: t('routeRuns.changeRoute'), onPress: onChooseRoute }}
-          />
+          <>
+            <RowGroup>
+              <ListRow icon="map-marker-path" title={t('routeRuns.changeRoute')} onPress={onChooseRoute} />
+            </RowGroup>
+            {day.stops.length > 0 && <StopListHeader title={t('routeRuns.plannedStops')} />}
+          </>
         }
         renderItem={(stop) => <StopRow stop={stop} />}
         emptyState={
@@ -97,7 +99,7 @@ function ClosedDayView({
       <RowGroup>
         <ListRow icon="map-marker-path" title={t('routeRuns.startAnotherRoute')} onPress={onChooseRoute} />
       </RowGroup>
-      {day.stops.length > 0 && <SectionHeader title={t('routeRuns.allStops')} />}
+      {day.stops.length > 0 && <StopListHeader title={t('routeRuns.allStops')} />}
     </>
   );
   return (

@@ -13,7 +13,7 @@ function createQueryClient(): QueryClient {
 }
 
 /** Refreshes queries when the data changes, and syncs on reconnection and on return to the foreground. */
-export function useSessionLifecycle({ session, syncScheduler }: ActiveSession): {
+export function useSessionLifecycle({ session, syncScheduler, routeTracker }: ActiveSession): {
   queryClient: QueryClient;
   profileQuery: UseQueryResult<Profile | null>;
 } {
@@ -36,13 +36,15 @@ export function useSessionLifecycle({ session, syncScheduler }: ActiveSession): 
         // The business date may have changed while the app was in the background.
         void queryClient.invalidateQueries({ queryKey: ['local'] });
         void syncScheduler.requestSync();
+        // The location permission may have changed too, and Android starts its service only in the foreground.
+        void routeTracker.restart();
       }
     });
     return () => {
       unsubscribeFromNetwork();
       appStateSubscription.remove();
     };
-  }, [network, syncScheduler, queryClient]);
+  }, [network, syncScheduler, routeTracker, queryClient]);
 
   const profileQuery = useQuery(
     { queryKey: ['local', 'profile'], queryFn: () => findProfile(session), throwOnError: true },

@@ -39,7 +39,7 @@ export const routeRuns = {
   closedTitle: 'Day closed',
   viewClosing: 'View closing',
   actions: { addStop: 'Add stop', walkInSale: 'Walk-in', expense: 'Expense', closeDay: 'Close day' },
-  statuses: { visited: 'Visited', no_sale: 'No sale', skipped: 'Skipped' },
+  statuses: { pending: 'Pending', visited: 'Visited', no_sale: 'No sale', skipped: 'Skipped' },
   reasons: {
     closed: 'Closed',
     has_stock: 'Still has stock',

@@ -44,7 +44,7 @@ export const routeRuns = {
     expense: 'Anotar gasto',
     closeDay: 'Cerrar día',
   },
-  statuses: { visited: 'Visitada', no_sale: 'Sin venta', skipped: 'Omitida' },
+  statuses: { pending: 'Pendiente', visited: 'Visitada', no_sale: 'Sin venta', skipped: 'Omitida' },
   reasons: {
     closed: 'Cerrado',
     has_stock: 'Todavía tiene producto',

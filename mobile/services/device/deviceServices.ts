@@ -1,6 +1,8 @@
 import type { BusinessDate } from '@carreta/domain/models/primitives';
 import type { ComponentType } from 'react';
 import type { CameraService } from './cameraService';
+import type { LocationService } from './locationService';
+import type { MapViewProps } from './mapService';
 import type { PrinterService } from './printerService';
 import type { KeyValueStorage, SessionManager } from '../session/sessionManager';
 import type { Runtime } from '../session/session';
@@ -70,6 +72,9 @@ export interface DeviceServices {
   files: FileService;
   camera: CameraService;
   printer: PrinterService;
+  location: LocationService;
+  /** Null in an Android build without a Maps key. */
+  MapView: ComponentType<MapViewProps> | null;
   /** Open while it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { z } from 'zod';
+import { nativeLocation } from './nativeLocation';
 import type { Runtime } from '../session/session';
 import { createSessionManager, type KeyValueStorage } from '../session/sessionManager';
 
@@ -29,4 +30,4 @@ const secureStorage: KeyValueStorage = {
   removeItem: (key) => SecureStore.deleteItemAsync(key, keychainOptions),
 };
 
-export const nativeSessionManager = createSessionManager(nativeRuntime, secureStorage);
+export const nativeSessionManager = createSessionManager(nativeRuntime, secureStorage, nativeLocation);

@@ -3,6 +3,8 @@ import { getLocales } from 'expo-localization';
 import { nativeCamera } from './nativeCamera';
 import { nativeFiles } from './nativeFiles';
 import { NativeDatePicker } from './NativeDatePicker';
+import { nativeLocation } from './nativeLocation';
+import { nativeMapView } from './nativeMap';
 import { nativePrinter } from './nativePrinter';
 import { nativeRuntime, nativeSessionManager } from './nativeRuntime';
 import { nativeBackButton, nativeHaptics, nativeLinks, nativeNetwork } from './nativeSystem';
@@ -20,5 +22,7 @@ export const nativeServices: DeviceServices = {
   files: nativeFiles,
   camera: nativeCamera,
   printer: nativePrinter,
+  location: nativeLocation,
+  MapView: nativeMapView,
   DatePicker: NativeDatePicker,
 };

@@ -6,16 +6,26 @@ import { addAssignmentNames, getAssignmentNames, type AssignmentNames } from './
 import type { Session } from '../session/session';
 
 export type StopCustomer = Pick<Customer, 'id' | 'name' | 'address'>;
+export type LocatedStopCustomer = StopCustomer & Pick<Customer, 'latitude' | 'longitude'>;
 
 /** A route's customers in visiting order, without the archived ones. A null routeId has none. */
-export async function listRouteCustomers(reader: Reader, routeId: string | null): Promise<StopCustomer[]> {
+export async function listRouteCustomers(
+  reader: Reader,
+  routeId: string | null,
+): Promise<LocatedStopCustomer[]> {
   if (routeId === null) {
     return [];
   }
   return reader
     .selectFrom('routeStops')
     .innerJoin('customers', 'customers.id', 'routeStops.customerId')
-    .select(['customers.id', 'customers.name', 'customers.address'])
+    .select([
+      'customers.id',
+      'customers.name',
+      'customers.address',
+      'customers.latitude',
+      'customers.longitude',
+    ])
     .where('routeStops.routeId', '=', routeId)
     .where('routeStops.removedAt', 'is', null)
     .where('customers.archivedAt', 'is', null)

@@ -2,9 +2,9 @@ import type { Reader } from '@carreta/domain/database/store';
 import type { RouteRun } from '@carreta/domain/models/routeRun';
 import type { Visit } from '@carreta/domain/models/visit';
 import { indexById } from '@carreta/domain/rules/collections';
-import { listRouteCustomers, type StopCustomer } from './routeQueries';
+import { listRouteCustomers, type LocatedStopCustomer } from './routeQueries';
 
-export interface Stop extends StopCustomer, Pick<Visit, 'status' | 'reason' | 'note' | 'occurredAt'> {
+export interface Stop extends LocatedStopCustomer, Pick<Visit, 'status' | 'reason' | 'note' | 'occurredAt'> {
   /** Starts at 1. */
   stopNumber: number;
   isUnplanned: boolean;
@@ -35,7 +35,13 @@ export async function listRunStops(
   const rows = await reader
     .selectFrom('visits')
     .innerJoin('customers', 'customers.id', 'visits.customerId')
-    .select(['customers.id', 'customers.name', 'customers.address'])
+    .select([
+      'customers.id',
+      'customers.name',
+      'customers.address',
+      'customers.latitude',
+      'customers.longitude',
+    ])
     .select(['visits.position', 'visits.status', 'visits.reason', 'visits.note', 'visits.occurredAt'])
     .where('visits.routeRunId', '=', run.id)
     .where((eb) => eb.or([eb('customers.archivedAt', 'is', null), eb('visits.status', '!=', 'pending')]))

@@ -1,9 +1,11 @@
 import type { Credentials } from '@carreta/domain/api/auth';
 import type { Reader } from '@carreta/domain/database/store';
+import type { Kysely } from 'kysely';
 import { createLocalStore, openLocalDatabase } from '../database/localDatabase';
 import type { SqliteConnection } from '../database/sqliteDialect';
 import type { LocalDatabase } from '../database/tables';
 import { createApiClient, type ApiClient, type ApiConfiguration } from '../http/apiClient';
+import { openTrackDatabase, type TrackDatabase } from '../tracking/trackDatabase';
 import { createEmitter, type Emitter } from '../../utils/emitter';
 
 /** What the data layer needs from its host. It holds no React Native API, so it also runs in Node. */
@@ -23,6 +25,7 @@ export interface Session {
   email: string;
   api: ApiClient;
   database: LocalDatabase;
+  trackDatabase: TrackDatabase;
   reader: Reader;
   /** Fires after a transaction that changed what screens show. */
   dataChanges: Emitter<'command' | 'sync'>;
@@ -30,6 +33,10 @@ export interface Session {
 
 function getDatabaseName(userId: string): string {
   return `carreta-${userId}.db`;
+}
+
+function getTrackDatabaseName(userId: string): string {
+  return `carreta-tracks-${userId}.db`;
 }
 
 export async function openSession(runtime: Runtime, { token, userId, email }: Credentials): Promise<Session> {
@@ -40,18 +47,25 @@ export async function openSession(runtime: Runtime, { token, userId, email }: Cr
     email,
     api: createApiClient(runtime.api, token),
     database,
+    trackDatabase: await openTrackDatabase(await runtime.openDatabase(getTrackDatabaseName(userId))),
     reader: createLocalStore(database),
     dataChanges: createEmitter(),
   };
 }
 
-export async function closeSession(session: Session): Promise<void> {
+async function closeDatabase<Tables>(database: Kysely<Tables>): Promise<void> {
   // Holding the connection waits for the queries that are already queued.
-  await session.database.connection().execute(() => Promise.resolve());
-  await session.database.destroy();
+  await database.connection().execute(() => Promise.resolve());
+  await database.destroy();
+}
+
+export async function closeSession(session: Session): Promise<void> {
+  await closeDatabase(session.database);
+  await closeDatabase(session.trackDatabase);
 }
 
 /** The session must be closed first. */
-export function deleteLocalData(session: Session): Promise<void> {
-  return session.runtime.deleteDatabase(getDatabaseName(session.userId));
+export async function deleteLocalData({ runtime, userId }: Session): Promise<void> {
+  await runtime.deleteDatabase(getDatabaseName(userId));
+  await runtime.deleteDatabase(getTrackDatabaseName(userId));
 }

@@ -2,8 +2,10 @@ import { credentialsSchema, signOutEndpoint, type Credentials } from '@carreta/d
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
 import { closeSession, deleteLocalData, openSession, type Runtime, type Session } from './session';
 import { createObservable, type Observable } from '../../utils/emitter';
+import type { LocationService } from '../device/locationService';
 import { countCommands } from '../sync/outbox';
 import { createSyncScheduler, type SyncActivity, type SyncScheduler } from '../sync/syncScheduler';
+import { createRouteTracker, type RouteTracker } from '../tracking/routeTracker';
 
 const CREDENTIALS_KEY = 'carreta.credentials';
 
@@ -16,6 +18,7 @@ export interface KeyValueStorage {
 export interface ActiveSession {
   session: Session;
   syncScheduler: SyncScheduler;
+  routeTracker: RouteTracker;
 }
 
 export type SignOutReason = 'requested' | 'unauthorized' | 'access_revoked';
@@ -39,15 +42,23 @@ export interface SessionManager {
   signOut(): Promise<Result<null, PendingChangesError>>;
 }
 
-export function createSessionManager(runtime: Runtime, secureStorage: KeyValueStorage): SessionManager {
+export function createSessionManager(
+  runtime: Runtime,
+  secureStorage: KeyValueStorage,
+  location: LocationService,
+): SessionManager {
   const authState = createObservable<AuthState>({ status: 'loading' });
   let restoration: Promise<void> | null = null;
 
   /** The database stays unless access was revoked, so that the next sign-in continues its numbering. */
-  async function endSession({ session, syncScheduler }: ActiveSession, reason: SignOutReason): Promise<void> {
+  async function endSession(
+    { session, syncScheduler, routeTracker }: ActiveSession,
+    reason: SignOutReason,
+  ): Promise<void> {
     syncScheduler.stop();
     authState.setValue({ status: 'loading' });
     try {
+      await routeTracker.stop();
       await secureStorage.removeItem(CREDENTIALS_KEY);
       await closeSession(session);
       if (reason === 'access_revoked') {
@@ -75,10 +86,15 @@ export function createSessionManager(runtime: Runtime, secureStorage: KeyValueSt
 
   async function activateSession(credentials: Credentials): Promise<void> {
     const session = await openSession(runtime, credentials);
-    const active = { session, syncScheduler: createSyncScheduler(session) };
-    active.syncScheduler.activity.subscribe((activity) => void handleSyncActivity(active, activity));
+    const syncScheduler = createSyncScheduler(session);
+    const active = {
+      session,
+      syncScheduler,
+      routeTracker: createRouteTracker(session, syncScheduler, location),
+    };
+    syncScheduler.activity.subscribe((activity) => void handleSyncActivity(active, activity));
     authState.setValue({ status: 'signed_in', ...active });
-    void active.syncScheduler.requestSync();
+    void syncScheduler.requestSync();
   }
 
   async function restoreStoredSession(): Promise<void> {

@@ -6,6 +6,7 @@ import { getSyncState, updateSyncState } from '../database/syncState';
 import { uploadPhotos } from '../entities/photoService';
 import { ApiError } from '../http/apiClient';
 import type { Session } from '../session/session';
+import { uploadTracks } from '../tracking/uploadTracks';
 
 async function getOrRegisterDeviceNumber({ database, api, runtime }: Session): Promise<number> {
   const state = await getSyncState(database);
@@ -34,5 +35,6 @@ export async function synchronizeSession(
       await requeueAcknowledgedCommands(session.database);
     }
   }
+  await uploadTracks(session);
   await uploadPhotos(session);
 }

@@ -12,6 +12,7 @@ import { createSyncTables } from './001-server-sync';
 import { createPhotoTable } from './002-server-photos';
 import { createTeamTables } from './003-server-team';
 import { createEBillingServerTables } from './007-server-e-billing';
+import { createTrackPointTable } from './005-server-tracking';
 import type { ServerDatabase } from '../serverDatabase';
 
 function createSchemaBuilder({ schema }: Kysely<unknown>): SyncedSchemaBuilder {
@@ -40,6 +41,7 @@ const MIGRATIONS: Migrations = {
   '002-server-photos': createPhotoTable,
   '003-server-team': createTeamTables,
   '007-server-e-billing': createEBillingServerTables,
+  '005-server-tracking': createTrackPointTable,
 };
 
 /** Runs the pending migrations. On PostgreSQL they share one transaction and an advisory lock. */

@@ -1,10 +1,12 @@
+import type { Coordinates } from '@carreta/domain/models/tracking';
 import { CustomerDetailScreen } from '../../customers/CustomerDetailScreen';
 import { CustomerFormScreen } from '../../customers/CustomerFormScreen';
 import type { ScreenDefinition } from '../types';
 
 export type CustomerParamList = {
   CustomerDetail: { customerId: string };
-  CustomerForm: { customerId?: string; routeId?: string };
+  /** PinPicker returns its result in pickedPin. */
+  CustomerForm: { customerId?: string; routeId?: string; pickedPin?: Coordinates };
 };
 
 export const customerScreens: ScreenDefinition<CustomerParamList>[] = [

@@ -5,6 +5,7 @@ import { inventoryScreens } from './inventoryScreens';
 import { reportScreens } from './reportScreens';
 import { routeScreens } from './routeScreens';
 import { salesScreens } from './salesScreens';
+import { trackingScreens } from './trackingScreens';
 import type { AppParamList, ScreenDefinition } from '../types';
 
 export const ALL_SCREENS: readonly ScreenDefinition<AppParamList>[] = [
@@ -15,4 +16,5 @@ export const ALL_SCREENS: readonly ScreenDefinition<AppParamList>[] = [
   ...reportScreens,
   ...routeScreens,
   ...salesScreens,
+  ...trackingScreens,
 ];

@@ -10,6 +10,7 @@ import { StockReceiptScreen } from '../../stock/StockReceiptScreen';
 import { StockTransferScreen } from '../../stock/StockTransferScreen';
 import { TruckDetailScreen } from '../../trucks/TruckDetailScreen';
 import { TruckFormScreen } from '../../trucks/TruckFormScreen';
+import { TruckListScreen } from '../../trucks/TruckListScreen';
 import { WarehouseDetailScreen } from '../../warehouses/WarehouseDetailScreen';
 import { WarehouseFormScreen } from '../../warehouses/WarehouseFormScreen';
 import { WarehouseListScreen } from '../../warehouses/WarehouseListScreen';
@@ -26,6 +27,7 @@ export type InventoryParamList = {
   WarehouseList: undefined;
   WarehouseDetail: { warehouseId: string };
   WarehouseForm: { warehouseId?: string };
+  TruckList: undefined;
   TruckDetail: { truckId: string };
   TruckForm: { truckId?: string };
   StockReceipt: { warehouseId?: string };
@@ -43,6 +45,7 @@ export const inventoryScreens: ScreenDefinition<InventoryParamList>[] = [
   { name: 'WarehouseList', component: WarehouseListScreen, isAdminOnly: true },
   { name: 'WarehouseDetail', component: WarehouseDetailScreen, isAdminOnly: true },
   { name: 'WarehouseForm', component: WarehouseFormScreen, isAdminOnly: true },
+  { name: 'TruckList', component: TruckListScreen, isAdminOnly: true },
   { name: 'TruckDetail', component: TruckDetailScreen, isAdminOnly: true },
   { name: 'TruckForm', component: TruckFormScreen, isAdminOnly: true },
   { name: 'StockReceipt', component: StockReceiptScreen, isAdminOnly: true },

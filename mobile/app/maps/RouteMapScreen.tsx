@@ -1,0 +1,59 @@
+import { hasCoordinates } from '@carreta/domain/rules/coordinates';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MapScreen } from './MapScreen';
+import { buildPositionMarker, buildStopMarkers } from './markers';
+import { QueryScreen } from '../../components/layout/QueryView';
+import { useProfile } from '../../context/SessionContext';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useMapCamera } from '../../hooks/maps/useMapCamera';
+import { useRouteDay } from '../../hooks/routeRuns/useRouteRuns';
+import { useLastPoint, useLocalPoints } from '../../hooks/tracking/useTracking';
+import type { RouteDay } from '../../services/entities/routeDayQueries';
+import { fitRegionBelowControls } from '../../utils/mapRegions';
+import { findNextStop, NextStopCard } from '../routeRuns/NextStopCard';
+import { StopRow } from '../routeRuns/StopRow';
+import { TrackingBadge } from '../tracking/TrackingNotices';
+
+function RouteMap({ day }: { day: RouteDay }): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useProfile();
+  const navigation = useAppNavigation();
+  const { run, route, stops } = day;
+  const lastPoint = useLastPoint();
+  const points = useLocalPoints(run?.id);
+  const pinnedStops = stops.filter(hasCoordinates);
+  const unpinnedCount = stops.length - pinnedStops.length;
+  const nextStop = findNextStop(day, today);
+  const markers = [
+    ...buildStopMarkers(stops, (stop) => navigation.navigate('Visit', { customerId: stop.id }), nextStop),
+    ...(lastPoint ? [buildPositionMarker(t('tracking.map.ownPosition'), lastPoint)] : []),
+  ];
+  const camera = useMapCamera(fitRegionBelowControls(markers.map((marker) => marker.coordinates)));
+  const counts = [
+    t('routes.stopCount', { count: stops.length }),
+    unpinnedCount > 0 && t('tracking.unpinned', { total: unpinnedCount }),
+  ];
+  return (
+    <MapScreen
+      camera={camera}
+      markers={markers}
+      tracks={run && points.length > 1 ? [{ id: run.id, points }] : []}
+      filters={<TrackingBadge />}
+      title={route?.name ?? t('routeRuns.withoutRoute')}
+      subtitle={counts.filter(Boolean).join(' · ')}
+      header={nextStop && <NextStopCard stop={nextStop} />}
+      items={stops}
+      renderItem={(stop) => <StopRow stop={stop} isNext={stop === nextStop} />}
+    />
+  );
+}
+
+export function RouteMapScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen title={t('tracking.map.title')} query={useRouteDay()}>
+      {(day) => <RouteMap day={day} />}
+    </QueryScreen>
+  );
+}
