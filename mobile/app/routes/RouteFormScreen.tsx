@@ -1,6 +1,6 @@
 import { pickChangedFields } from '@carreta/domain/commands/fieldChanges';
 import { indexById } from '@carreta/domain/rules/collections';
-import { buildStopChanges } from '@carreta/domain/rules/stopOrder';
+import { buildStopChanges } from '@carreta/domain/rules/stopEdits';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

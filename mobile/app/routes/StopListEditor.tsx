@@ -1,4 +1,4 @@
-import { moveStop } from '@carreta/domain/rules/stopOrder';
+import { moveStop } from '@carreta/domain/rules/stopEdits';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
