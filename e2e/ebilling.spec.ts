@@ -162,3 +162,13 @@ test("exports the month's receipts", async ({ server, phone }) => {
 
   expect((await download).suggestedFilename()).toMatch(/^comprobantes-\d{4}-\d\d\.zip$/);
 });
+
+test('opens a rejected receipt from the Dashboard', async ({ server, phone }) => {
+  const scenario = await createEBillingScenario(server, { customer: { taxIdNumber: UNREGISTERED_TAX_ID } });
+  await transmitFiscalDocument(scenario.seller, await sellUnits(scenario.seller, scenario, 1));
+  await phone.signIn(scenario.admin.email);
+
+  await phone.pressRow('1 receipt rejected by Hacienda');
+
+  await expect(phone.getText(/identificación del receptor no corresponde/)).toBeVisible();
+});

@@ -7,6 +7,7 @@ import { sumBy } from '@carreta/domain/rules/collections';
 import { calculateLineAmounts } from '@carreta/domain/rules/lineAmounts';
 import { isFractionalUnit } from '@carreta/domain/rules/quantity';
 import type { TenderInput } from '@carreta/domain/rules/tender';
+import { createRandom, getItemAt, type Random } from '@carreta/domain/rules/random';
 import { issueFiscalDocument } from '@carreta/mobile/services/eBilling/fiscalDocumentService';
 import { createCustomer } from '@carreta/mobile/services/entities/customerService';
 import { issueInvoice } from '@carreta/mobile/services/entities/invoiceService';
@@ -14,7 +15,6 @@ import { createProduct } from '@carreta/mobile/services/entities/productService'
 import { cancelInvoiceByCreditNote } from '@carreta/mobile/services/entities/returnService';
 import { receiveStock, transferStock } from '@carreta/mobile/services/entities/stockService';
 import { updateCompany } from '@carreta/mobile/services/entities/teamService';
-import { createRandom, getItemAt, type Random } from '@carreta/domain/rules/random';
 import { buildCustomerFields, buildProductFields, unwrapResult } from '../testing/builders';
 import { setHaciendaMode, transmitFiscalDocument, type EBillingScenario } from '../testing/eBilling';
 import { returnUnits } from '../testing/salesActions';

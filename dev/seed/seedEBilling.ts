@@ -1,9 +1,9 @@
 import { getCompany } from '@carreta/domain/queries/company';
+import { getItemAt } from '@carreta/domain/rules/random';
 import { updateCustomer } from '@carreta/mobile/services/entities/customerService';
 import { issueInvoice } from '@carreta/mobile/services/entities/invoiceService';
 import { QUANTITY_SCALE } from '@carreta/domain/models/primitives';
 import type { DemoCompany } from './demoCompany';
-import { getItemAt } from '@carreta/domain/rules/random';
 import { synchronizeSessions } from '../testing/accounts';
 import { unwrapResult } from '../testing/builders';
 import {

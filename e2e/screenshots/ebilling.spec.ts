@@ -90,6 +90,8 @@ test('e-billing receipts', async ({ server, phone }) => {
   }
 
   await phone.signIn(admin.email);
+  await phone.getText(t('dashboard.attention.title')).evaluate((element) => element.scrollIntoView());
+  await captureScreen(phone, 'ebilling-dashboard');
   await phone.openMenuEntry('SyncStatus');
   await captureScreen(phone, 'ebilling-sync-status');
   await phone.pressButton(t('eBilling.issue.retry'));

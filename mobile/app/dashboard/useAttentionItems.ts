@@ -7,8 +7,9 @@ import { useDuePreorders } from '../../hooks/dashboard/useDashboard';
 import { useOpenReport } from '../../hooks/reports/useOpenReport';
 import { useReviewCounts } from '../../hooks/reviews/useReviews';
 import type { Tone } from '../../styles/colors';
+import { useEBillingAttentionItems } from '../eBilling/useEBillingAttentionItems';
 
-interface AttentionItem {
+export interface AttentionItem {
   /** The item is left out at 0. */
   count: number;
   icon: IconName;
@@ -28,6 +29,7 @@ export function useAttentionItems({ overdueCustomerCount = 0, overdueCents = 0 }
   const { preorderCount, totalCents: preorderCents } = useDuePreorders();
 
   const items: AttentionItem[] = [
+    ...useEBillingAttentionItems(),
     {
       count: openReviewCount,
       icon: 'flag-outline',

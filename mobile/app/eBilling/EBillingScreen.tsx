@@ -3,9 +3,10 @@ import { getBusinessDate } from '@carreta/domain/rules/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArchiveSheet } from './ArchiveSheet';
-import { EBillingAlertBanners } from './EBillingAlertBanners';
+import { useEBillingAttentionItems } from './useEBillingAttentionItems';
 import { Button } from '../../components/buttons/Button';
 import { Avatar } from '../../components/cards/Avatar';
+import { Banner } from '../../components/cards/Banner';
 import { Card } from '../../components/cards/Card';
 import { DetailRow } from '../../components/cards/DetailRow';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
@@ -167,6 +168,7 @@ export function EBillingScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isEnabled = useProfile().company.eBillingEnabledAt !== null;
+  const attentionItems = useEBillingAttentionItems();
   return (
     <Screen
       title={t('eBilling.title')}
@@ -183,7 +185,16 @@ export function EBillingScreen(): ReactElement {
         {(settings) => (
           <RefreshableContent>
             {isEnabled && settings ? <StatusCard settings={settings} /> : <IntroductionCard />}
-            <EBillingAlertBanners />
+            {attentionItems.map(({ icon, tone, title, subtitle, onPress }) => (
+              <Banner
+                key={title}
+                icon={icon}
+                tone={tone}
+                title={title}
+                message={subtitle}
+                onPress={onPress}
+              />
+            ))}
             <MenuRows isEnabled={isEnabled} hasSettings={settings !== null} />
             {isEnabled && <DisableButton />}
           </RefreshableContent>

@@ -17,6 +17,7 @@ interface FiscalDocumentCardProps extends PropsWithChildren {
 export function FiscalDocumentCard({ title, document, children }: FiscalDocumentCardProps): ReactElement {
   const { t } = useTranslation();
   const { status, reason, customerName } = document;
+  const name = customerName ?? t('common.walkInCustomer');
   return (
     <Card>
       <Row justify="space-between" isWrapping>
@@ -26,7 +27,7 @@ export function FiscalDocumentCard({ title, document, children }: FiscalDocument
       <AppText variant="caption" color={status === 'rejected' ? 'onSurface' : 'onSurfaceVariant'}>
         {reason === null
           ? t(`eBilling.explanations.${status}`)
-          : t(`eBilling.reasons.${reason}`, { name: customerName ?? t('common.walkInCustomer') })}
+          : `${t(`eBilling.reasons.${reason}.cause`, { name })} ${t(`eBilling.reasons.${reason}.remedy`)}`}
       </AppText>
       <HaciendaMessage message={document.haciendaMessage} />
       {children}

@@ -32,25 +32,56 @@ export const eBilling = {
     cancelled: 'It was withdrawn before it reached Hacienda.',
   },
   reasons: {
-    unreachable: 'Hacienda is not responding. Carreta keeps trying by itself.',
-    sign_in_failed: 'Hacienda refused the API user or password. The administrator needs to update them.',
-    certificate_expired: 'The signing key has expired. The administrator needs to upload a new one.',
-    awaiting_invoice: 'It is sent once Hacienda has accepted its invoice.',
-    receiver_id: 'Hacienda does not recognize the ID number of {{name}}. Correct it and issue a new receipt.',
-    receiver_activity:
-      'Hacienda does not recognize the activity code of {{name}}. Correct or clear it and issue a new receipt.',
-    cabys:
-      'A product’s CABYS code is not in Hacienda’s catalog. The administrator corrects it; then issue a new receipt.',
-    duplicate_number:
-      'This receipt number was already used. Issue a new receipt. If it happens again, the administrator needs to raise the first terminal number.',
-    issuer_activity:
-      'Hacienda does not recognize the company’s activity code. The administrator corrects it; then issue a new receipt.',
-    issuer_registration:
-      'The company’s data does not match its registration at Hacienda. The administrator corrects it; then issue a new receipt.',
-    credentials_owner:
-      'The signing key or API user belongs to another taxpayer. The administrator replaces it; then issue a new receipt.',
-    issue_date: 'Hacienda did not accept the date. Check this phone’s clock and issue a new receipt.',
-    other: 'Hacienda rejected this receipt. Correct what its message names and issue a new one.',
+    unreachable: { cause: 'Hacienda is not responding.', remedy: 'Carreta keeps trying by itself.' },
+    sign_in_failed: {
+      cause: 'Hacienda refused the API user or password.',
+      remedy: 'The administrator needs to update them.',
+    },
+    certificate_expired: {
+      cause: 'The signing key has expired.',
+      remedy: 'The administrator needs to upload a new one.',
+    },
+    awaiting_invoice: {
+      cause: 'Hacienda has not accepted its invoice yet.',
+      remedy: 'It is sent right afterwards.',
+    },
+    receiver_id: {
+      cause: 'Hacienda does not recognize the ID number of {{name}}.',
+      remedy: 'Correct it and issue a new receipt.',
+    },
+    receiver_activity: {
+      cause: 'Hacienda does not recognize the activity code of {{name}}.',
+      remedy: 'Correct or clear it and issue a new receipt.',
+    },
+    cabys: {
+      cause: 'A product’s CABYS code is not in Hacienda’s catalog.',
+      remedy: 'The administrator corrects it; then issue a new receipt.',
+    },
+    duplicate_number: {
+      cause: 'This receipt number was already used.',
+      remedy:
+        'Issue a new receipt. If it happens again, the administrator needs to raise the first terminal number.',
+    },
+    issuer_activity: {
+      cause: 'Hacienda does not recognize the company’s activity code.',
+      remedy: 'The administrator corrects it; then issue a new receipt.',
+    },
+    issuer_registration: {
+      cause: 'The company’s data does not match its registration at Hacienda.',
+      remedy: 'The administrator corrects it; then issue a new receipt.',
+    },
+    credentials_owner: {
+      cause: 'The signing key or API user belongs to another taxpayer.',
+      remedy: 'The administrator replaces it; then issue a new receipt.',
+    },
+    issue_date: {
+      cause: 'Hacienda did not accept the date.',
+      remedy: 'Check this phone’s clock and issue a new receipt.',
+    },
+    other: {
+      cause: 'Hacienda rejected this receipt.',
+      remedy: 'Correct what its message names and issue a new one.',
+    },
   },
   receipt: {
     consecutivo: 'Consecutivo',

@@ -32,26 +32,53 @@ export const eBilling = {
     cancelled: 'Se retiró antes de llegar a Hacienda.',
   },
   reasons: {
-    unreachable: 'Hacienda no responde. Carreta sigue intentando por su cuenta.',
-    sign_in_failed:
-      'Hacienda rechazó el usuario o la contraseña del API. El administrador debe actualizarlos.',
-    certificate_expired: 'La llave criptográfica venció. El administrador debe subir una nueva.',
-    awaiting_invoice: 'Se envía cuando Hacienda acepte su factura.',
-    receiver_id: 'Hacienda no reconoce la cédula de {{name}}. Corríjala y emita un comprobante nuevo.',
-    receiver_activity:
-      'Hacienda no reconoce el código de actividad de {{name}}. Corríjalo o bórrelo y emita un comprobante nuevo.',
-    cabys:
-      'El código CABYS de un producto no está en el catálogo de Hacienda. El administrador lo corrige; luego emita un comprobante nuevo.',
-    duplicate_number:
-      'Este consecutivo ya se había usado. Emita un comprobante nuevo. Si se repite, el administrador debe subir el número de la primera terminal.',
-    issuer_activity:
-      'Hacienda no reconoce el código de actividad de la empresa. El administrador lo corrige; luego emita un comprobante nuevo.',
-    issuer_registration:
-      'Los datos de la empresa no coinciden con su inscripción en Hacienda. El administrador los corrige; luego emita un comprobante nuevo.',
-    credentials_owner:
-      'La llave o el usuario del API son de otro contribuyente. El administrador los cambia; luego emita un comprobante nuevo.',
-    issue_date: 'Hacienda no aceptó la fecha. Revise la hora de este teléfono y emita un comprobante nuevo.',
-    other: 'Hacienda rechazó este comprobante. Corrija lo que indica su mensaje y emita uno nuevo.',
+    unreachable: { cause: 'Hacienda no responde.', remedy: 'Carreta sigue intentando por su cuenta.' },
+    sign_in_failed: {
+      cause: 'Hacienda rechazó el usuario o la contraseña del API.',
+      remedy: 'El administrador debe actualizarlos.',
+    },
+    certificate_expired: {
+      cause: 'La llave criptográfica venció.',
+      remedy: 'El administrador debe subir una nueva.',
+    },
+    awaiting_invoice: { cause: 'Hacienda aún no acepta su factura.', remedy: 'Se envía justo después.' },
+    receiver_id: {
+      cause: 'Hacienda no reconoce la cédula de {{name}}.',
+      remedy: 'Corríjala y emita un comprobante nuevo.',
+    },
+    receiver_activity: {
+      cause: 'Hacienda no reconoce el código de actividad de {{name}}.',
+      remedy: 'Corríjalo o bórrelo y emita un comprobante nuevo.',
+    },
+    cabys: {
+      cause: 'El código CABYS de un producto no está en el catálogo de Hacienda.',
+      remedy: 'El administrador lo corrige; luego emita un comprobante nuevo.',
+    },
+    duplicate_number: {
+      cause: 'Este consecutivo ya se había usado.',
+      remedy:
+        'Emita un comprobante nuevo. Si se repite, el administrador debe subir el número de la primera terminal.',
+    },
+    issuer_activity: {
+      cause: 'Hacienda no reconoce el código de actividad de la empresa.',
+      remedy: 'El administrador lo corrige; luego emita un comprobante nuevo.',
+    },
+    issuer_registration: {
+      cause: 'Los datos de la empresa no coinciden con su inscripción en Hacienda.',
+      remedy: 'El administrador los corrige; luego emita un comprobante nuevo.',
+    },
+    credentials_owner: {
+      cause: 'La llave o el usuario del API son de otro contribuyente.',
+      remedy: 'El administrador los cambia; luego emita un comprobante nuevo.',
+    },
+    issue_date: {
+      cause: 'Hacienda no aceptó la fecha.',
+      remedy: 'Revise la hora de este teléfono y emita un comprobante nuevo.',
+    },
+    other: {
+      cause: 'Hacienda rechazó este comprobante.',
+      remedy: 'Corrija lo que indica su mensaje y emita uno nuevo.',
+    },
   },
   receipt: {
     consecutivo: 'Consecutivo',
@@ -104,8 +131,8 @@ export const eBilling = {
     fiscal_document_not_needed: 'Este documento ya no necesita un comprobante nuevo.',
   },
   alerts: {
-    rejected_one: '{{count}} comprobante rechazado por Hacienda',
-    rejected_other: '{{count}} comprobantes rechazados por Hacienda',
+    rejected_one: '{{count}} comprobante rechazado',
+    rejected_other: '{{count}} comprobantes rechazados',
     overdue_one: '{{count}} comprobante con más de un día sin enviar',
     overdue_other: '{{count}} comprobantes con más de un día sin enviar',
     overdueMessage: 'Hacienda da dos días hábiles.',
