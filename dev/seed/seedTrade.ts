@@ -4,7 +4,7 @@ import { createCreditOverride } from '@carreta/mobile/services/entities/creditOv
 import { savePreorder } from '@carreta/mobile/services/entities/preorderService';
 import { approveSettlement } from '@carreta/mobile/services/entities/settlementService';
 import type { DemoCompany, DemoRoute } from './demoCompany';
-import { getItemAt } from '@carreta/domain/rules/random';
+import { getItemAt } from '@carreta/domain/rules/collections';
 import { enableDemoEBilling } from './seedEBilling';
 import { seedRouteRun, seedSettlement } from './seedRouteRun';
 import { loadTruck, restockWarehouse } from './seedStock';

@@ -33,3 +33,12 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
   }
   return chunks;
 }
+
+/** Wraps around at the end of the list. */
+export function getItemAt<Item>(items: readonly Item[], index: number): Item {
+  const item = items[index % items.length];
+  if (item === undefined) {
+    throw new RangeError('items must not be empty');
+  }
+  return item;
+}

@@ -1,3 +1,5 @@
+import { getItemAt } from './collections';
+
 export interface Random {
   /** From 0 up to but excluding 1. */
   getFraction(): number;
@@ -9,15 +11,6 @@ export interface Random {
 
 const MODULUS = 2_147_483_647;
 const MULTIPLIER = 48_271;
-
-/** Wraps around at the end of the list. */
-export function getItemAt<Item>(items: readonly Item[], index: number): Item {
-  const item = items[index % items.length];
-  if (item === undefined) {
-    throw new RangeError('items must not be empty');
-  }
-  return item;
-}
 
 /** The Park–Miller generator: the same positive seed gives the same sequence. */
 export function createRandom(seed: number): Random {

@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StopListEditor } from './StopListEditor';
+import { StopOrderControl } from './StopOrderControl';
 import { WeekdayPicker } from './WeekdayPicker';
 import { Button } from '../../components/buttons/Button';
 import { DiscardGuard } from '../../components/dialogs/DiscardGuard';
@@ -73,6 +74,10 @@ function RouteForm({ route, addedCustomers }: RouteFormProps): ReactElement {
     showSuccess(t('routes.form.saved'));
   }
 
+  function setCustomers(value: StopCustomer[]): void {
+    setValue('customers', value, { shouldDirty: true });
+  }
+
   function openCustomerPicker(): void {
     navigation.navigate('RouteCustomerPicker', {
       existingCustomerIds: customers.map((customer) => customer.id),
@@ -109,6 +114,7 @@ function RouteForm({ route, addedCustomers }: RouteFormProps): ReactElement {
         title={t('routes.stopCount', { count: customers.length })}
         action={{ label: t('routes.form.addCustomers'), icon: 'plus', onPress: openCustomerPicker }}
       />
+      {customers.length > 3 && <StopOrderControl customers={customers} onChange={setCustomers} />}
     </>
   );
   return (
@@ -116,11 +122,7 @@ function RouteForm({ route, addedCustomers }: RouteFormProps): ReactElement {
       title={original ? t('routes.form.editTitle') : t('routes.form.newTitle')}
       footer={<Button label={t('routes.form.submit')} onPress={submitForm} />}
     >
-      <StopListEditor
-        customers={customers}
-        header={header}
-        onChange={(value) => setValue('customers', value, { shouldDirty: true })}
-      />
+      <StopListEditor customers={customers} header={header} onChange={setCustomers} />
       <DiscardGuard hasUnsavedInput={formState.isDirty} isSavingRef={isSavingRef} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import {
   getRouteWithStops,
   listRoutes,
+  orderStops,
   type RouteListItem,
   type RouteWithStops,
 } from '../../services/entities/routeQueries';
@@ -30,4 +31,8 @@ export function useCreateRoute(): SessionAction<typeof createRoute> {
 
 export function useUpdateRoute(): SessionAction<typeof updateRoute> {
   return useSessionAction(updateRoute);
+}
+
+export function useOrderStops(): SessionAction<typeof orderStops> {
+  return useSessionAction(orderStops);
 }

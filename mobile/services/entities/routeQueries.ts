@@ -1,7 +1,8 @@
 import type { Reader } from '@carreta/domain/database/store';
 import type { Customer } from '@carreta/domain/models/customer';
 import type { Route } from '@carreta/domain/models/route';
-import { indexById } from '@carreta/domain/rules/collections';
+import { getRequiredValue, indexById } from '@carreta/domain/rules/collections';
+import { orderStopsByPins, type OrderedStops } from '@carreta/domain/rules/orderStopsByPins';
 import { addAssignmentNames, getAssignmentNames, type AssignmentNames } from './assignmentNames';
 import type { Session } from '../session/session';
 
@@ -66,4 +67,12 @@ export async function getRouteWithStops({ reader }: Session, routeId: string): P
     ...(await getAssignmentNames(reader, route)),
     customers: await listRouteCustomers(reader, routeId),
   };
+}
+
+export async function orderStops(
+  { reader }: Session,
+  customerIds: readonly string[],
+): Promise<OrderedStops<Customer> | null> {
+  const customers = await reader.getRows('customers', customerIds);
+  return orderStopsByPins(customerIds.map((id) => getRequiredValue(customers, id)));
 }

@@ -1,0 +1,22 @@
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+import { createSuggestionScenario } from '../support/suggestionScenario';
+
+test('the suggested load and stop order', async ({ phone, server }) => {
+  const { t } = phone;
+  await phone.signIn((await createSuggestionScenario(server)).admin.email);
+  await phone.openTab('Inventory');
+  await phone.pressButton(t('stock.actions.load'));
+  await captureScreen(phone, 'load-suggestion');
+  await phone.pressRow(t('suggestions.load.apply', { date: '' }));
+  await phone.pressButton(t('suggestions.load.pickList'));
+  await captureScreen(phone, 'load-pick-list');
+
+  await phone.launchApp();
+  await phone.openMenuEntry('RouteList');
+  await phone.pressRow('Heredia Centro');
+  await phone.pressButton(t('common.edit'));
+  await phone.pressButton(t('suggestions.stopOrder.action'));
+  await expect(phone.getButton(t('suggestions.stopOrder.undo'))).toBeVisible();
+  await captureScreen(phone, 'route-form-ordered');
+});
