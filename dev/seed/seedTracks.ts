@@ -8,28 +8,33 @@ import { listRunStops, type Stop } from '@carreta/mobile/services/entities/stopQ
 import type { DemoCompany } from './demoCompany';
 
 const TRACKED_DAY_COUNT = 7;
-const WAREHOUSE = { latitude: 10, longitude: -84.125 };
+/** The road that every truck takes from the depot. */
+const DEPARTURE_WAYPOINTS = [
+  { latitude: 9.964, longitude: -84.172 },
+  { latitude: 9.98, longitude: -84.164 },
+  { latitude: 10.012, longitude: -84.148 },
+];
 
-/** Drives from the warehouse to each visit in two straight legs, as on a street grid. */
+/** Reaches each waypoint in two straight legs, as on a street grid. */
+function addCorners(waypoints: readonly Coordinates[]): Coordinates[] {
+  return waypoints.flatMap(({ latitude, longitude }, index) => [
+    { latitude: waypoints[index - 1]?.latitude ?? latitude, longitude },
+    { latitude, longitude },
+  ]);
+}
+
+/** Spreads the points evenly from the run's start to its latest visit. */
 function buildTrack(run: RouteRun, stops: readonly Stop[]): TrackPoint[] {
-  const buildPoint = ({ latitude, longitude }: Coordinates, timeMs: number): TrackPoint => ({
-    latitude,
-    longitude,
+  const visitedStops = stops.filter(hasCoordinates).filter((stop) => stop.status !== 'pending');
+  const path = addCorners([...DEPARTURE_WAYPOINTS, ...visitedStops]);
+  const startTimeMs = Date.parse(run.startedAt);
+  const endTimeMs = Math.max(...stops.map((stop) => Date.parse(stop.occurredAt ?? run.startedAt)));
+  const stepMs = (endTimeMs - startTimeMs) / (path.length - 1);
+  return path.map((coordinates, index) => ({
+    ...coordinates,
     accuracyMeters: 8,
-    recordedAt: new Date(timeMs).toISOString(),
-  });
-  let previous = buildPoint(WAREHOUSE, Date.parse(run.startedAt));
-  const points = [previous];
-  for (const stop of stops) {
-    if (stop.occurredAt !== null && hasCoordinates(stop)) {
-      const arrivalTimeMs = Date.parse(stop.occurredAt);
-      const corner = { latitude: previous.latitude, longitude: stop.longitude };
-      points.push(buildPoint(corner, (Date.parse(previous.recordedAt) + arrivalTimeMs) / 2));
-      previous = buildPoint(stop, arrivalTimeMs);
-      points.push(previous);
-    }
-  }
-  return points;
+    recordedAt: new Date(startTimeMs + index * stepMs).toISOString(),
+  }));
 }
 
 /** Uploads a track for each run of the last week. The runs must be synced. */

@@ -64,6 +64,7 @@ test('a company without positions', async ({ phone, server }) => {
   await captureScreen(phone, 'map-customers-empty');
   await phone.goBack();
   await phone.openTab('Trucks');
+  await expect(phone.getText(phone.t('tracking.trucks.noPositionsToday'))).toBeVisible();
   await captureScreen(phone, 'map-trucks-empty');
 
   const routeRunId = await startScenarioRun(scenario);

@@ -34,3 +34,12 @@ test('separates pins 110 m apart at street level', () => {
 
   expect(clusterPins(pins, buildRegion(0.003))).toHaveLength(2);
 });
+
+test('merges close pins on both sides of a cell border', () => {
+  const pins = [
+    { latitude: 9.9999, longitude: -84.1 },
+    { latitude: 10.0001, longitude: -84.1 },
+  ];
+
+  expect(clusterPins(pins, buildRegion(0.1))).toHaveLength(1);
+});

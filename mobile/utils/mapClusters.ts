@@ -3,15 +3,43 @@ import { groupBy, sumBy } from '@carreta/domain/rules/collections';
 import type { MapRegion } from './mapRegions';
 
 const MAX_CELLS_PER_SIDE = 9;
+/** Clusters nearer than this fraction of a cell would cover each other. */
+const MIN_SEPARATION_CELLS = 0.7;
 
 export interface Cluster<Pin> extends Coordinates {
   id: string;
   pins: Pin[];
 }
 
+function buildCluster<Pin extends Coordinates>(id: string, pins: Pin[]): Cluster<Pin> {
+  return {
+    id,
+    pins,
+    latitude: sumBy(pins, (pin) => pin.latitude) / pins.length,
+    longitude: sumBy(pins, (pin) => pin.longitude) / pins.length,
+  };
+}
+
+/** The larger cluster keeps its position, so that a merge causes no new overlap. */
+function mergeNearbyClusters<Pin>(clusters: readonly Cluster<Pin>[], minDegrees: number): Cluster<Pin>[] {
+  const mergedClusters: Cluster<Pin>[] = [];
+  for (const cluster of [...clusters].sort((first, second) => second.pins.length - first.pins.length)) {
+    const neighbor = mergedClusters.find(
+      ({ latitude, longitude }) =>
+        Math.hypot(latitude - cluster.latitude, longitude - cluster.longitude) < minDegrees,
+    );
+    if (neighbor) {
+      neighbor.pins = neighbor.pins.concat(cluster.pins);
+    } else {
+      mergedClusters.push({ ...cluster });
+    }
+  }
+  return mergedClusters;
+}
+
 /**
  * Groups the pins by the grid cells that the region touches, which are 100 at most. Cell sizes are powers
- * of two and the grid is fixed to the globe, so panning never regroups the pins.
+ * of two and the grid is fixed to the globe, so a pin stays in its cell while the map pans.
  */
 export function clusterPins<Pin extends Coordinates>(
   pins: readonly Pin[],
@@ -32,10 +60,6 @@ export function clusterPins<Pin extends Coordinates>(
     visiblePins,
     (pin) => `${getCellIndex(pin.latitude)}:${getCellIndex(pin.longitude)}`,
   );
-  return [...pinsByCell].map(([id, cellPins]) => ({
-    id,
-    pins: cellPins,
-    latitude: sumBy(cellPins, (pin) => pin.latitude) / cellPins.length,
-    longitude: sumBy(cellPins, (pin) => pin.longitude) / cellPins.length,
-  }));
+  const clusters = [...pinsByCell].map(([id, cellPins]) => buildCluster(id, cellPins));
+  return mergeNearbyClusters(clusters, cellDegrees * MIN_SEPARATION_CELLS);
 }

@@ -47,7 +47,7 @@ export function createFakeLocation(
       getAccess,
       async requestAccess(mode) {
         const access = await getAccess();
-        if (access === 'requestable' || access === 'foreground') {
+        if (access === 'requestable' || (access === 'foreground' && answer === 'background')) {
           changedAccess = answer === 'background' ? mode : answer;
           await storage.setItem(GRANTED_MODE_KEY, changedAccess);
         }

@@ -8,6 +8,7 @@ import { Banner } from '../../components/cards/Banner';
 import { QueryScreen } from '../../components/layout/QueryView';
 import { ListRow } from '../../components/lists/ListRow';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useFormatters } from '../../hooks/core/useFormatters';
 import { useMapCamera } from '../../hooks/maps/useMapCamera';
 import { useCustomerMarkers, useCustomerPins, useOpenDirections } from '../../hooks/maps/useMaps';
 import type { MapMarker } from '../../services/device/mapService';
@@ -37,6 +38,7 @@ function SelectionActions({ pin, onOpen }: { pin: CustomerPin; onOpen(): void })
 
 function CustomerMap({ pins, unpinnedCount }: CustomerPins): ReactElement {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const navigation = useAppNavigation();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const camera = useMapCamera(useMemo(() => fitRegionBelowControls(pins), [pins]));
@@ -71,8 +73,8 @@ function CustomerMap({ pins, unpinnedCount }: CustomerPins): ReactElement {
 
   const emptyKind = pins.length === 0 ? 'noPins' : 'noneInView';
   const counts = [
-    t('tracking.customerMap.inView', { total: visiblePins.length }),
-    unpinnedCount > 0 && t('tracking.unpinned', { total: unpinnedCount }),
+    t('tracking.customerMap.inView', { total: formatNumber(visiblePins.length) }),
+    unpinnedCount > 0 && t('tracking.unpinned', { total: formatNumber(unpinnedCount) }),
   ];
   return (
     <MapScreen

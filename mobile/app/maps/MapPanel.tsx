@@ -82,7 +82,7 @@ export function MapPanel<Item extends { id: string }>(
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: SCREEN_MARGIN },
+  heading: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.xs },
   titles: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   header: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.xs },
 });

@@ -16,7 +16,7 @@ import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import type { MapCamera } from '../../hooks/maps/useMapCamera';
 import type { MapMarker, MapTrack } from '../../services/device/mapService';
 import { useColors } from '../../styles/theme';
-import { SCREEN_MARGIN, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 
 interface MapScreenProps<Item> extends MapPanelProps<Item> {
   camera: MapCamera;
@@ -113,11 +113,11 @@ const styles = StyleSheet.create({
   map: { position: 'absolute', top: 0, left: 0, right: 0, bottom: COLLAPSED_PANEL_HEIGHT },
   controls: {
     position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
+    left: spacing.md,
+    right: spacing.md,
     rowGap: 0,
     pointerEvents: 'box-none',
   },
   syncBadge: { marginLeft: 'auto' },
-  resetButton: { position: 'absolute', right: SCREEN_MARGIN, bottom: spacing.xxl },
+  resetButton: { position: 'absolute', right: spacing.md, bottom: spacing.xxl },
 });

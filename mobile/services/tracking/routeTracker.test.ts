@@ -8,6 +8,7 @@ import { buildWaypoints } from '@carreta/dev/testing/tracking';
 import { assert, expect, onTestFinished, vi } from 'vitest';
 import { saveTrackingConsent } from './trackingConsent';
 import { fetchTracks } from './trackQueries';
+import { deleteLocalData } from '../session/session';
 import { createSessionManager, type KeyValueStorage } from '../session/sessionManager';
 import { countCommands } from '../sync/outbox';
 
@@ -210,4 +211,16 @@ test('retries location updates that the OS refused to start', async ({ server })
   await phone.startRun();
 
   await expect.poll(phone.getLocationMode).toBe('background');
+});
+
+test("deletes the points with the user's local data", async ({ server }) => {
+  const phone = await createSellerPhone(server);
+  await phone.startRun();
+  await phone.deliverFixes(3);
+  await phone.signOut();
+
+  await deleteLocalData(phone.session);
+
+  const { session } = await phone.launchApp();
+  expect(await session.trackDatabase.selectFrom('trackPoints').selectAll().execute()).toEqual([]);
 });

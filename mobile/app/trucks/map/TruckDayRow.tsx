@@ -61,6 +61,10 @@ export function RunBadge({ run }: { run: RouteRun }): ReactElement {
   );
 }
 
+function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 interface TruckDayRowProps {
   truck: TruckDay;
   date: BusinessDate;
@@ -71,6 +75,7 @@ interface TruckDayRowProps {
 export function TruckDayRow({ truck, date, position, onPress }: TruckDayRowProps): ReactElement {
   const { t } = useTranslation();
   const positionText = usePositionText(position, date);
+  const ageText = position && positionText && preventWrapping(positionText);
   const run = truck.runs.at(-1);
   const progressText =
     truck.stops.length > 0 &&
@@ -78,8 +83,8 @@ export function TruckDayRow({ truck, date, position, onPress }: TruckDayRowProps
   return (
     <ListRow
       leading={<Avatar icon="truck" tone={run ? 'info' : 'neutral'} />}
-      title={`${truck.name} · ${truck.plate}`}
-      subtitle={progressText && position ? `${progressText} · ${positionText}` : progressText || positionText}
+      title={`${truck.name} · ${preventWrapping(truck.plate)}`}
+      subtitle={progressText ? [progressText, ageText].filter(Boolean).join(' · ') : positionText}
       trailing={run && <RunBadge run={run} />}
       hasChevron={!run}
       onPress={onPress}
