@@ -8,6 +8,9 @@ import type { Phone } from '../support/phone';
 import { chooseStartDate, openReport } from '../support/reports';
 import { captureScreen, signInToDemoCompany } from '../support/screenshots';
 
+// Seeding moves the server's clock, which would change the date of a test that runs meanwhile.
+test.describe.configure({ mode: 'default' });
+
 async function captureLoadedScreen(phone: Phone, name: string) {
   await expect(phone.page.getByRole('progressbar', { name: phone.t('common.loading') })).toBeHidden();
   await captureScreen(phone, name);

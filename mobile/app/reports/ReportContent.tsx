@@ -1,9 +1,7 @@
-import type { ReportRow } from '@carreta/domain/reports/report';
 import type { Grouping } from '@carreta/domain/reports/reportRequest';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { DocumentFiguresSheet } from './DocumentFiguresSheet';
 import { GroupingChips } from './GroupingChips';
 import { usePresenterContext } from './presenters/presenter';
 import { REPORT_PRESENTERS } from './presenters/reportPresenters';
@@ -37,8 +35,7 @@ export function ReportContent({
   const { request, rows } = report;
   const presenter = REPORT_PRESENTERS[request.kind];
   const context = usePresenterContext(request);
-  const [remoteRow, setRemoteRow] = useState<ReportRow | null>(null);
-  const getPressHandler = useRowPressHandler(report, subject, setRemoteRow);
+  const getPressHandler = useRowPressHandler(report, subject);
   const summary = presenter.describeSummary(report, context);
   const hasTrend = request.grouping === 'day' && request.startDate !== request.endDate;
 
@@ -77,9 +74,6 @@ export function ReportContent({
           aria-label={t('common.loading')}
           style={StyleSheet.absoluteFill}
         />
-      )}
-      {remoteRow && (
-        <DocumentFiguresSheet request={request} row={remoteRow} onClose={() => setRemoteRow(null)} />
       )}
     </View>
   );

@@ -2,7 +2,6 @@ import { getDayRange, getPresetRange, type DatePreset } from '@carreta/domain/re
 import { isValidReportRange, type DateRange } from '@carreta/domain/reports/reportRequest';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Chip } from '../../components/buttons/Chip';
 import { Banner } from '../../components/cards/Banner';
@@ -59,7 +58,7 @@ function ReportDateSheet({ onClose, ...props }: ReportDateProps & { onClose(): v
 
   return (
     <Sheet title={t('reports.dates.title')} onClose={onClose}>
-      <Row isWrapping style={styles.presets}>
+      <Row isWrapping>
         {presets.map((preset) => (
           <Chip
             key={preset.label}
@@ -108,7 +107,3 @@ export function ReportDateChip(props: ReportDateProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  presets: { rowGap: 0 },
-});

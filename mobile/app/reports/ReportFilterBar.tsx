@@ -1,4 +1,4 @@
-import { NULL_ROW_ID, REPORT_DEFINITIONS, type ReportRequest } from '@carreta/domain/reports/reportRequest';
+import { REPORT_DEFINITIONS, type ReportRequest } from '@carreta/domain/reports/reportRequest';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportDateChip } from './ReportDateChip';
@@ -19,17 +19,11 @@ function DimensionChip({
   onChange,
 }: ReportFilterBarProps & { dimension: ChipDimension }): ReactElement {
   const { t } = useTranslation();
-  const value = request.filters[dimension] ?? null;
-  const options = useFilterOptions(dimension);
-  const nullOptions =
-    value === NULL_ROW_ID && dimension !== 'seller'
-      ? [{ value, label: t(`reports.unnamed.${dimension}`) }]
-      : [];
   return (
     <FilterChip
       label={t(`common.fields.${dimension}`)}
-      options={[...nullOptions, ...options]}
-      value={value}
+      options={useFilterOptions(dimension, request.filters)}
+      value={request.filters[dimension] ?? null}
       onChange={(id) =>
         onChange({ ...request, filters: { ...request.filters, [dimension]: id ?? undefined } })
       }

@@ -6,6 +6,7 @@ import { usePresenterContext, type RowGrid, type RowNote } from './presenters/pr
 import { REPORT_PRESENTERS } from './presenters/reportPresenters';
 import { Touchable } from '../../components/buttons/Touchable';
 import { Avatar, getInitials } from '../../components/cards/Avatar';
+import { SegmentBar } from '../../components/charts/SegmentBar';
 import { Column, Row } from '../../components/layout/Row';
 import { ListRow } from '../../components/lists/ListRow';
 import { AppText } from '../../components/text/AppText';
@@ -63,8 +64,7 @@ export function ReportRowItem({
   const {
     value = formatFigure(row.figures, mainMeasure),
     subtitle,
-    note = getShareNote(),
-    grid,
+    note = getShareNote(), progressPercent, grid,
   } = describeRow(row, context);
   const label = grouping === 'day' ? formatLongDate(row.id) : getRowLabel(t, grouping, row);
   const hasAvatar =
@@ -86,6 +86,7 @@ export function ReportRowItem({
           )
         }
       />
+      {progressPercent !== undefined && (<Column style={styles.progress}><SegmentBar height={6} segments={[{ value: progressPercent, color: 'primary' }, { value: 100 - progressPercent, color: 'outlineVariant' }]} /></Column>)}
       {grid && <FigureGrid {...grid} />}
     </>
   );
@@ -93,6 +94,7 @@ export function ReportRowItem({
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  cell: { minWidth: 78 },
+  grid: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  cell: { minWidth: 78, paddingBottom: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExportButton } from './ExportButton';
+import { joinTexts } from './presenters/presenter';
 import { ReportContent } from './ReportContent';
 import { ReportFilterBar } from './ReportFilterBar';
 import { QueryView } from '../../components/layout/QueryView';
@@ -17,10 +18,12 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const { subject } = route.params;
   const [request, setRequest] = useState(route.params.request);
   const { query, loadMore } = useReport(request);
+  // An active chip may be scrolled out of view, so the header names every filter.
+  const subtitle = joinTexts(subject, useFilterLabel('seller', request.filters), useFilterLabel('route', request.filters), useFilterLabel('truck', request.filters));
   return (
     <Screen
       title={t(`reports.kinds.${request.kind}.title`)}
-      subtitle={subject ?? (isAdmin ? null : t('reports.ownFigures'))}
+      subtitle={subtitle || (isAdmin ? null : t('reports.ownFigures'))}
       actions={query.isSuccess && query.data.rows.length > 0 && <ExportButton request={request} />}
     >
       <ReportFilterBar request={request} onChange={setRequest} />

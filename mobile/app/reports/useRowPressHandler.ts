@@ -3,39 +3,37 @@ import type { ReportDocument, ReportRow } from '@carreta/domain/reports/report';
 import { REPORT_DEFINITIONS, type Dimension } from '@carreta/domain/reports/reportRequest';
 import { useTranslation } from 'react-i18next';
 import { joinTexts } from './presenters/presenter';
+import { useFeedback } from '../../context/FeedbackContext';
 import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import type { PressHandler } from '../../hooks/core/usePressHandler';
 import { isChipDimension } from '../../hooks/reports/useFilterOptions';
-import { useIsDocumentOnPhone } from '../../hooks/reports/useReports';
+import { useIsCustomerOnPhone } from '../../hooks/reports/useReports';
 import { useOpenDocument } from '../../hooks/reviews/useOpenDocument';
 import type { LoadedReport } from '../../services/reports/reportService';
 import { getRowLabel } from '../../utils/reportLabels';
 
-/**
- * A group opens its documents or products, and a document its own screen. onRemoteDocument receives a
- * document that only the server holds. A row with nothing to open has no handler.
- */
+/** A group opens its documents or products, and a document its own screen. A row with nothing to open has no handler. */
 export function useRowPressHandler(
   { request, source }: LoadedReport,
   subject: string | undefined,
-  onRemoteDocument: (row: ReportRow) => void,
 ): (row: ReportRow) => PressHandler | undefined {
   const { t } = useTranslation();
   const { isAdmin } = useProfile();
+  const { showError } = useFeedback();
   const navigation = useAppNavigation();
   const openDocument = useOpenDocument();
-  const isDocumentOnPhone = useIsDocumentOnPhone();
+  const isCustomerOnPhone = useIsCustomerOnPhone();
   const { kind, grouping, filters, startDate, endDate } = request;
   const detailGrouping = REPORT_DEFINITIONS[kind].groupings.includes('document') ? 'document' : 'product';
 
-  async function openTarget(row: ReportRow, document: ReportDocument): Promise<void> {
-    if (!(await isDocumentOnPhone(document))) {
-      onRemoteDocument(row);
-    } else if (document.type === 'visit') {
-      navigation.push('CustomerDetail', { customerId: document.targetId });
+  async function openTarget({ type, targetId }: ReportDocument): Promise<void> {
+    if (type !== 'visit') {
+      openDocument(type, targetId);
+    } else if (await isCustomerOnPhone(targetId)) {
+      navigation.push('CustomerDetail', { customerId: targetId });
     } else {
-      openDocument(document.type, document.targetId);
+      showError(t('reports.customerReassigned'));
     }
   }
 
@@ -64,7 +62,7 @@ export function useRowPressHandler(
   return (row) => {
     const { id, document } = row;
     if (grouping === 'document') {
-      return document && (() => openTarget(row, document));
+      return document && (() => openTarget(document));
     }
     if (grouping === 'day') {
       return () =>

@@ -6,7 +6,7 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
 import { buildReportCsv } from '../../services/reports/reportCsv';
-import { isDocumentOnPhone, loadReport, type LoadedReport } from '../../services/reports/reportService';
+import { isCustomerOnPhone, loadReport, type LoadedReport } from '../../services/reports/reportService';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
 
@@ -44,6 +44,6 @@ export function useExportReport(): (request: ReportRequest) => Promise<void> {
   };
 }
 
-export function useIsDocumentOnPhone(): SessionAction<typeof isDocumentOnPhone> {
-  return useSessionAction(isDocumentOnPhone);
+export function useIsCustomerOnPhone(): SessionAction<typeof isCustomerOnPhone> {
+  return useSessionAction(isCustomerOnPhone);
 }

@@ -8,21 +8,21 @@ export const reports = {
   kinds: {
     sales: {
       title: 'Sales',
-      description: 'By day, product and customer, with tax',
+      description: 'By day, product and customer',
       fileName: 'sales',
       emptyTitle: 'No sales',
       emptyMessage: 'Try other dates or another filter.',
     },
     visits: {
       title: 'Visit effectiveness',
-      description: 'Stops that bought, and why others did not',
+      description: 'Who bought, and why not',
       fileName: 'visits',
       emptyTitle: 'No visits',
       emptyMessage: 'Stops count here once their route is started. Try other dates.',
     },
     returns: {
       title: 'Returns',
-      description: 'What came back, resaleable or damaged',
+      description: 'Resaleable and damaged goods',
       fileName: 'returns',
       emptyTitle: 'No returns',
       emptyMessage: 'Try other dates or another filter.',
@@ -43,7 +43,7 @@ export const reports = {
     },
     margin: {
       title: 'Cost and margin',
-      description: 'What each product, route and truck earns',
+      description: 'What products and routes earn',
       fileName: 'cost-and-margin',
       emptyTitle: 'No sales or expenses',
       emptyMessage: 'Try other dates or another filter.',
@@ -229,6 +229,7 @@ export const reports = {
   allLocations: 'Warehouses and trucks together',
   atOrBelowMinimum: 'At or below their minimum',
   chartHint: 'Tap the chart to see a day',
+  customerReassigned: 'This customer is no longer assigned to you.',
   damaged: '{{quantity}} damaged',
   fraction: '{{part}} of {{total}}',
   margin: '{{percent}} margin',
@@ -245,10 +246,6 @@ export const reports = {
     title: 'This report needs signal',
     message:
       'Part of it is only on the server, so the total on this phone would be incomplete. Connect, or choose more recent dates.',
-  },
-  remoteDocument: {
-    title: 'Summary only',
-    message: 'This phone keeps the full details of recent and open documents, and of your current customers.',
   },
   csv: {
     format: 'CSV',

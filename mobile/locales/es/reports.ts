@@ -8,28 +8,28 @@ export const reports = {
   kinds: {
     sales: {
       title: 'Ventas',
-      description: 'Por día, producto y cliente, con impuestos',
+      description: 'Por día, producto y cliente',
       fileName: 'ventas',
       emptyTitle: 'No hay ventas',
       emptyMessage: 'Pruebe con otras fechas u otro filtro.',
     },
     visits: {
       title: 'Efectividad de visitas',
-      description: 'Quiénes compraron y por qué otros no',
+      description: 'Quién compró y por qué no',
       fileName: 'visitas',
       emptyTitle: 'No hay visitas',
       emptyMessage: 'Las paradas cuentan aquí al iniciar su ruta. Pruebe con otras fechas.',
     },
     returns: {
       title: 'Devoluciones',
-      description: 'Lo devuelto, en buen estado o dañado',
+      description: 'En buen estado y con daño',
       fileName: 'devoluciones',
       emptyTitle: 'No hay devoluciones',
       emptyMessage: 'Pruebe con otras fechas u otro filtro.',
     },
     collections: {
       title: 'Cobros',
-      description: 'Dinero recibido, por medio de pago',
+      description: 'Lo recibido, por medio de pago',
       fileName: 'cobros',
       emptyTitle: 'No hay cobros',
       emptyMessage: 'Pruebe con otras fechas u otro filtro.',
@@ -43,21 +43,21 @@ export const reports = {
     },
     margin: {
       title: 'Costo y margen',
-      description: 'Lo que deja cada producto, ruta y camión',
+      description: 'Lo que deja cada producto y ruta',
       fileName: 'costo-y-margen',
       emptyTitle: 'No hay ventas ni gastos',
       emptyMessage: 'Pruebe con otras fechas u otro filtro.',
     },
     expenses: {
       title: 'Gastos',
-      description: 'Combustible, peajes y mantenimiento',
+      description: 'Combustible, peajes y taller',
       fileName: 'gastos',
       emptyTitle: 'No hay gastos',
       emptyMessage: 'Pruebe con otras fechas u otro filtro.',
     },
     reconciliation: {
       title: 'Carga contra ventas',
-      description: 'La mercadería del camión y su conteo',
+      description: 'Cada camión contra su conteo',
       fileName: 'carga-contra-ventas',
       emptyTitle: 'No hay carga en camiones',
       emptyMessage: 'Un camión aparece aquí al cargarlo. Pruebe con otras fechas u otro filtro.',
@@ -229,6 +229,7 @@ export const reports = {
   allLocations: 'Entre bodegas y camiones',
   atOrBelowMinimum: 'En su mínimo o por debajo',
   chartHint: 'Toque el gráfico para ver un día',
+  customerReassigned: 'Este cliente ya no está a su cargo.',
   damaged: '{{quantity}} con daño',
   fraction: '{{part}} de {{total}}',
   margin: '{{percent}} de margen',
@@ -245,11 +246,6 @@ export const reports = {
     title: 'Este reporte necesita señal',
     message:
       'Una parte está solo en el servidor y el total de este teléfono quedaría incompleto. Conéctese o elija fechas más recientes.',
-  },
-  remoteDocument: {
-    title: 'Solo el resumen',
-    message:
-      'Este teléfono guarda el detalle de los documentos recientes o abiertos y de sus clientes actuales.',
   },
   csv: {
     format: 'CSV',

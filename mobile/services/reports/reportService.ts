@@ -1,19 +1,11 @@
 import { runReportEndpoint } from '@carreta/domain/api/reports';
-import type { SyncedTableName } from '@carreta/domain/database/tables';
-import type { Report, ReportDocument } from '@carreta/domain/reports/report';
+import type { Report } from '@carreta/domain/reports/report';
 import type { ReportRequest } from '@carreta/domain/reports/reportRequest';
 import { authorizeReportRequest, hasCompleteData, runReport } from '@carreta/domain/reports/runReport';
 import { getSyncState } from '../database/syncState';
 import type { NamedRow } from '../entities/namedRows';
 import type { Session } from '../session/session';
 
-const TARGET_TABLES: Record<ReportDocument['type'], SyncedTableName> = {
-  invoice: 'orders',
-  creditNote: 'creditNotes',
-  payment: 'payments',
-  expense: 'expenses',
-  visit: 'customers',
-};
 
 export interface LoadedReport extends Report {
   request: ReportRequest;
@@ -36,11 +28,8 @@ export async function loadReport(
   return { ...(await api.sendRequest(runReportEndpoint, authorizedRequest)), request, source: 'server' };
 }
 
-export async function isDocumentOnPhone(
-  { reader }: Session,
-  { type, targetId }: ReportDocument,
-): Promise<boolean> {
-  return (await reader.findRow(TARGET_TABLES[type], targetId)) !== null;
+export async function isCustomerOnPhone({ reader }: Session, customerId: string): Promise<boolean> {
+  return (await reader.findRow('customers', customerId)) !== null;
 }
 
 /** Includes archived and deactivated rows, because their documents stay in reports. */

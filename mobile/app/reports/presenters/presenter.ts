@@ -56,6 +56,8 @@ interface RowDescription {
   value?: string | null;
   /** By default an amount's share of the total. Null shows none. */
   note?: RowNote | null;
+  /** Drawn as a bar below the row. */
+  progressPercent?: number;
   grid?: RowGrid;
 }
 

@@ -140,6 +140,7 @@ export const reconciliationPresenter: ReportPresenter = {
           t('reports.soldShare', { percent: formatPercent(figures.soldPercent) }),
       ),
       note: getCountNote(figures, context),
+      progressPercent: figures.soldPercent,
       grid: { columnCount: 4, cells: [...buildEquationLines(figures, context), ...countCells] },
     };
   },
