@@ -32,6 +32,8 @@ async function addCustomer(phone: Phone) {
   await phone.fillField('Credit limit', '50000');
   await phone.fillField('Credit days', '8');
   await phone.pressButton('Save customer');
+  await expect(phone.getButton('New invoice')).toBeVisible();
+  await phone.goBack();
 }
 
 async function stockWarehouse(phone: Phone) {

@@ -42,24 +42,34 @@ export function getDocumentColumns<Table extends SalesTable>(table: Table): Docu
   };
 }
 
-export const INVOICE_LINE_COLUMNS = {
-  groupings: {
-    ...getHeaderGroupings('orders'),
-    customer: 'orders.customerId',
-    product: 'orderLines.productId',
-  },
+export const INVOICE_COLUMNS = {
+  groupings: { ...getHeaderGroupings('orders'), customer: 'orders.customerId' },
   documentType: 'invoice',
   document: getDocumentColumns('orders'),
 } as const;
 
-export const CREDIT_NOTE_LINE_COLUMNS = {
+export const INVOICE_LINE_COLUMNS = {
+  ...INVOICE_COLUMNS,
   groupings: {
-    ...getHeaderGroupings('creditNotes'),
-    customer: 'creditNotes.customerId',
-    product: 'creditNoteLines.productId',
+    ...INVOICE_COLUMNS.groupings,
+    product: 'orderLines.productId',
+    taxRate: 'orderLines.taxPercent',
   },
+} as const;
+
+export const CREDIT_NOTE_COLUMNS = {
+  groupings: { ...getHeaderGroupings('creditNotes'), customer: 'creditNotes.customerId' },
   documentType: 'creditNote',
   document: getDocumentColumns('creditNotes'),
+} as const;
+
+export const CREDIT_NOTE_LINE_COLUMNS = {
+  ...CREDIT_NOTE_COLUMNS,
+  groupings: {
+    ...CREDIT_NOTE_COLUMNS.groupings,
+    product: 'creditNoteLines.productId',
+    taxRate: 'creditNoteLines.taxPercent',
+  },
 } as const;
 
 /** The orders that are sales: no pre-order, opening balance or voided invoice. */
@@ -90,16 +100,17 @@ export function selectCreditNoteLines(
   );
 }
 
-/**
- * Counts each document at its first line, so that the counts of groups of lines add up. A product filter
- * may drop that line, but it also leaves each document in a single group.
- */
+export function hasLineFilter({ product, taxRate }: ReportFilters): boolean {
+  return product !== undefined || taxRate !== undefined;
+}
+
+/** Counts each document at its first line, so that groups of lines add up, unless a filter may drop that line. */
 export function buildDocumentCount(
   table: 'orders' | 'creditNotes',
   lineTable: 'orderLines' | 'creditNoteLines',
   filters: ReportFilters,
 ): RawBuilder<number> {
-  return filters.product === undefined
-    ? buildCount(buildEquality(`${lineTable}.position`, 0))
-    : sql`count(distinct ${sql.ref(`${table}.id`)})`;
+  return hasLineFilter(filters)
+    ? sql`count(distinct ${sql.ref(`${table}.id`)})`
+    : buildCount(buildEquality(`${lineTable}.position`, 0));
 }

@@ -87,8 +87,8 @@ export function createFactSource<Tables, Table extends keyof Tables>(
   query: SelectQueryBuilder<Tables, Table, object>,
   columns: FactColumns<NoInfer<StringReference<Tables, Table>>>,
 ): FactSource {
-  const { groupings, breakdown, documentType } = columns;
   const measures = MEASURES.filter((measure) => columns.measures[measure] !== undefined);
+  const { groupings, breakdown, documentType } = columns;
   const aggregates = measures.map((measure) => sql`${columns.measures[measure]}`.as(measure));
 
   function selectSums(
@@ -98,15 +98,15 @@ export function createFactSource<Tables, Table extends keyof Tables>(
     return query
       .where(sql<SqlBool>`${sql.ref(groupings.day)} between ${startDate} and ${endDate}`)
       .where(buildFilterCondition(groupings, filters))
-      .groupBy(sql.ref('rowId'))
       .select([buildColumn(grouping === null ? undefined : groupings[grouping]).as('rowId'), ...aggregates]);
   }
 
   return {
     measures,
     sumFacts(request, grouping) {
-      const sums = selectSums(request, grouping);
-      return (breakdown ? sums.groupBy(sql.ref('breakdownId')) : sums)
+      const keys = breakdown ? ['rowId', 'breakdownId'] : ['rowId'];
+      return selectSums(request, grouping)
+        .groupBy(keys.map((key) => sql.ref(key)))
         .select(buildColumn(breakdown).as('breakdownId'))
         .$castTo<FactSum>()
         .execute();
@@ -115,6 +115,8 @@ export function createFactSource<Tables, Table extends keyof Tables>(
       const header = Object.entries({ ...columns.document, businessDate: groupings.day });
       const sums = await selectSums(request, 'document')
         .select(header.map(([alias, column]) => sql`max(${buildColumn(column)})`.as(alias)))
+        // Grouped by id alone, SQLite would scan the primary key instead of the range of dates.
+        .groupBy([sql.ref(groupings.day), sql.ref('rowId')])
         .orderBy(sql.ref('occurredAt'), 'desc')
         .orderBy(sql.ref('reference'), 'desc')
         .limit(limit)

@@ -1,15 +1,25 @@
-import type { DocumentRow, FactSource } from './factSource';
+import type { DocumentRow, FactSource, FactSum } from './factSource';
 import { sumFigures, type Figures, type Measure } from './figures';
 import type { Report, ReportRow } from './report';
-import type { ReportRequest } from './reportRequest';
+import type { Grouping, ReportRequest } from './reportRequest';
 import { addRowNames, compareText, sortRows, sumIntoRows } from './reportRows';
 import type { Reader } from '../database/store';
 
 interface PeriodReportDefinition {
   sources: FactSource[];
+  /** Several rows may count the same document, so the totals need their own query. */
+  hasOverlappingRows?: boolean;
   /** Returns the figures that follow from the summed ones. */
   deriveFigures?(sums: Figures): Figures;
   sortMeasure: Measure;
+}
+
+async function sumSources(
+  sources: FactSource[],
+  request: ReportRequest,
+  grouping: Grouping | null,
+): Promise<FactSum[]> {
+  return (await Promise.all(sources.map((source) => source.sumFacts(request, grouping)))).flat();
 }
 
 /** Reads one document beyond documentLimit, which tells whether there are more. */
@@ -30,22 +40,20 @@ async function listDocumentRows(sources: FactSource[], request: ReportRequest): 
 export async function buildPeriodReport(
   reader: Reader,
   request: ReportRequest,
-  { sources, deriveFigures, sortMeasure }: PeriodReportDefinition,
+  { sources, hasOverlappingRows, deriveFigures, sortMeasure }: PeriodReportDefinition,
 ): Promise<Report> {
   const { grouping, documentLimit } = request;
   const measures = [...new Set(sources.flatMap((source) => source.measures))];
   const completeFigures = (figures: Figures): Figures => ({ ...figures, ...deriveFigures?.(figures) });
   const completeRow = (row: ReportRow): ReportRow => ({ ...row, figures: completeFigures(row.figures) });
 
-  const sumGrouping = grouping === 'document' ? null : grouping;
-  const sums = (await Promise.all(sources.map((source) => source.sumFacts(request, sumGrouping)))).flat();
-  const breakdownSums = sums.filter((sum) => sum.breakdownId !== null);
+  const sums = await sumSources(sources, request, grouping === 'document' ? null : grouping);
+  const totalSums = hasOverlappingRows ? await sumSources(sources, request, null) : sums;
+  const breakdownSums = totalSums.filter((sum) => sum.breakdownId !== null);
+  const breakdown = sumIntoRows(breakdownSums, (sum) => sum.breakdownId, measures);
   const summary = {
-    totals: completeFigures(sumFigures(sums, measures)),
-    breakdown: sortRows(
-      sumIntoRows(breakdownSums, (sum) => sum.breakdownId, measures).map(completeRow),
-      sortMeasure,
-    ),
+    totals: completeFigures(sumFigures(totalSums, measures)),
+    breakdown: sortRows(breakdown.map(completeRow), sortMeasure),
   };
 
   if (grouping === 'document') {

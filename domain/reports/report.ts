@@ -26,7 +26,7 @@ export type ReportRow = z.infer<typeof reportRowSchema>;
 
 export const reportSchema = z.object({
   totals: figuresSchema,
-  /** The totals split by the report's own key: tax rate, payment method, category, location type or reason. */
+  /** The totals split by the report's own key: payment method, category, location type or reason. */
   breakdown: z.array(reportRowSchema),
   rows: z.array(reportRowSchema),
   /** More documents match than the request's documentLimit. */

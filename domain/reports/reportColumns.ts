@@ -12,7 +12,7 @@ const AGEING_MEASURES = [
 interface ReportColumns {
   /** For rows of a single product, whose quantities share a unit. */
   product?: readonly Measure[];
-  /** For rows that group several products. */
+  /** For rows that group whole documents, or the products of a location. */
   group?: readonly Measure[];
   common: readonly Measure[];
   breakdown?: readonly Measure[];
@@ -23,7 +23,6 @@ const REPORT_COLUMNS: Record<ReportKind, ReportColumns> = {
     product: ['productQuantity'],
     group: ['invoiceCount'],
     common: ['invoicedCents', 'creditedCents', 'discountCents', 'subtotalCents', 'taxCents', 'salesCents'],
-    breakdown: ['subtotalCents', 'taxCents', 'salesCents'],
   },
   collections: {
     group: ['paymentCount'],
@@ -86,7 +85,7 @@ const REPORT_COLUMNS: Record<ReportKind, ReportColumns> = {
 export function listRowMeasures({ kind, grouping, filters }: ReportRequest): Measure[] {
   const { product = [], group = [], common } = REPORT_COLUMNS[kind];
   const isProductRow = grouping === 'product' || filters.product !== undefined;
-  const isGroupRow = grouping !== 'product' && grouping !== 'document';
+  const isGroupRow = !['product', 'taxRate', 'document'].includes(grouping);
   return [...(isGroupRow ? group : []), ...(isProductRow ? product : []), ...common];
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { businessDateSchema, idSchema, type BusinessDate } from '../models/primitives';
+import { businessDateSchema, idSchema, percentSchema, type BusinessDate } from '../models/primitives';
 import type { Role } from '../models/user';
 import { countDaysBetween } from '../rules/dates';
 
@@ -29,6 +29,7 @@ const dimensionSchema = z.enum([
   'truck',
   'customer',
   'product',
+  'taxRate',
   'location',
   'method',
   'category',
@@ -48,7 +49,7 @@ interface ReportDefinition {
 }
 
 export const REPORT_DEFINITIONS: Record<ReportKind, ReportDefinition> = {
-  sales: { groupings: ['day', 'product', 'customer', 'seller', 'route', 'document'] },
+  sales: { groupings: ['day', 'product', 'customer', 'seller', 'taxRate', 'route', 'document'] },
   collections: { groupings: ['method', 'seller', 'day', 'customer', 'document'] },
   receivables: { groupings: ['customer', 'seller', 'route', 'document'], isBalance: true },
   stock: { groupings: ['location', 'product'], isBalance: true, isAdminOnly: true },
@@ -77,7 +78,7 @@ export const reportRequestSchema = z
     startDate: businessDateSchema,
     endDate: businessDateSchema,
     /** A row id per dimension. */
-    filters: z.partialRecord(dimensionSchema, idSchema.optional()),
+    filters: z.partialRecord(dimensionSchema, idSchema.or(percentSchema).optional()),
     /** The maximum number of rows of the "document" grouping. Totals cover all documents. */
     documentLimit: z.int().min(1).max(MAX_DOCUMENT_ROWS),
   })

@@ -36,8 +36,6 @@ test("the demo company's Dashboard and reports", async ({ phone }) => {
   for (const kind of Object.keys(REPORT_DEFINITIONS)) {
     await openReport(phone, kind);
     await captureLoadedScreen(phone, `report-${kind}`);
-    await scrollDown(phone, 420);
-    await captureScreen(phone, `report-${kind}-rows`);
     await phone.goBack();
   }
 
@@ -50,6 +48,11 @@ test("the demo company's Dashboard and reports", async ({ phone }) => {
   await scrollDown(phone, 620);
   await captureScreen(phone, 'report-truck-rows');
   await phone.goBack();
+  await phone.goBack();
+
+  await openReport(phone, 'sales');
+  await phone.chooseOption(t('reports.groupBy.taxRate'));
+  await captureLoadedScreen(phone, 'report-tax-rates');
   await phone.goBack();
 
   await openReport(phone, 'visits');

@@ -49,6 +49,8 @@ export function getRowLabel(t: TFunction, grouping: Grouping, { id, name, docume
   switch (grouping) {
     case 'day':
       return id;
+    case 'taxRate':
+      return t('reports.taxRate', { percent: Number(id) });
     case 'method':
       return getMethodLabel(t, id);
     case 'category':
@@ -65,8 +67,6 @@ export function getRowLabel(t: TFunction, grouping: Grouping, { id, name, docume
 
 export function getBreakdownLabel(t: TFunction, kind: ReportKind, id: string): string {
   switch (kind) {
-    case 'sales':
-      return t('reports.taxRate', { percent: Number(id) });
     case 'collections':
       return getMethodLabel(t, id);
     case 'expenses':

@@ -34,6 +34,13 @@ export async function createStockTables(schema: SyncedSchemaBuilder): Promise<vo
     businessDate: text,
   });
   await schema.createIndex('stockMoves', ['businessDate', 'occurredAt']);
+  await schema.createIndex('stockMoves', [
+    'businessDate',
+    'fromLocationId',
+    'toLocationId',
+    'kind',
+    'quantity',
+  ]);
 
   await schema.createTable('productCosts', { unitCost: text });
 

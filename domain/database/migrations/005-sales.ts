@@ -95,6 +95,7 @@ export async function createSalesTables(schema: SyncedSchemaBuilder): Promise<vo
   });
   await schema.createIndex('allocations', ['orderId']);
   await schema.createIndex('allocations', ['sourceId']);
+  await schema.createIndex('allocations', ['businessDate']);
 
   await schema.createTable('creditNotes', {
     ...documentColumns,
@@ -120,8 +121,10 @@ export async function createSalesTables(schema: SyncedSchemaBuilder): Promise<vo
   for (const table of ['orders', 'payments', 'creditNotes']) {
     await schema.createIndex(table, ['businessDate', 'occurredAt']);
     await schema.createIndex(table, ['customerId', 'occurredAt']);
-    await schema.createIndex(table, ['routeRunId']);
   }
+  await schema.createIndex('orders', ['routeRunId', 'customerId', 'kind', 'status']);
+  await schema.createIndex('payments', ['routeRunId']);
+  await schema.createIndex('creditNotes', ['routeRunId']);
 
   await schema.createTable('creditOverrides', {
     customerId: text,

@@ -48,7 +48,8 @@ async function listMoveEntries(
   const documentIds = selectActivity(reader, 'orders', request)
     .select('id')
     .unionAll(selectActivity(reader, 'creditNotes', request).select('id'));
-  const moves = await selectMoveSums(reader, truckIds)
+  const groupColumn = request.grouping === 'product' ? 'productId' : 'businessDate';
+  const moves = await selectMoveSums(reader, truckIds, groupColumn)
     .where('businessDate', '>=', startDate)
     .where('businessDate', '<=', endDate)
     .$if(hasActivityFilter(request.filters), (sums) =>

@@ -15,7 +15,7 @@ import { createProduct } from '@carreta/mobile/services/entities/productService'
 import { adjustStock } from '@carreta/mobile/services/entities/stockService';
 import { expect } from 'vitest';
 
-/** One invoice of 2 × 10 without tax and 1 × 100 at 13%. Returns the taxed product's id. */
+/** One invoice of 2 units of the scenario's product and 1 × 100 at 13%. Returns the taxed product's id. */
 async function sellTwoProducts(scenario: RouteScenario) {
   const { admin, truckId } = scenario;
   const fields = buildProductFields({
@@ -60,9 +60,9 @@ test('splits the tax by rate', async ({ server }) => {
   const scenario = await createRouteScenario(server);
   await sellTwoProducts(scenario);
 
-  const { breakdown } = await runOnBothDatabases(scenario.admin, 'sales');
+  const { rows } = await runOnBothDatabases(scenario.admin, 'sales', { grouping: 'taxRate' });
 
-  expect(tabulateRows(breakdown, 'subtotalCents', 'taxCents')).toEqual([
+  expect(tabulateRows(rows, 'subtotalCents', 'taxCents')).toEqual([
     ['13', 100_00, 13_00],
     ['0', 20_00, 0],
   ]);
@@ -80,7 +80,7 @@ test('ranks products by their sales', async ({ server }) => {
   ]);
 });
 
-test.for(['day', 'product', 'customer', 'seller', 'route', 'document'] as const)(
+test.for(['day', 'product', 'customer', 'seller', 'taxRate', 'route', 'document'] as const)(
   'has the same totals by %s',
   async (grouping, { server }) => {
     const scenario = await createRouteScenario(server);
@@ -108,6 +108,18 @@ test("limits a product's invoices to that product's lines", async ({ server }) =
 
   expect(tabulateRows(report.rows, 'salesCents')).toEqual([['F01-000001', 113_00]]);
   expect(report.totals.invoiceCount).toBe(1);
+});
+
+test('counts an invoice once among the products of one tax rate', async ({ server }) => {
+  const scenario = await createRouteScenario(server, { product: { taxPercent: '13', taxRateCode: '08' } });
+  await sellTwoProducts(scenario);
+
+  const { totals } = await runOnBothDatabases(scenario.admin, 'sales', {
+    grouping: 'product',
+    filters: { taxRate: '13' },
+  });
+
+  expect(totals.invoiceCount).toBe(1);
 });
 
 test('subtracts credit notes', async ({ server }) => {

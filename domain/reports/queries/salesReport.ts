@@ -1,23 +1,48 @@
 import type { Reader } from '../../database/store';
 import {
   buildDocumentCount,
+  CREDIT_NOTE_COLUMNS,
   CREDIT_NOTE_LINE_COLUMNS,
+  hasLineFilter,
+  INVOICE_COLUMNS,
   INVOICE_LINE_COLUMNS,
   selectCreditNoteLines,
+  selectCreditNotes,
   selectInvoiceLines,
+  selectInvoices,
 } from '../documentFacts';
-import { buildNegatedSum, buildSum, createFactSource } from '../factSource';
+import { buildCount, buildNegatedSum, buildSum, createFactSource, type FactSource } from '../factSource';
 import { buildPeriodReport } from '../periodReport';
 import type { Report } from '../report';
-import type { ReportRequest } from '../reportRequest';
+import type { ReportFilters, ReportRequest } from '../reportRequest';
 
-/** Invoices less credit notes, broken down by tax rate. */
-export function getSalesReport(reader: Reader, request: ReportRequest): Promise<Report> {
+function createHeaderSources(reader: Reader): FactSource[] {
+  const invoices = createFactSource(selectInvoices(reader), {
+    ...INVOICE_COLUMNS,
+    measures: {
+      invoiceCount: buildCount(),
+      discountCents: buildSum('discountCents'),
+      subtotalCents: buildSum('subtotalCents'),
+      taxCents: buildSum('taxCents'),
+    },
+  });
+  const creditNotes = createFactSource(selectCreditNotes(reader), {
+    ...CREDIT_NOTE_COLUMNS,
+    measures: {
+      creditedCents: buildSum('totalCents'),
+      discountCents: buildNegatedSum('discountCents'),
+      subtotalCents: buildNegatedSum('subtotalCents'),
+      taxCents: buildNegatedSum('taxCents'),
+    },
+  });
+  return [invoices, creditNotes];
+}
+
+function createLineSources(reader: Reader, filters: ReportFilters): FactSource[] {
   const invoices = createFactSource(selectInvoiceLines(reader), {
     ...INVOICE_LINE_COLUMNS,
-    breakdown: 'orderLines.taxPercent',
     measures: {
-      invoiceCount: buildDocumentCount('orders', 'orderLines', request.filters),
+      invoiceCount: buildDocumentCount('orders', 'orderLines', filters),
       productQuantity: buildSum('orderLines.quantity'),
       discountCents: buildSum('orderLines.discountCents'),
       subtotalCents: buildSum('orderLines.netCents'),
@@ -26,7 +51,6 @@ export function getSalesReport(reader: Reader, request: ReportRequest): Promise<
   });
   const creditNotes = createFactSource(selectCreditNoteLines(reader), {
     ...CREDIT_NOTE_LINE_COLUMNS,
-    breakdown: 'creditNoteLines.taxPercent',
     measures: {
       creditedCents: buildSum('creditNoteLines.totalCents'),
       productQuantity: buildNegatedSum('creditNoteLines.quantity'),
@@ -35,8 +59,17 @@ export function getSalesReport(reader: Reader, request: ReportRequest): Promise<
       taxCents: buildNegatedSum('creditNoteLines.taxCents'),
     },
   });
+  return [invoices, creditNotes];
+}
+
+/** Invoices less credit notes. It reads lines only where it must, because headers are several times fewer. */
+export function getSalesReport(reader: Reader, request: ReportRequest): Promise<Report> {
+  const { grouping, filters } = request;
+  const isLineGrouping = grouping === 'product' || grouping === 'taxRate';
+  const needsLines = isLineGrouping || hasLineFilter(filters);
   return buildPeriodReport(reader, request, {
-    sources: [invoices, creditNotes],
+    sources: needsLines ? createLineSources(reader, filters) : createHeaderSources(reader),
+    hasOverlappingRows: isLineGrouping && hasLineFilter(filters),
     deriveFigures: ({ subtotalCents = 0, taxCents = 0, creditedCents = 0 }) => ({
       salesCents: subtotalCents + taxCents,
       invoicedCents: subtotalCents + taxCents + creditedCents,

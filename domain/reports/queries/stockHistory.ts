@@ -1,23 +1,29 @@
+import { sql } from 'kysely';
 import type { Reader } from '../../database/store';
 import type { TableQuery } from '../../database/tables';
-import type { BusinessDate } from '../../models/primitives';
+import type { BusinessDate, Quantity } from '../../models/primitives';
 import { getStockLevelId, type StockLevel, type StockMove } from '../../models/stock';
 import { selectSellerTruckIds } from '../../queries/sellerScope';
-import type { ReportFilters } from '../reportRequest';
+import { NULL_ROW_ID, type ReportFilters } from '../reportRequest';
 
 type MoveSum = Pick<StockMove, 'fromLocationId' | 'toLocationId' | 'productId' | 'kind' | 'quantity'>;
 export type LocatedQuantity = Omit<StockLevel, 'id'>;
 
-/** A null locationIds selects the moves of all locations. */
+/**
+ * A null locationIds selects the moves of all locations. A sum per day covers all products and has NULL_ROW_ID
+ * as its productId. It follows the order of an index, so it needs no sort.
+ */
 export function selectMoveSums(
   reader: Reader,
   locationIds: string[] | null,
+  groupColumn: 'productId' | 'businessDate' = 'productId',
 ): TableQuery<'stockMoves', MoveSum> {
-  const columns = ['fromLocationId', 'toLocationId', 'productId', 'kind'] as const;
+  const columns = ['fromLocationId', 'toLocationId', 'kind'] as const;
+  const productId = groupColumn === 'productId' ? sql.ref<string>('productId') : sql.lit<string>(NULL_ROW_ID);
   const sums = reader
     .selectFrom('stockMoves')
-    .select((eb) => [...columns, eb.fn.sum<number>('quantity').as('quantity')])
-    .groupBy(columns);
+    .select((eb) => [...columns, productId.as('productId'), eb.fn.sum<number>('quantity').as('quantity')])
+    .groupBy([groupColumn, ...columns]);
   return locationIds === null
     ? sums
     : sums.where((eb) => eb('fromLocationId', 'in', locationIds).or('toLocationId', 'in', locationIds));
@@ -36,6 +42,15 @@ export function listLevelChanges({
   ];
 }
 
+async function listChangesAfter(
+  reader: Reader,
+  date: BusinessDate,
+  locationIds: string[] | null,
+): Promise<LocatedQuantity[]> {
+  const moves = await selectMoveSums(reader, locationIds).where('businessDate', '>', date).execute();
+  return moves.flatMap(listLevelChanges);
+}
+
 /** The non-zero levels at the end of date: the current ones less the later moves, which a phone holds. */
 export async function listStockLevelsAt(
   reader: Reader,
@@ -47,11 +62,10 @@ export async function listStockLevelsAt(
     .select(['locationId', 'productId', 'quantity'])
     .where('quantity', '!=', 0)
     .execute();
-  const laterMoves = await selectMoveSums(reader, locationIds).where('businessDate', '>', date).execute();
   const levels = new Map(
     currentLevels.map((level) => [getStockLevelId(level.locationId, level.productId), level]),
   );
-  for (const change of laterMoves.flatMap(listLevelChanges)) {
+  for (const change of await listChangesAfter(reader, date, locationIds)) {
     const id = getStockLevelId(change.locationId, change.productId);
     levels.set(id, { ...change, quantity: (levels.get(id)?.quantity ?? 0) - change.quantity });
   }
@@ -59,6 +73,20 @@ export async function listStockLevelsAt(
     ({ locationId, quantity }) =>
       quantity !== 0 && (locationIds === null || locationIds.includes(locationId)),
   );
+}
+
+/** Each product's quantity over all locations at the end of date. */
+export async function getCompanyStockAt(reader: Reader, date: BusinessDate): Promise<Map<string, Quantity>> {
+  const currentLevels = await reader
+    .selectFrom('stockLevels')
+    .select((eb) => ['productId', eb.fn.sum<number>('quantity').as('quantity')])
+    .groupBy('productId')
+    .execute();
+  const stock = new Map(currentLevels.map((level) => [level.productId, level.quantity]));
+  for (const { productId, quantity } of await listChangesAfter(reader, date, null)) {
+    stock.set(productId, (stock.get(productId) ?? 0) - quantity);
+  }
+  return stock;
 }
 
 /** The trucks that match the truck filter and are now assigned to the filtered seller and route. */

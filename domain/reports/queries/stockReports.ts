@@ -1,7 +1,11 @@
-import { listAssignedTruckIds, listStockLevelsAt, type LocatedQuantity } from './stockHistory';
+import {
+  getCompanyStockAt,
+  listAssignedTruckIds,
+  listStockLevelsAt,
+  type LocatedQuantity,
+} from './stockHistory';
 import type { Reader } from '../../database/store';
 import type { BusinessDate, Decimal } from '../../models/primitives';
-import { groupBy, sumBy } from '../../rules/collections';
 import { isLowStock } from '../../rules/lowStock';
 import { calculateValueCents, roundToCents } from '../../rules/money';
 import { sumFigures } from '../figures';
@@ -21,8 +25,8 @@ async function getUnitCostsAt(reader: Reader, date: BusinessDate): Promise<Map<s
   return new Map([...currentCosts, ...replacedCosts].map(({ id, unitCost }) => [id, unitCost]));
 }
 
-async function listLowStockRows(reader: Reader, levels: readonly LocatedQuantity[]): Promise<ReportRow[]> {
-  const levelsByProductId = groupBy(levels, (level) => level.productId);
+async function listLowStockRows(reader: Reader, date: BusinessDate): Promise<ReportRow[]> {
+  const stock = await getCompanyStockAt(reader, date);
   const products = await reader
     .selectFrom('products')
     .select(['id', 'name', 'sku', 'unit', 'minimumQuantity'])
@@ -31,7 +35,7 @@ async function listLowStockRows(reader: Reader, levels: readonly LocatedQuantity
   return products
     .map((product) => ({
       ...product,
-      quantity: sumBy(levelsByProductId.get(product.id) ?? [], (level) => level.quantity),
+      quantity: stock.get(product.id) ?? 0,
     }))
     .filter(isLowStock)
     .map(({ id, name, sku, unit, quantity, minimumQuantity }) => ({
@@ -49,7 +53,7 @@ async function listLowStockRows(reader: Reader, levels: readonly LocatedQuantity
 
 /** The products whose company-wide stock is at or below their minimum at the end of endDate. It takes no filters. */
 export async function getLowStockReport(reader: Reader, { endDate }: ReportRequest): Promise<Report> {
-  const rows = await listLowStockRows(reader, await listStockLevelsAt(reader, endDate, null));
+  const rows = await listLowStockRows(reader, endDate);
   return {
     totals: sumFigures(
       rows.map((row) => row.figures),
@@ -80,7 +84,7 @@ export async function getStockReport(
   { endDate, grouping, filters }: ReportRequest,
 ): Promise<Report> {
   const companyLevels = await listStockLevelsAt(reader, endDate, null);
-  const lowStockIds = new Set((await listLowStockRows(reader, companyLevels)).map((row) => row.id));
+  const lowStockIds = new Set((await listLowStockRows(reader, endDate)).map((row) => row.id));
   const truckIds = new Set(await listAssignedTruckIds(reader, {}));
   const unitCosts = await getUnitCostsAt(reader, endDate);
   const getUnitCost = (productId: string): Decimal => unitCosts.get(productId) ?? '0';

@@ -64,7 +64,9 @@ export function ReportRowItem({
   const {
     value = formatFigure(row.figures, mainMeasure),
     subtitle,
-    note = getShareNote(), progressPercent, grid,
+    note = getShareNote(),
+    progressPercent,
+    grid,
   } = describeRow(row, context);
   const label = grouping === 'day' ? formatLongDate(row.id) : getRowLabel(t, grouping, row);
   const hasAvatar =
@@ -86,7 +88,17 @@ export function ReportRowItem({
           )
         }
       />
-      {progressPercent !== undefined && (<Column style={styles.progress}><SegmentBar height={6} segments={[{ value: progressPercent, color: 'primary' }, { value: 100 - progressPercent, color: 'outlineVariant' }]} /></Column>)}
+      {progressPercent !== undefined && (
+        <Column style={styles.progress}>
+          <SegmentBar
+            height={6}
+            segments={[
+              { value: progressPercent, color: 'primary' },
+              { value: 100 - progressPercent, color: 'outlineVariant' },
+            ]}
+          />
+        </Column>
+      )}
       {grid && <FigureGrid {...grid} />}
     </>
   );
@@ -96,5 +108,5 @@ export function ReportRowItem({
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  cell: { minWidth: 78, paddingBottom: spacing.sm },
+  cell: { minWidth: 80, paddingBottom: spacing.sm },
 });

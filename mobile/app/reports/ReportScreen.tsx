@@ -8,6 +8,7 @@ import { QueryView } from '../../components/layout/QueryView';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/lists/EmptyState';
 import { useProfile } from '../../context/SessionContext';
+import { useFilterLabel } from '../../hooks/reports/useFilterOptions';
 import { useReport } from '../../hooks/reports/useReports';
 import { classifyError } from '../../utils/classifyError';
 import type { ScreenProps } from '../navigation/types';
@@ -19,7 +20,12 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const [request, setRequest] = useState(route.params.request);
   const { query, loadMore } = useReport(request);
   // An active chip may be scrolled out of view, so the header names every filter.
-  const subtitle = joinTexts(subject, useFilterLabel('seller', request.filters), useFilterLabel('route', request.filters), useFilterLabel('truck', request.filters));
+  const subtitle = joinTexts(
+    subject,
+    useFilterLabel('seller', request.filters),
+    useFilterLabel('route', request.filters),
+    useFilterLabel('truck', request.filters),
+  );
   return (
     <Screen
       title={t(`reports.kinds.${request.kind}.title`)}

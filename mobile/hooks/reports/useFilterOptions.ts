@@ -16,7 +16,9 @@ export function isChipDimension(dimension: string): dimension is ChipDimension {
 /** The options of a filter chip. NULL_ROW_ID is one of them only while it is selected. */
 export function useFilterOptions(dimension: ChipDimension, filters: ReportFilters): Option<string>[] {
   const { t } = useTranslation();
-  const { data = [] } = useLocalQuery(['reportFilterRows', dimension], (session) => listFilterRows(session, TABLES[dimension]));
+  const { data = [] } = useLocalQuery(['reportFilterRows', dimension], (session) =>
+    listFilterRows(session, TABLES[dimension]),
+  );
   const options = data.map((row) => ({ value: row.id, label: row.name }));
   return filters[dimension] === NULL_ROW_ID && dimension !== 'seller'
     ? [{ value: NULL_ROW_ID, label: t(`reports.unnamed.${dimension}`) }, ...options]

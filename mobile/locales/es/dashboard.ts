@@ -7,7 +7,7 @@ export const dashboard = {
   inCash: '{{amount}} en efectivo',
   openCredit: 'Por cobrar',
   nothingOverdue: 'Nada vencido',
-  trucksOnRoute: 'Camiones en ruta',
+  trucksOnRoute: 'En ruta',
   stopsDone_one: '{{completed}} de {{count}} parada',
   stopsDone_other: '{{completed}} de {{count}} paradas',
   noStops: 'Aún sin paradas hoy',

@@ -6,7 +6,6 @@ import { getSyncState } from '../database/syncState';
 import type { NamedRow } from '../entities/namedRows';
 import type { Session } from '../session/session';
 
-
 export interface LoadedReport extends Report {
   request: ReportRequest;
   source: 'phone' | 'server';

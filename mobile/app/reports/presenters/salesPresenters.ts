@@ -13,14 +13,8 @@ export const salesPresenter: ReportPresenter = {
   icon: 'chart-line',
   defaultPreset: 'last7Days',
   mainMeasure: 'salesCents',
-  describeSummary({ totals, breakdown }, { t, formatShortMoney, buildLine }) {
+  describeSummary({ totals }, { t, formatShortMoney, buildLine }) {
     const { salesCents = 0, invoiceCount = 0, creditedCents = 0 } = totals;
-    const taxLines = breakdown
-      .filter(({ figures }) => figures.taxCents !== 0)
-      .map(({ id, figures }) => ({
-        ...buildLine(figures, 'taxCents'),
-        label: getBreakdownLabel(t, 'sales', id),
-      }));
     return {
       label: t('reports.measures.salesCents'),
       value: formatShortMoney(salesCents),
@@ -28,13 +22,23 @@ export const salesPresenter: ReportPresenter = {
         t('reports.counts.invoices', { count: invoiceCount }),
         creditedCents > 0 && t('reports.afterCreditNotes', { amount: formatShortMoney(creditedCents) }),
       ),
-      sections: [{ lines: [buildLine(totals, 'subtotalCents'), ...taxLines] }],
+      sections: [{ lines: [buildLine(totals, 'subtotalCents'), buildLine(totals, 'taxCents')] }],
     };
   },
-  describeRow: (row, { t, formatRowQuantity }) => ({
-    subtitle:
-      formatRowQuantity(row) ?? t('reports.counts.invoices', { count: row.figures.invoiceCount ?? 0 }),
-  }),
+  describeRow(row, { t, request, formatRowQuantity, buildLine }) {
+    const { figures } = row;
+    if (request.grouping === 'taxRate') {
+      return {
+        grid: {
+          columnCount: 2,
+          cells: [buildLine(figures, 'subtotalCents'), buildLine(figures, 'taxCents')],
+        },
+      };
+    }
+    return {
+      subtitle: formatRowQuantity(row) ?? t('reports.counts.invoices', { count: figures.invoiceCount ?? 0 }),
+    };
+  },
 };
 
 export const returnsPresenter: ReportPresenter = {
