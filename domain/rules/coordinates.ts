@@ -1,7 +1,7 @@
 import type { Coordinates } from '../models/tracking';
 
 const EARTH_RADIUS_METERS = 6_371_000;
-export const RADIANS_PER_DEGREE = Math.PI / 180;
+const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function hasCoordinates<Item extends { latitude: number | null; longitude: number | null }>(
   item: Item,

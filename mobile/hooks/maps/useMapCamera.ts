@@ -9,14 +9,18 @@ export interface MapCamera {
   targetRegion: MapRegion;
   visibleRegion: MapRegion;
   setVisibleRegion(region: MapRegion): void;
-  /** Null returns to the content's region. */
+  /** Null shows all of contentRegion. */
   moveCamera(region: MapRegion | null): void;
 }
 
-/** Shows contentRegion at first and whenever contentKey changes, so that refreshed data never undoes a pan. */
-export function useMapCamera(contentRegion: MapRegion | null, contentKey = ''): MapCamera {
+/** Shows initialRegion at first and whenever contentKey changes, so that refreshed data never undoes a pan. */
+export function useMapCamera(
+  contentRegion: MapRegion | null,
+  contentKey = '',
+  initialRegion = contentRegion,
+): MapCamera {
   const { company } = useProfile();
-  const defaultRegion = contentRegion ?? (company.country === 'CR' ? COSTA_RICA_REGION : AMERICAS_REGION);
+  const defaultRegion = initialRegion ?? (company.country === 'CR' ? COSTA_RICA_REGION : AMERICAS_REGION);
   const key = contentRegion && contentKey;
   const [target, setTarget] = useState({ key, region: defaultRegion });
   const [visibleRegion, setVisibleRegion] = useState(defaultRegion);
@@ -27,6 +31,6 @@ export function useMapCamera(contentRegion: MapRegion | null, contentKey = ''): 
     targetRegion: target.region,
     visibleRegion,
     setVisibleRegion,
-    moveCamera: (region) => setTarget({ key, region: region ?? { ...defaultRegion } }),
+    moveCamera: (region) => setTarget({ key, region: region ?? { ...(contentRegion ?? defaultRegion) } }),
   };
 }

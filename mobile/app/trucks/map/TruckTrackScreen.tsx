@@ -59,12 +59,12 @@ function TruckTrack({ truck, date }: { truck: TruckDay; date: BusinessDate }): R
     ...buildStopMarkers(truck.stops, openCustomer),
     ...(position ? [buildPositionMarker(truck.name, position)] : []),
   ];
+  const markerPoints = markers.map((marker) => marker.coordinates);
   const camera = useMapCamera(
-    fitRegionBelowControls([
-      ...markers.map((marker) => marker.coordinates),
-      ...tracks.flatMap((track) => track.points),
-    ]),
+    fitRegionBelowControls([...markerPoints, ...tracks.flatMap((track) => track.points)]),
     [...truck.runs, ...tracks].map(({ id }) => id).join(),
+    // Fitting the drive from the depot as well would make the stops' numbers overlap.
+    markers.length > 2 ? fitRegionBelowControls(markerPoints) : undefined,
   );
   return (
     <MapScreen
