@@ -12,6 +12,7 @@ import { buildLoggerOptions } from './http/logging';
 import { registerOperationRoutes } from './http/operationRoutes';
 import { createRouter } from './http/router';
 import { ALL_JOBS } from './jobs/registry';
+import { registerPrivacyRoutes } from './privacy/privacyRoutes';
 import { registerReportRoutes } from './reports/reportRoutes';
 import { registerStockRoutes } from './stock/stockRoutes';
 import { registerSyncRoutes } from './sync/syncRoutes';
@@ -42,6 +43,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   registerEBillingRoutes(router, context);
   registerPasswordRoutes(router, context);
   registerPhotoRoutes(router, context);
+  registerPrivacyRoutes(router, context);
   registerReportRoutes(router, context);
   registerStockRoutes(router, context);
   registerSyncRoutes(router, context);

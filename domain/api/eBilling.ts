@@ -128,7 +128,7 @@ export const findTaxpayerEndpoint = defineEndpoint({
   output: z.object({ taxpayer: taxpayerSchema.nullable() }),
 });
 
-const archivePageSchema = z.object({
+export const archivePageSchema = z.object({
   files: z.array(z.object({ path: z.string(), base64: z.string() })),
   /** Null on the last page. */
   nextCursor: z.string().nullable(),

@@ -1,10 +1,22 @@
 import { join } from 'node:path';
+import { createFakeJobQueue } from '@carreta/dev/fakes/fakeJobQueue';
 import { seedDemoCompany } from '@carreta/dev/seed/seedDemoCompany';
 import { createDevServer } from '@carreta/dev/server/devServer';
 import { createTemporaryDatabase } from '@carreta/dev/server/postgres';
 import { createPostgresDatabase } from '@carreta/server/database/postgresDatabase';
 import { createPostgresJobQueue } from '@carreta/server/jobs/postgresJobQueue';
 import serveStatic from '@fastify/static';
+
+/** Seeding moves its server's clock through six weeks, which the running tests must not see. */
+async function seedThroughSecondServer(databaseUrl, { haciendaAddresses }) {
+  const server = await createDevServer({
+    database: createPostgresDatabase(databaseUrl),
+    jobQueue: createFakeJobQueue(),
+    haciendaAddresses,
+  });
+  await seedDemoCompany(server);
+  await server.close();
+}
 
 /** Starts the server on a temporary PostgreSQL database, with the exported preview on the same origin. */
 export default async function startTestServer() {
@@ -17,7 +29,7 @@ export default async function startTestServer() {
 
   let seeding;
   server.fastify.post('/dev/seed', async () => {
-    await (seeding ??= seedDemoCompany(server));
+    await (seeding ??= seedThroughSecondServer(database.url, server.context));
     return {};
   });
 

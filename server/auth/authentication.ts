@@ -25,7 +25,7 @@ async function findCaller({ database, clock }: ServerContext, token: string): Pr
   const tokenHash = hashToken(token);
   const session = await database.connection
     .selectFrom('sessions')
-    .innerJoin('users', (join) =>
+    .leftJoin('users', (join) =>
       join.onRef('users.id', '=', 'sessions.userId').onRef('users.companyId', '=', 'sessions.companyId'),
     )
     .leftJoin('devices', (join) =>
@@ -48,7 +48,10 @@ async function findCaller({ database, clock }: ServerContext, token: string): Pr
     return null;
   }
 
-  const { lastUsedAt, deactivatedAt, revokedAt, ...identity } = session;
+  const { role, lastUsedAt, deactivatedAt, revokedAt, ...identity } = session;
+  if (role === null) {
+    throw new HttpError(410, 'company_closed', 'the company was closed and its data deleted');
+  }
   if (now.diff(lastUsedAt, 'minute') >= LAST_USE_RESOLUTION_MINUTES) {
     await database.connection
       .updateTable('sessions')
@@ -56,7 +59,7 @@ async function findCaller({ database, clock }: ServerContext, token: string): Pr
       .where('tokenHash', '=', tokenHash)
       .execute();
   }
-  return { ...identity, tokenHash, isRevoked: deactivatedAt !== null || revokedAt !== null };
+  return { ...identity, role, tokenHash, isRevoked: deactivatedAt !== null || revokedAt !== null };
 }
 
 export function createAccessRevokedError(): HttpError {

@@ -67,8 +67,11 @@ export interface CommandLogEntry extends CommandOutcome {
   deviceNumber: number;
   sequence: number;
   type: string;
-  /** The CommandEnvelope as JSON. It is text because jsonb refuses NUL and unpaired surrogates. */
-  envelope: string;
+  /**
+   * The CommandEnvelope as JSON, kept only while the command is deferred because it holds personal data.
+   * It is text because jsonb refuses NUL and unpaired surrogates.
+   */
+  envelope: string | null;
   receivedAt: Instant;
 }
 

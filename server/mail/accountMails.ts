@@ -40,3 +40,22 @@ export function buildPasswordResetMail(
     text: `Enter this code in Carreta to change the password of your account at ${companyName}:\n\n${code}\n\nIt expires in ${validMinutes} minutes. If you did not ask for it, ignore this mail.`,
   };
 }
+
+export function buildDeletionMail(language: Language, isCompanyClosed: boolean): MailContent {
+  if (language === 'es') {
+    const remainingData = isCompanyClosed
+      ? 'La empresa se cerró y sus datos se eliminaron. Solo quedan los comprobantes electrónicos firmados, si los hay, por los cinco años que exige la ley.'
+      : 'Los documentos que usted hizo quedan en la empresa, sin su nombre.';
+    return {
+      subject: 'Su cuenta de Carreta fue eliminada',
+      text: `Eliminamos su nombre, correo, contraseña e historial de ubicaciones.\n\n${remainingData}`,
+    };
+  }
+  const remainingData = isCompanyClosed
+    ? 'The company was closed and its data deleted. Only signed electronic receipts, if any, stay for the five years that the law requires.'
+    : 'The documents that you made stay with the company, without your name.';
+  return {
+    subject: 'Your Carreta account was deleted',
+    text: `We deleted your name, email, password and location history.\n\n${remainingData}`,
+  };
+}

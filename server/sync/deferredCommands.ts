@@ -19,6 +19,7 @@ export async function retryDeferredCommands(
     .where('status', '=', 'deferred')
     .where('reason', 'is distinct from', 'awaiting_approval')
     .orderBy('version')
+    .$narrowType<{ envelope: string }>()
     .execute();
 
   const changedOutcomes: CommandOutcome[] = [];
@@ -31,7 +32,11 @@ export async function retryDeferredCommands(
     if (outcome.status !== 'deferred' || outcome.reason !== entry.reason) {
       await connection
         .updateTable('commandLog')
-        .set({ status: outcome.status, reason: outcome.reason })
+        .set({
+          status: outcome.status,
+          reason: outcome.reason,
+          envelope: outcome.status === 'deferred' ? entry.envelope : null,
+        })
         .where('companyId', '=', companyId)
         .where('commandId', '=', outcome.commandId)
         .execute();

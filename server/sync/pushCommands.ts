@@ -58,7 +58,7 @@ async function applyBatch(
       deviceNumber,
       sequence,
       type,
-      envelope: JSON.stringify(envelope),
+      envelope: outcome.status === 'deferred' ? JSON.stringify(envelope) : null,
       receivedAt,
     });
   }

@@ -24,7 +24,8 @@ export function changeAccess(
 ): Promise<void> {
   return writeCompanyData(context, companyId, async ({ store }) => {
     const user = await store.findRow('users', userId);
-    if (!user) {
+    // A user without an email has deleted their account.
+    if (!user?.email) {
       throw new HttpError(404, 'not_found', `no user has id "${userId}"`);
     }
     const staysActive = isActive ?? user.deactivatedAt === null;

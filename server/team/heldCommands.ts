@@ -20,6 +20,7 @@ export async function listHeldCommands(
     .where('status', '=', 'deferred')
     .where('reason', '=', 'awaiting_approval')
     .orderBy('version')
+    .$narrowType<{ envelope: string }>()
     .execute();
   return [...groupBy(entries, (entry) => entry.userId)].map(([userId, userEntries]) => ({
     userId,
@@ -38,7 +39,9 @@ export function decideHeldCommands(
   return writeCompanyData(context, companyId, async (transaction) => {
     await transaction.connection
       .updateTable('commandLog')
-      .set(decision === 'apply' ? { reason: null } : { status: 'rejected', reason: 'forbidden' })
+      .set(
+        decision === 'apply' ? { reason: null } : { status: 'rejected', reason: 'forbidden', envelope: null },
+      )
       .where('companyId', '=', companyId)
       .where('status', '=', 'deferred')
       .where('reason', '=', 'awaiting_approval')

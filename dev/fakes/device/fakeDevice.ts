@@ -24,6 +24,7 @@ export interface DeviceControls extends CameraControls, LocationControls, Printe
   pressBackButton(): void;
   openedUrls: string[];
   sharedTexts: string[];
+  deletedDatabases: string[];
 }
 
 export interface FakeDevice {
@@ -37,6 +38,7 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
   const backButtonListeners: (() => void)[] = [];
   const openedUrls: string[] = [];
   const sharedTexts: string[] = [];
+  const deletedDatabases: string[] = [];
   const camera = createFakeCamera(host.pickPhoto);
   const printer = createFakePrinter((html, name) =>
     host.files.shareFile({ name, mimeType: 'text/html', writeContent: (write) => write(html) }),
@@ -46,6 +48,10 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
   const { api } = host.runtime;
   const runtime: Runtime = {
     ...host.runtime,
+    async deleteDatabase(name) {
+      await host.runtime.deleteDatabase(name);
+      deletedDatabases.push(name);
+    },
     async openDatabase(name) {
       const database = await host.runtime.openDatabase(name);
       return {
@@ -105,6 +111,7 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
       pressBackButton: () => backButtonListeners.at(-1)?.(),
       openedUrls,
       sharedTexts,
+      deletedDatabases,
     },
   };
 }

@@ -18,6 +18,7 @@ import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useCustomerAccount, useUpdateCustomer } from '../../hooks/customers/useCustomers';
 import type { CustomerAccount } from '../../services/entities/customerQueries';
 import type { ScreenProps } from '../navigation/types';
+import { AnonymizeCustomerButton } from '../privacy/AnonymizeCustomerButton';
 
 function CustomerDetail({ account }: { account: CustomerAccount }): ReactElement {
   const { t } = useTranslation();
@@ -68,6 +69,7 @@ function CustomerDetail({ account }: { account: CustomerAccount }): ReactElement
         <Section title={t('orders.history.statement')}>
           <DocumentActions kind="statement" id={customer.id} />
         </Section>
+        {isAdmin && <AnonymizeCustomerButton customer={customer} />}
       </RefreshableContent>
     </Screen>
   );

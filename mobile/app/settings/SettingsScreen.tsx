@@ -87,6 +87,16 @@ export function SettingsScreen(): ReactElement {
               title={t('settings.password.title')}
               onPress={() => navigation.navigate('ChangePassword')}
             />
+            <ListRow
+              icon="shield-check-outline"
+              title={t('privacy.title')}
+              onPress={() => navigation.navigate('Privacy')}
+            />
+            <ListRow
+              icon="delete-outline"
+              title={t('privacy.deletion.title')}
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
           </RowGroup>
         </Section>
       </ScrollContent>

@@ -32,6 +32,11 @@ export const auth = {
   newHere: 'New here?',
   createCompany: 'Create a company',
   signedOut: {
+    account_deleted: {
+      title: 'Your account was deleted',
+      message: 'The data was erased from this phone, and a confirmation is on its way by mail.',
+    },
+    company_closed: { title: 'The company was closed', message: 'Its data was erased from this phone.' },
     unauthorized: {
       title: 'Your session ended',
       message: 'Sign in again. Everything on this phone is still here.',

@@ -19,6 +19,7 @@ export const sync = {
     server_error:
       'The server is not responding. Everything is saved on this phone, and Carreta keeps trying.',
     storage_error: 'This phone could not store the latest data. Free up some space and try again.',
+    company_closed: 'The company was closed.',
     unauthorized: 'Sign in again to continue.',
     access_revoked: 'Your access was removed. Your last changes are being sent to the office.',
   },

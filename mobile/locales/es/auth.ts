@@ -32,6 +32,11 @@ export const auth = {
   newHere: '¿Primera vez?',
   createCompany: 'Crear una empresa',
   signedOut: {
+    account_deleted: {
+      title: 'Su cuenta fue eliminada',
+      message: 'Los datos se borraron de este teléfono y le enviamos una confirmación por correo.',
+    },
+    company_closed: { title: 'La empresa se cerró', message: 'Sus datos se borraron de este teléfono.' },
     unauthorized: {
       title: 'Su sesión terminó',
       message: 'Inicie sesión de nuevo. Todo lo de este teléfono sigue aquí.',

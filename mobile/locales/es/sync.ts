@@ -18,6 +18,7 @@ export const sync = {
     offline: 'Todo está guardado en este teléfono. Se enviará apenas tenga señal.',
     server_error: 'El servidor no responde. Todo está guardado en este teléfono y Carreta sigue intentando.',
     storage_error: 'Este teléfono no pudo guardar los últimos datos. Libere espacio e intente de nuevo.',
+    company_closed: 'La empresa se cerró.',
     unauthorized: 'Inicie sesión de nuevo para continuar.',
     access_revoked: 'Se le retiró el acceso. Sus últimos cambios se están enviando a la oficina.',
   },

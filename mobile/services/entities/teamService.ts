@@ -9,8 +9,15 @@ import { selectSellerRouteIds, selectSellerTruckIds } from '@carreta/domain/quer
 import { runTransaction, submitCommand } from '../commands/transaction';
 import type { Session } from '../session/session';
 
+/** Leaves out deleted accounts, which have no email. */
 export function listUsers({ reader }: Session): Promise<User[]> {
-  return reader.selectFrom('users').selectAll().orderBy('deactivatedAt').orderBy('name').execute();
+  return reader
+    .selectFrom('users')
+    .selectAll()
+    .where('email', 'is not', null)
+    .orderBy('deactivatedAt')
+    .orderBy('name')
+    .execute();
 }
 
 export interface TeamMember {

@@ -4,7 +4,12 @@ import { closeSession, deleteLocalData, openSession, type Runtime, type Session 
 import { createObservable, type Observable } from '../../utils/emitter';
 import type { LocationService } from '../device/locationService';
 import { countCommands } from '../sync/outbox';
-import { createSyncScheduler, type SyncActivity, type SyncScheduler } from '../sync/syncScheduler';
+import {
+  createSyncScheduler,
+  type AccessFailure,
+  type SyncActivity,
+  type SyncScheduler,
+} from '../sync/syncScheduler';
 import { createRouteTracker, type RouteTracker } from '../tracking/routeTracker';
 
 const CREDENTIALS_KEY = 'carreta.credentials';
@@ -21,7 +26,7 @@ export interface ActiveSession {
   routeTracker: RouteTracker;
 }
 
-export type SignOutReason = 'requested' | 'unauthorized' | 'access_revoked';
+export type SignOutReason = 'requested' | 'account_deleted' | AccessFailure;
 
 export type AuthState =
   | { status: 'loading' }
@@ -40,6 +45,8 @@ export interface SessionManager {
   restoreSession(): Promise<void>;
   startSession(credentials: Credentials): Promise<void>;
   signOut(): Promise<Result<null, PendingChangesError>>;
+  /** Erases the phone's data after the server has deleted the account. */
+  eraseDeletedAccount(): Promise<void>;
 }
 
 export function createSessionManager(
@@ -50,18 +57,20 @@ export function createSessionManager(
   const authState = createObservable<AuthState>({ status: 'loading' });
   let restoration: Promise<void> | null = null;
 
-  /** The database stays unless access was revoked, so that the next sign-in continues its numbering. */
+  /** The database stays while the user can sign in again, which then continues its numbering. */
   async function endSession(
     { session, syncScheduler, routeTracker }: ActiveSession,
     reason: SignOutReason,
   ): Promise<void> {
     syncScheduler.stop();
     authState.setValue({ status: 'loading' });
+    // Signing out works without signal. The token is then forgotten here and expires on the server.
+    void Promise.allSettled([session.api.sendRequest(signOutEndpoint, {})]);
     try {
       await routeTracker.stop();
       await secureStorage.removeItem(CREDENTIALS_KEY);
       await closeSession(session);
-      if (reason === 'access_revoked') {
+      if (reason !== 'requested' && reason !== 'unauthorized') {
         await deleteLocalData(session);
       }
     } finally {
@@ -79,7 +88,7 @@ export function createSessionManager(
     // A revoked phone erases its data only after the server has stored every command.
     const canEraseData =
       failure === 'access_revoked' && (await countCommands(active.session.database, 'pending')) === 0;
-    if (failure === 'unauthorized' || canEraseData) {
+    if (failure === 'unauthorized' || failure === 'company_closed' || canEraseData) {
       await endSession(active, failure);
     }
   }
@@ -120,6 +129,13 @@ export function createSessionManager(
       await activateSession(credentials);
     },
 
+    async eraseDeletedAccount() {
+      const state = authState.getValue();
+      if (state.status === 'signed_in') {
+        await endSession(state, 'account_deleted');
+      }
+    },
+
     async signOut() {
       const state = authState.getValue();
       if (state.status !== 'signed_in') {
@@ -129,8 +145,6 @@ export function createSessionManager(
       if (pendingCount > 0) {
         return createFailure({ code: 'pending_changes', pendingCount });
       }
-      // Signing out works without signal. The token is then forgotten here and expires on the server.
-      void Promise.allSettled([state.session.api.sendRequest(signOutEndpoint, {})]);
       await endSession(state, 'requested');
       return createSuccess(null);
     },

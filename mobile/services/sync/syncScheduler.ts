@@ -7,7 +7,11 @@ const SYNC_INTERVAL_MS = 30_000;
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
-export type SyncFailure = 'offline' | 'unauthorized' | 'access_revoked' | 'server_error' | 'storage_error';
+/** The server's error codes that end the session. */
+const ACCESS_FAILURES = ['unauthorized', 'access_revoked', 'company_closed'] as const;
+export type AccessFailure = (typeof ACCESS_FAILURES)[number];
+
+export type SyncFailure = AccessFailure | 'offline' | 'server_error' | 'storage_error';
 
 export interface SyncActivity {
   isRunning: boolean;
@@ -35,7 +39,7 @@ function classifyFailure(error: unknown): SyncFailure {
     return 'offline';
   }
   if (error instanceof ApiError) {
-    return error.code === 'unauthorized' || error.code === 'access_revoked' ? error.code : 'server_error';
+    return ACCESS_FAILURES.find((code) => code === error.code) ?? 'server_error';
   }
   console.error('sync failed', error);
   return 'storage_error';

@@ -59,7 +59,7 @@ export async function createSyncTables(database: Kysely<unknown>): Promise<void>
       type: text,
       status: text,
       reason: nullableText,
-      envelope: text,
+      envelope: nullableText,
       receivedAt: text,
     },
     primaryKey: ['commandId', 'companyId'],

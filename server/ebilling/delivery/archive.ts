@@ -60,13 +60,15 @@ export function listEntryFiles({
 export async function readArchivePage(
   connection: Connection,
   companyId: string,
-  { month, cursor = '' }: { month: string; cursor?: string },
+  { month, cursor = '' }: { month?: string; cursor?: string },
 ): Promise<ArchivePage> {
   const entries = await connection
     .selectFrom('fiscalArchive')
     .selectAll()
     .where('companyId', '=', companyId)
-    .where((eb) => eb.between('issueDate', `${month}-01`, `${month}-31`))
+    .$if(month !== undefined, (query) =>
+      query.where((eb) => eb.between('issueDate', `${month}-01`, `${month}-31`)),
+    )
     .where('clave', '>', cursor)
     .orderBy('clave')
     .limit(ENTRIES_PER_PAGE)

@@ -1,4 +1,6 @@
 import type { Invite } from '@carreta/domain/api/team';
+import { DeleteAccountScreen } from '../../privacy/DeleteAccountScreen';
+import { PrivacyScreen } from '../../privacy/PrivacyScreen';
 import { ChangePasswordScreen } from '../../settings/ChangePasswordScreen';
 import { CompanyFormScreen } from '../../settings/CompanyFormScreen';
 import { PrinterSettingsScreen } from '../../settings/PrinterSettingsScreen';
@@ -16,6 +18,8 @@ export type AccountParamList = {
   ChangePassword: undefined;
   CompanyForm: undefined;
   PrinterSettings: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
   SyncStatus: undefined;
   TeamList: undefined;
   TeamMember: { userId: string };
@@ -29,6 +33,8 @@ export const accountScreens: ScreenDefinition<AccountParamList>[] = [
   { name: 'ChangePassword', component: ChangePasswordScreen },
   { name: 'CompanyForm', component: CompanyFormScreen, isAdminOnly: true },
   { name: 'PrinterSettings', component: PrinterSettingsScreen },
+  { name: 'Privacy', component: PrivacyScreen },
+  { name: 'DeleteAccount', component: DeleteAccountScreen },
   { name: 'SyncStatus', component: SyncStatusScreen },
   { name: 'TeamList', component: TeamListScreen, isAdminOnly: true },
   { name: 'TeamMember', component: TeamMemberScreen, isAdminOnly: true },

@@ -1,0 +1,91 @@
+import type { Language } from '@carreta/domain/api/auth';
+import type { CustomerAnonymization } from '@carreta/domain/api/privacy';
+import { mergeFieldChanges } from '@carreta/domain/commands/fieldChanges';
+import type { Store } from '@carreta/domain/database/store';
+import type { Customer } from '@carreta/domain/models/customer';
+import { buildReceiver } from '@carreta/domain/rules/parties';
+import { normalizeSearchText } from '@carreta/domain/rules/search';
+import { writeCompanyData } from '../database/companyTransaction';
+import { HttpError } from '../http/errors';
+import type { ServerContext } from '../serverContext';
+
+const ANONYMOUS_NAMES: Record<Language, string> = { es: 'Cliente anónimo', en: 'Anonymous customer' };
+
+const CLEARED_FIELDS = {
+  legalName: null,
+  taxIdType: null,
+  taxIdNumber: null,
+  phone: null,
+  email: null,
+  address: null,
+  postalCode: null,
+  activityCode: null,
+  latitude: null,
+  longitude: null,
+};
+
+async function anonymizeDocuments(store: Store, customer: Customer): Promise<void> {
+  const customerName = customer.name;
+  const changesByTable = {
+    orders: { customerName, receiver: JSON.stringify(buildReceiver(customer)), note: null },
+    payments: { customerName, reference: null },
+    creditNotes: { customerName },
+    fiscalDocuments: { customerName, correction: null, mailedTo: null, haciendaMessage: null },
+    visits: { note: null },
+  };
+  for (const table of ['orders', 'payments', 'creditNotes', 'fiscalDocuments', 'visits'] as const) {
+    for (const { id } of await store
+      .selectFrom(table)
+      .select('id')
+      .where('customerId', '=', customer.id)
+      .execute()) {
+      await store.updateRow(table, id, changesByTable[table]);
+    }
+  }
+
+  // The changed documents now reach phones whose history lacks their lines.
+  const orderIds = store.selectFrom('orders').select('id').where('customerId', '=', customer.id);
+  const creditNoteIds = store.selectFrom('creditNotes').select('id').where('customerId', '=', customer.id);
+  await store.upsertRows(
+    'orderLines',
+    await store.selectFrom('orderLines').selectAll().where('orderId', 'in', orderIds).execute(),
+  );
+  await store.upsertRows(
+    'creditNoteLines',
+    await store
+      .selectFrom('creditNoteLines')
+      .selectAll()
+      .where('creditNoteId', 'in', creditNoteIds)
+      .execute(),
+  );
+}
+
+export function anonymizeCustomer(
+  context: ServerContext,
+  companyId: string,
+  { customerId, language }: CustomerAnonymization,
+): Promise<void> {
+  const now = context.clock.getTime().toISOString();
+  const name = ANONYMOUS_NAMES[language];
+  return writeCompanyData(context, companyId, async ({ store }) => {
+    const customer = await store.findRow('customers', customerId);
+    if (!customer) {
+      throw new HttpError(404, 'not_found', `no customer has id "${customerId}"`);
+    }
+    if (customer.balanceCents !== 0) {
+      throw new HttpError(409, 'open_balance', `balanceCents must be 0, but is ${customer.balanceCents}`);
+    }
+    const receipts = store.selectFrom('fiscalDocuments').select('id').where('customerId', '=', customerId);
+    if (await receipts.where('resolvedAt', 'is', null).executeTakeFirst()) {
+      throw new HttpError(
+        409,
+        'unresolved_receipts',
+        'the customer has a receipt that Hacienda has not accepted',
+      );
+    }
+
+    const anonymousCustomer = mergeFieldChanges(customer, { ...CLEARED_FIELDS, name, archivedAt: now }, now);
+    await store.upsertRows('customers', [{ ...anonymousCustomer, searchText: normalizeSearchText(name) }]);
+    await anonymizeDocuments(store, anonymousCustomer);
+  });
+}
