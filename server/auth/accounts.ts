@@ -7,7 +7,7 @@ import { HttpError } from '../http/errors';
 export const MAX_ACCOUNTS_PER_EMAIL = 10;
 
 /** Argon2id with the library's defaults: 19 MiB of memory and two passes. */
-export function hashPassword(password: string): Promise<string> {
+function hashPassword(password: string): Promise<string> {
   return hash(password);
 }
 

@@ -73,8 +73,9 @@ export function registerTrackingRoutes(router: Router, context: ServerContext): 
   });
 
   router.addRoute(getTrackEndpoint, async ({ routeRunId }, { companyId, userId, role }) => {
-    if (role !== 'admin') {
-      await getOwnRun(createCompanyReader(connection, companyId), routeRunId, userId);
+    const run = await createCompanyReader(connection, companyId).findRow('routeRuns', routeRunId);
+    if (!run || (role !== 'admin' && run.sellerId !== userId)) {
+      throw new HttpError(404, 'not_found', `the caller can read no route run with id "${routeRunId}"`);
     }
     const points = await connection
       .selectFrom('trackPoints')
