@@ -109,7 +109,7 @@ test('a sale that a full disk refused is saved from its draft later', async ({ p
   await phone.setConnected(false);
   await openCheckout(phone);
   await expect(phone.getButton('Save invoice')).toBeVisible();
-  await phone.page.evaluate(() => window.device.setDiskFull(true));
+  await phone.page.evaluate(() => window.device.setDiskFault('full'));
   await phone.pressButton('Save invoice');
   await expect(phone.getText(/nothing was saved/)).toBeVisible();
   expect(phone.consoleErrors.splice(0)).toEqual([expect.stringContaining('disk is full')]);

@@ -1,4 +1,5 @@
 import { createFakeDevice } from '@carreta/dev/fakes/device/fakeDevice';
+import { screenControls } from '@carreta/dev/testing/screens/screenControls';
 import { App } from '@carreta/mobile/app/App';
 import { registerRootComponent } from 'expo';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
@@ -38,7 +39,7 @@ const { services, controls } = createFakeDevice({
 
 addEventListener('online', () => controls.setConnected(true));
 addEventListener('offline', () => controls.setConnected(false));
-Object.assign(window, { device: controls });
+Object.assign(window, { device: controls, screens: screenControls });
 
 function Preview(): ReactElement {
   return (

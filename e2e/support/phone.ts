@@ -121,6 +121,15 @@ export class Phone {
       .click();
   }
 
+  /** Replaces the whole stack with one screen. */
+  async openScreen(name: string, params?: object) {
+    await this.page.evaluate((route) => window.screens.openScreen(route.name, route.params), {
+      name,
+      params,
+    });
+    await this.page.waitForFunction((expectedName) => window.screens.getScreenName() === expectedName, name);
+  }
+
   goBack() {
     return this.pressButton(this.t('common.back'));
   }

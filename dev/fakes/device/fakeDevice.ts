@@ -6,6 +6,7 @@ import { createFakeCamera, type CameraControls } from './fakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
 import { createFakeLocation, type LocationControls } from './fakeLocation';
 import { createFakePrinter, type PrinterControls } from './fakePrinter';
+import { injectDiskFaults, type DiskFault } from './faultyDatabase';
 import { FakeMapView } from './map/FakeMapView';
 
 /** What differs between the browser preview and the screen tests. */
@@ -20,7 +21,7 @@ export interface DeviceControls extends CameraControls, LocationControls, Printe
   /** Plays an Android build without a Maps key, from the next screen on. */
   removeMap(): void;
   setConnected(isConnected: boolean): void;
-  setDiskFull(isFull: boolean): void;
+  setDiskFault(fault: DiskFault): void;
   pressBackButton(): void;
   openedUrls: string[];
   sharedTexts: string[];
@@ -34,7 +35,7 @@ export interface FakeDevice {
 
 export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
   const connection = createObservable(true);
-  const isDiskFull = createObservable(false);
+  const diskFault = createObservable<DiskFault>(null);
   const backButtonListeners: (() => void)[] = [];
   const openedUrls: string[] = [];
   const sharedTexts: string[] = [];
@@ -52,18 +53,7 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
       await host.runtime.deleteDatabase(name);
       deletedDatabases.push(name);
     },
-    async openDatabase(name) {
-      const database = await host.runtime.openDatabase(name);
-      return {
-        getAllAsync: (source, parameters) => database.getAllAsync(source, parameters),
-        isInTransactionAsync: () => database.isInTransactionAsync(),
-        closeAsync: () => database.closeAsync(),
-        execAsync: (source) =>
-          source === 'commit' && isDiskFull.getValue()
-            ? Promise.reject(new Error('database or disk is full'))
-            : database.execAsync(source),
-      };
-    },
+    openDatabase: async (name) => injectDiskFaults(await host.runtime.openDatabase(name), diskFault.getValue),
     api: {
       ...api,
       fetch: (url, request) =>
@@ -107,7 +97,7 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
       ...location.controls,
       removeMap: () => void (hasMap = false),
       setConnected: connection.setValue,
-      setDiskFull: isDiskFull.setValue,
+      setDiskFault: diskFault.setValue,
       pressBackButton: () => backButtonListeners.at(-1)?.(),
       openedUrls,
       sharedTexts,
