@@ -34,6 +34,7 @@ export function buildFiscalLine(overrides: Partial<OrderLineFields> = {}): Order
     unitPrice: '1000',
     discountPercent: '0',
     discountCode: null,
+    promotion: null,
     ...IVA_RATES.general,
     ...overrides,
   };

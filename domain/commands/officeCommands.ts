@@ -5,6 +5,7 @@ import {
   updatePriceListCommand,
 } from './catalog/priceListCommands';
 import { createProductCommand, updateProductCommand } from './catalog/productCommands';
+import { createPromotionCommand, updatePromotionCommand } from './catalog/promotionCommands';
 import type { Command } from './command';
 import { createRouteCommand, updateRouteCommand } from './routes/routeCommands';
 import { adjustStockCommand } from './stock/adjustStock';
@@ -21,6 +22,8 @@ export const officeCommands: Command[] = [
   createPriceListCommand,
   updatePriceListCommand,
   setPriceOverrideCommand,
+  createPromotionCommand,
+  updatePromotionCommand,
   createWarehouseCommand,
   updateWarehouseCommand,
   createTruckCommand,

@@ -12,6 +12,7 @@ import type { Order, OrderLine } from '../models/order';
 import type { Allocation, Payment } from '../models/payment';
 import type { PriceList, PriceListItem } from '../models/priceList';
 import type { Product } from '../models/product';
+import type { PromotionRow } from '../models/promotion';
 import type { ReviewItem } from '../models/reviewItem';
 import type { Route, RouteStop } from '../models/route';
 import type { RouteRun } from '../models/routeRun';
@@ -45,6 +46,7 @@ export interface SyncedTables {
   priceLists: PriceList;
   productCosts: ProductCost;
   products: Product;
+  promotions: PromotionRow;
   reviewItems: ReviewItem;
   routeRuns: RouteRun;
   routes: Route;
@@ -88,6 +90,7 @@ export const SYNCED_TABLE_NAMES = [
   'priceLists',
   'productCosts',
   'products',
+  'promotions',
   'reviewItems',
   'routeRuns',
   'routes',

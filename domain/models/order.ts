@@ -13,6 +13,7 @@ import {
   type Quantity,
 } from './primitives';
 import { productFieldsSchema, taxFields, unitSchema } from './product';
+import { linePromotionJsonSchema } from './promotion';
 
 export const termsSchema = z.enum(['cash', 'credit']);
 export type Terms = z.infer<typeof termsSchema>;
@@ -51,6 +52,9 @@ export interface Order extends DocumentHeader, OrderTotals {
   voidReason: string | null;
 }
 
+/** Hacienda's CodigoDescuento. */
+export const DISCOUNT_CODES = { bonus: '03', volume: '04', commercial: '07' } as const;
+
 /** A line as sold. Later catalog edits never change it. */
 export const orderLineFieldsSchema = z.strictObject({
   productId: idSchema,
@@ -60,9 +64,11 @@ export const orderLineFieldsSchema = z.strictObject({
   ...taxFields,
   quantity: positiveQuantitySchema,
   unitPrice: unitAmountSchema,
+  /** The promotion's percentage plus the seller's. */
   discountPercent: percentSchema,
-  /** Hacienda's CodigoDescuento: 03 bonus, 04 volume, 07 commercial. */
-  discountCode: z.enum(['03', '04', '07']).nullable(),
+  discountCode: z.enum(DISCOUNT_CODES).nullable(),
+  /** A LinePromotion as JSON. A bonus line and the paid line that earned it both have one. */
+  promotion: linePromotionJsonSchema.nullable(),
   grossCents: centsSchema,
   discountCents: centsSchema,
   netCents: centsSchema,

@@ -4,6 +4,8 @@ export type ReviewKind =
   | 'negative_stock'
   | 'credit_limit_exceeded'
   | 'discount_limit_exceeded'
+  | 'unjustified_promotion'
+  | 'unearned_bonus'
   | 'stale_price'
   | 'arithmetic_mismatch'
   | 'double_payment'

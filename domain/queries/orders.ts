@@ -1,10 +1,12 @@
 import { getPriceOverrides } from './prices';
+import { listRunningPromotions } from './promotions';
 import type { Reader } from '../database/store';
 import type { CreditNote, CreditNoteLine } from '../models/creditNote';
 import type { Customer } from '../models/customer';
 import type { OrderLine } from '../models/order';
 import type { Payment } from '../models/payment';
-import type { OrderPricing } from '../rules/orderPricing';
+import type { BusinessDate } from '../models/primitives';
+import { indexQuotedLines, type OrderPricing } from '../rules/orderPricing';
 
 /** Leaves out the lines that an edit removed from a pre-order, which remain as rows with a quantity of 0. */
 export function listOrderLines(reader: Reader, orderId: string): Promise<OrderLine[]> {
@@ -52,16 +54,18 @@ interface PricingSource {
   products: OrderPricing['products'];
   customer: Customer | null;
   preorderId: string | null;
+  businessDate: BusinessDate;
 }
 
 export async function getOrderPricing(
   reader: Reader,
-  { products, customer, preorderId }: PricingSource,
+  { products, customer, preorderId, businessDate }: PricingSource,
 ): Promise<OrderPricing> {
   const quotedLines = preorderId === null ? [] : await listOrderLines(reader, preorderId);
   return {
     products,
     priceOverrides: await getPriceOverrides(reader, customer?.priceListId ?? null),
-    quotedLines: new Map(quotedLines.map((line) => [line.productId, line])),
+    quotedLines: indexQuotedLines(quotedLines),
+    promotions: await listRunningPromotions(reader, businessDate),
   };
 }

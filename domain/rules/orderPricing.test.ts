@@ -12,6 +12,7 @@ function buildPricing({ price = '10', priceOverrides = new Map(), quotedLines = 
     products: new Map([['water', { id: 'water', ...buildProductFields({ price }) }]]),
     priceOverrides,
     quotedLines,
+    promotions: [],
   };
 }
 

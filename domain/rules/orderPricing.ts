@@ -1,13 +1,15 @@
 import Big from 'big.js';
 import { z } from 'zod';
 import { getRequiredValue, sumBy } from './collections';
-import { buildOrderLine, checkDiscountLimit, type DiscountLimitError } from './orderLines';
+import { buildProductLines, checkDiscountLimit, getSellerDiscountPercent, isBonusLine, type DiscountLimitError } from './orderLines';
+import { selectPromotion } from './promotions';
 import { orderLineFieldsSchema, type OrderLineFields } from '../models/order';
 import { MAX_CENTS, MAX_LINES_PER_DOCUMENT, type Decimal } from '../models/primitives';
 import type { Product } from '../models/product';
+import { parseLinePromotion, type Promotion, type PromotionTerms } from '../models/promotion';
 import type { User } from '../models/user';
 
-/** What the user enters for a product. */
+/** What the user enters for a product: the paid quantity and the seller's own discount. */
 export const draftLineSchema = orderLineFieldsSchema.pick({
   productId: true,
   quantity: true,
@@ -15,23 +17,51 @@ export const draftLineSchema = orderLineFieldsSchema.pick({
 });
 export type DraftLine = z.infer<typeof draftLineSchema>;
 
+export function convertToDraftLine(line: OrderLineFields): DraftLine {
+  return { productId: line.productId, quantity: line.quantity, discountPercent: getSellerDiscountPercent(line) };
+}
+
+interface QuotedLine extends DraftLine {
+  unitPrice: Decimal;
+  promotion: PromotionTerms | null;
+}
+
+/** A pre-order's paid lines by product id. Pricing them again restores the bonus lines. */
+export function indexQuotedLines(lines: readonly OrderLineFields[]): Map<string, QuotedLine> {
+  const quotedLines = lines
+    .filter((line) => !isBonusLine(line))
+    .map((line) => ({ ...convertToDraftLine(line), unitPrice: line.unitPrice, promotion: parseLinePromotion(line) }));
+  return new Map(quotedLines.map((line) => [line.productId, line]));
+}
+
 /** Everything besides its draft lines that determines an order's amounts. All maps are keyed by product id. */
 export interface OrderPricing {
   products: ReadonlyMap<string, Product>;
   priceOverrides: ReadonlyMap<string, Decimal>;
   /** The lines of the pre-order that is being edited or converted. */
-  quotedLines: ReadonlyMap<string, Pick<OrderLineFields, 'unitPrice' | 'discountPercent'>>;
+  quotedLines: ReadonlyMap<string, QuotedLine>;
+  /** Those that run on the order's business date. */
+  promotions: readonly Promotion[];
 }
 
 export function getUnitPrice({ quotedLines, priceOverrides }: OrderPricing, product: Product): Decimal {
   return quotedLines.get(product.id)?.unitPrice ?? priceOverrides.get(product.id) ?? product.price;
 }
 
+/** The promotions that compete for a product's line. A quoted promotion replaces the running ones. */
+export function listProductPromotions({ quotedLines, promotions }: OrderPricing, product: Product): PromotionTerms[] {
+  const quotedPromotion = quotedLines.get(product.id)?.promotion;
+  return quotedPromotion
+    ? [quotedPromotion]
+    : promotions.filter(({ targetId }) => targetId === product.id || targetId === product.categoryId);
+}
+
 /** The only path from draft lines to priced lines: the editor's live totals and the saved document share it. */
 export function priceOrderLines(pricing: OrderPricing, lines: readonly DraftLine[]): OrderLineFields[] {
-  return lines.map(({ productId, quantity, discountPercent }) => {
+  return lines.flatMap(({ productId, quantity, discountPercent }) => {
     const product = getRequiredValue(pricing.products, productId);
-    return buildOrderLine(product, { quantity, discountPercent, unitPrice: getUnitPrice(pricing, product) });
+    const terms = { quantity, discountPercent, unitPrice: getUnitPrice(pricing, product) };
+    return buildProductLines(product, terms, selectPromotion(listProductPromotions(pricing, product), quantity));
   });
 }
 

@@ -48,6 +48,7 @@ export function buildSellerFilters(
     priceLists: allRows,
     productCosts: noRows,
     products: allRows,
+    promotions: allRows,
     reviewItems: noRows,
     routeRuns: ownRows,
     routes: sql`id in ${routeIds}`,

@@ -8,7 +8,9 @@ import { documentOriginSchema } from '../../models/document';
 import { fiscalIdentitySchema } from '../../models/fiscalDocument';
 import { orderLineFieldsSchema, type Order } from '../../models/order';
 import { documentNumberSchema, idSchema, MAX_LINES_PER_DOCUMENT, noteSchema } from '../../models/primitives';
+import { listOrderLines } from '../../queries/orders';
 import { calculateTotals } from '../../rules/lineAmounts';
+import { listUnearnedBonuses } from '../../rules/promotionChecks';
 import { addReturnToLine, calculateReturnAmounts } from '../../rules/returns';
 import { CommandRejectedError, defineCommand, type CommandContext } from '../command';
 import { buildDocumentHeader, verifyDocumentOrigin } from '../documentOrigin';
@@ -47,6 +49,20 @@ export function buildReturnMove(
     : { ...move, kind: 'loss', toLocationId: null };
 }
 
+async function flagUnearnedBonuses(context: CommandContext, { id, number, lines }: Payload, invoice: Order): Promise<void> {
+  const invoiceLines = await listOrderLines(context.store, invoice.id);
+  for (const { productId, quantity } of listUnearnedBonuses(invoiceLines, lines)) {
+    context.flagForReview({
+      kind: 'unearned_bonus',
+      referenceId: id,
+      referenceNumber: number,
+      customerId: invoice.customerId,
+      productId,
+      quantity,
+    });
+  }
+}
+
 async function verifyCreditNote(context: CommandContext, payload: Payload): Promise<void> {
   const invoice = await getOrderOfKind(context, payload.orderId, ['invoice']);
   const { customerId } = invoice;
@@ -54,6 +70,7 @@ async function verifyCreditNote(context: CommandContext, payload: Payload): Prom
     verifyVoidPermission(context, invoice);
   }
   await verifyDocumentOrigin(context, { ...payload, customerId });
+  await flagUnearnedBonuses(context, payload, invoice);
   for (const line of payload.lines) {
     const invoiceLine = await context.store.getRow('orderLines', line.orderLineId);
     if (invoiceLine.orderId !== invoice.id) {

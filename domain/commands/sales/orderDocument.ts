@@ -7,7 +7,8 @@ import { documentNumberSchema, idSchema, MAX_LINES_PER_DOCUMENT, noteSchema } fr
 import { getOrderPricing } from '../../queries/orders';
 import { getRequiredValue } from '../../rules/collections';
 import { calculateTotals, hasCorrectAmounts } from '../../rules/lineAmounts';
-import { checkLineDiscount, getUnitPrice } from '../../rules/orderPricing';
+import { checkLineDiscount, convertToDraftLine, getUnitPrice } from '../../rules/orderPricing';
+import { findUnjustifiedPromotionLine } from '../../rules/promotionChecks';
 import { CommandRejectedError, type CommandContext } from '../command';
 import { buildDocumentHeader } from '../documentOrigin';
 
@@ -75,9 +76,12 @@ export async function getOrderOfKind(
   return order;
 }
 
-/** Flags wrong amounts, outdated prices and excessive discounts. The lines of preorderId count as quoted. */
+/**
+ * Flags wrong amounts, outdated prices, excessive discounts and unjustified promotions. The lines of
+ * preorderId count as quoted.
+ */
 export async function verifyOrderLines(
-  { store, user, flagForReview }: CommandContext,
+  { store, user, businessDate, flagForReview }: CommandContext,
   { id, number, customerId, lines }: Pick<OrderDocument, 'id' | 'number' | 'customerId' | 'lines'>,
   preorderId: string | null,
 ): Promise<void> {
@@ -86,7 +90,7 @@ export async function verifyOrderLines(
     lines.map((line) => line.productId),
   );
   const customer = customerId === null ? null : await store.getRow('customers', customerId);
-  const pricing = await getOrderPricing(store, { products, customer, preorderId });
+  const pricing = await getOrderPricing(store, { products, customer, preorderId, businessDate });
   const reference = { referenceId: id, referenceNumber: number, customerId };
 
   const miscalculatedLine = lines.find((line) => !hasCorrectAmounts(line));
@@ -105,8 +109,13 @@ export async function verifyOrderLines(
     flagForReview({ kind: 'stale_price', ...reference, productId: staleLine.productId });
   }
 
-  const discountedLine = lines.find((line) => checkLineDiscount(pricing, user, line));
+  const discountedLine = lines.find((line) => checkLineDiscount(pricing, user, convertToDraftLine(line)));
   if (discountedLine) {
     flagForReview({ kind: 'discount_limit_exceeded', ...reference, productId: discountedLine.productId });
+  }
+
+  const promotedLine = findUnjustifiedPromotionLine(pricing, lines);
+  if (promotedLine) {
+    flagForReview({ kind: 'unjustified_promotion', ...reference, productId: promotedLine.productId });
   }
 }

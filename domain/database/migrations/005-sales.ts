@@ -34,6 +34,7 @@ const lineColumns = {
   unitPrice: text,
   discountPercent: text,
   discountCode: nullableText,
+  promotion: nullableText,
   grossCents: integer,
   discountCents: integer,
   netCents: integer,

@@ -6,6 +6,7 @@ import { createCustomerTables } from './004-customers';
 import { createSalesTables } from './005-sales';
 import { createRouteRunTables } from './006-route-runs';
 import { createEBillingTables } from './007-e-billing';
+import { createPromotionTables } from './008-promotions';
 import type { SyncedMigration, SyncedSchemaBuilder } from './schemaBuilder';
 
 /** Released migrations are never edited: stored databases have already run them. */
@@ -17,6 +18,7 @@ const SYNCED_MIGRATIONS: Record<string, SyncedMigration> = {
   '005-sales': createSalesTables,
   '006-route-runs': createRouteRunTables,
   '007-e-billing': createEBillingTables,
+  '008-promotions': createPromotionTables,
 };
 
 /** By name. Synced migrations and a side's own migrations run together in name order. */

@@ -1,5 +1,9 @@
+import { sql, type RawBuilder } from 'kysely';
 import { EXPENSE_COLUMNS, selectExpenses } from './expensesReport';
 import type { Reader } from '../../database/store';
+import type { Company } from '../../models/company';
+import { DISCOUNT_CODES } from '../../models/order';
+import { getCompany } from '../../queries/company';
 import {
   CREDIT_NOTE_LINE_COLUMNS,
   INVOICE_LINE_COLUMNS,
@@ -26,8 +30,21 @@ function deriveFigures({
   };
 }
 
+/** The cost of a line's goods. In Costa Rica, a bonus line also costs the IVA that the issuer bears on it. */
+function buildLineCost(table: 'orderLines' | 'creditNoteLines', { country }: Company): RawBuilder<number> {
+  const goodsCents = sql<number>`coalesce(${sql.ref('stockMoveCosts.costCents')}, 0)`;
+  if (country !== 'CR') {
+    return goodsCents;
+  }
+  const isBonus = buildEquality(`${table}.discountCode`, DISCOUNT_CODES.bonus);
+  const taxPercent = sql`cast(${sql.ref(`${table}.taxPercent`)} as numeric)`;
+  const issuerTaxCents = sql`cast(round(${sql.ref(`${table}.grossCents`)} * ${taxPercent} / 100.0) as bigint)`;
+  return sql`${goodsCents} + case when ${isBonus} then ${issuerTaxCents} else 0 end`;
+}
+
 /** Sales without tax against their cost at sale time, then losses and expenses. */
-export function getMarginReport(reader: Reader, request: ReportRequest): Promise<Report> {
+export async function getMarginReport(reader: Reader, request: ReportRequest): Promise<Report> {
+  const company = await getCompany(reader);
   const invoiceLines = selectInvoiceLines(reader).leftJoin(
     'stockMoveCosts',
     'stockMoveCosts.id',
@@ -43,7 +60,7 @@ export function getMarginReport(reader: Reader, request: ReportRequest): Promise
     measures: {
       productQuantity: buildSum('orderLines.quantity'),
       subtotalCents: buildSum('orderLines.netCents'),
-      costCents: buildSum('stockMoveCosts.costCents'),
+      costCents: buildSum(buildLineCost('orderLines', company)),
     },
   });
   // The cost of damaged goods moves from costCents to lossCents, so that net deducts it once.
@@ -52,7 +69,7 @@ export function getMarginReport(reader: Reader, request: ReportRequest): Promise
     measures: {
       productQuantity: buildNegatedSum('creditNoteLines.quantity'),
       subtotalCents: buildNegatedSum('creditNoteLines.netCents'),
-      costCents: buildNegatedSum('stockMoveCosts.costCents'),
+      costCents: buildNegatedSum(buildLineCost('creditNoteLines', company)),
       lossCents: buildSum('stockMoveCosts.costCents', buildEquality('creditNoteLines.condition', 'damaged')),
     },
   });

@@ -2,6 +2,7 @@ import { termsSchema, type Terms } from '@carreta/domain/models/order';
 import { canTakeCredit } from '@carreta/domain/rules/credit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppliedPromotions } from './AppliedPromotions';
 import { CreditTerms } from './CreditTerms';
 import { MainTenderFields, PartialTenderFields } from './TenderFields';
 import { Card } from '../../components/cards/Card';
@@ -74,6 +75,7 @@ function InvoiceCheckout({
           </AppText>
           <FittedText align="center">{formatMoney(totalCents)}</FittedText>
         </Column>
+<AppliedPromotions lines={checkout.pricedLines} />
       </Card>
       <FiscalIssueNotice issues={fiscalIssues} />
       {(credit !== null || (canTakeCredit(catalog.customer) && totalCents > 0)) && (

@@ -1,6 +1,6 @@
 import type { Quantity } from '@carreta/domain/models/primitives';
 import type { Product } from '@carreta/domain/models/product';
-import { checkLineDiscount } from '@carreta/domain/rules/orderPricing';
+import { checkLineDiscount, listProductPromotions } from '@carreta/domain/rules/orderPricing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -34,6 +34,11 @@ export function LineSheet({ store, data, product, onClose }: LineSheetProps): Re
   const form = useZodForm(discountFormSchema, {
     discountPercent: line && line.discountPercent !== '0' ? formatInput(line.discountPercent) : '',
   });
+  const hasTiers = listProductPromotions(data.pricing, product).some(({ offer }) => offer.kind === 'volume');
+  const discountHints = [
+    !isAdmin && t('orders.editor.discountHint', { percent: formatPercent(user.maxDiscountPercent) }),
+    hasTiers && t('promotions.addedToTier'),
+  ];
 
   function saveLine(quantity: Quantity, discountPercent: string): void {
     const error = checkLineDiscount(data.pricing, user, { productId: product.id, discountPercent });
@@ -60,11 +65,7 @@ export function LineSheet({ store, data, product, onClose }: LineSheetProps): Re
         name="discountPercent"
         label={t('orders.editor.discount')}
         placeholder="0"
-        hint={
-          isAdmin
-            ? undefined
-            : t('orders.editor.discountHint', { percent: formatPercent(user.maxDiscountPercent) })
-        }
+        hint={discountHints.filter(Boolean).join(' · ')}
       />
     </QuantitySheet>
   );

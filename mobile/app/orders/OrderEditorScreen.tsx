@@ -1,3 +1,4 @@
+import { convertSuggestionToDraft } from '@carreta/domain/rules/suggestedOrder';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorFooter } from './EditorFooter';
@@ -49,6 +50,7 @@ function DiscardDraftButton({ store, data }: { store: DraftStore; data: OrderEdi
 
 interface OrderEditorProps {
   data: OrderEditorData;
+  startsWithSuggestion?: boolean;
   /** Null asks for the truck again. */
   onPickTruck(truckId: string | null): void;
 }
@@ -74,9 +76,10 @@ function renderPrecondition({ data, onPickTruck }: OrderEditorProps): ReactNode 
 }
 
 function OrderEditor(props: OrderEditorProps): ReactElement {
-  const { data, onPickTruck } = props;
+  const { data, startsWithSuggestion, onPickTruck } = props;
   const { t } = useTranslation();
-  const store = useDraftStore(data);
+  const initialLines = startsWithSuggestion ? convertSuggestionToDraft(data.suggestedLines) : data.initialLines;
+  const store = useDraftStore(data.target, initialLines);
   const precondition = renderPrecondition(props);
   const pickedTruck = data.selectableTrucks.find((truck) => truck.id === data.truckId);
   const actions = (
@@ -106,14 +109,15 @@ function OrderEditor(props: OrderEditorProps): ReactElement {
 }
 
 export function OrderEditorScreen({ route }: ScreenProps<'OrderEditor'>): ReactElement {
+  const { startsWithSuggestion, ...target } = route.params;
   const [pickedTruckId, setPickedTruckId] = useState<string | null>(null);
   return (
     <QueryScreen
-      title={useEditorTitle(route.params)}
-      query={useOrderEditorData(route.params, pickedTruckId)}
+      title={useEditorTitle(target)}
+      query={useOrderEditorData(target, pickedTruckId)}
       skeleton="rows"
     >
-      {(data) => <OrderEditor data={data} onPickTruck={setPickedTruckId} />}
+      {(data) => <OrderEditor data={data} startsWithSuggestion={startsWithSuggestion} onPickTruck={setPickedTruckId} />}
     </QueryScreen>
   );
 }

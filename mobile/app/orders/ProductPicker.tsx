@@ -2,10 +2,12 @@ import { MAX_QUANTITY } from '@carreta/domain/models/primitives';
 import type { Product } from '@carreta/domain/models/product';
 import { findProductByBarcode } from '@carreta/domain/rules/barcode';
 import { filterBySearch } from '@carreta/domain/rules/search';
+import { convertSuggestionToDraft } from '@carreta/domain/rules/suggestedOrder';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LineSheet } from './LineSheet';
 import { ProductRow } from './ProductRow';
+import { SuggestedOrderBanner } from './SuggestedOrderBanner';
 import { Chip, ChipRow } from '../../components/buttons/Chip';
 import { SearchField } from '../../components/forms/SearchField';
 import { EmptyState, NoResults } from '../../components/lists/EmptyState';
@@ -36,6 +38,14 @@ function filterProducts({ products, stock }: OrderEditorData, filter: ProductFil
     : availableProducts;
 }
 
+function moveSuggestedFirst({ suggestedLines }: OrderEditorData, products: readonly Product[]): Product[] {
+  const suggestedIds = new Set(suggestedLines.map((line) => line.product.id));
+  return [
+    ...products.filter((product) => suggestedIds.has(product.id)),
+    ...products.filter((product) => !suggestedIds.has(product.id)),
+  ];
+}
+
 function AddedChip({
   store,
   ...props
@@ -63,6 +73,10 @@ export function ProductPicker({ store, data }: { store: DraftStore; data: OrderE
   const hasPhotos = data.products.some((product) => product.photoId !== null);
   // A search covers the whole catalog, whichever chip was selected.
   const activeFilter = query === '' ? filter : null;
+  const listedProducts = activeFilter
+    ? filterProducts(data, activeFilter)
+    : filterBySearch(data.products, query, (product) => product.searchText);
+  const suggestedDraft = convertSuggestionToDraft(data.suggestedLines);
 
   function selectFilter(newFilter: ProductFilter): void {
     setQuery('');
@@ -121,11 +135,8 @@ export function ProductPicker({ store, data }: { store: DraftStore; data: OrderE
         </ChipRow>
       </ListControls>
       <VirtualList
-        items={
-          activeFilter
-            ? filterProducts(data, activeFilter)
-            : filterBySearch(data.products, query, (product) => product.searchText)
-        }
+        items={moveSuggestedFirst(data, listedProducts)}
+        header={activeFilter?.type === 'available' && suggestedDraft.length > 0 && <SuggestedOrderBanner store={store} lines={suggestedDraft} />}
         renderItem={(product) => (
           <ProductRow
             store={store}

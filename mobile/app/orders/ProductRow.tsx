@@ -1,11 +1,13 @@
 import type { Product } from '@carreta/domain/models/product';
+import { listProductPromotions, priceOrderLines } from '@carreta/domain/rules/orderPricing';
 import { checkStock } from '@carreta/domain/rules/stockCheck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { PromotionNote } from './PromotionNote';
 import { Touchable } from '../../components/buttons/Touchable';
 import { Stepper } from '../../components/forms/Stepper';
-import { Row } from '../../components/layout/Row';
+import { Column, Row } from '../../components/layout/Row';
 import { Photo } from '../../components/photos/Photo';
 import { AppText } from '../../components/text/AppText';
 import { Icon } from '../../components/text/Icon';
@@ -34,15 +36,20 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
   const { width, fontScale } = useWindowDimensions();
   const line = useDraftLine(store, product.id);
   const caption = useProductCaption(data, product);
-  const shortage = line && data.stock && checkStock([line], data.stock)?.shortages[0];
+  const shortage = line && data.stock && checkStock(priceOrderLines(data.pricing, [line]), data.stock)?.shortages[0];
+  const promotions = listProductPromotions(data.pricing, product);
+  const suggestedLine = data.suggestedLines.find((suggestion) => suggestion.product.id === product.id);
   const remarks = [
+    suggestedLine &&
+      suggestedLine.medianQuantity !== line?.quantity &&
+      t('suggestions.order.usualQuantity', { quantity: formatQuantity(suggestedLine.medianQuantity) }),
     line && formatCases(line.quantity, product.caseSize),
     line &&
       line.discountPercent !== '0' &&
       t('orders.percentOff', { percent: formatPercent(line.discountPercent) }),
   ].filter(Boolean);
   return (
-    <Row style={styles.row}>
+    <Column gap="none" style={styles.row}><Row>
       {hasPhoto && width / fontScale >= MIN_PHOTO_SCREEN_WIDTH && (
         <Photo photoId={product.photoId} size={40} />
       )}
@@ -76,6 +83,8 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
         onEdit={() => onEdit(product)}
       />
     </Row>
+{promotions.length > 0 && <PromotionNote promotions={promotions} quantity={line?.quantity ?? 0} />}
+</Column>
   );
 }
 

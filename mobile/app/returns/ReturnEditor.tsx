@@ -6,6 +6,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ReturnLineCard } from './ReturnLineCard';
+import { UnearnedBonusNotice } from './UnearnedBonusNotice';
 import { Button } from '../../components/buttons/Button';
 import { DetailRow } from '../../components/cards/DetailRow';
 import { DiscardGuard } from '../../components/dialogs/DiscardGuard';
@@ -18,7 +19,8 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useZodForm } from '../../hooks/core/useZodForm';
-import { useReturnDraft } from '../../hooks/returns/useReturnDraft';
+import { usePromotionFormatters } from '../../hooks/promotions/usePromotionFormatters';
+import { useReturnDraft, type ReturnDraft } from '../../hooks/returns/useReturnDraft';
 import { useRecordReturn } from '../../hooks/returns/useReturns';
 import { useSalesErrorText } from '../../hooks/salesDocuments/useSalesErrorText';
 import { allowEmpty } from '../../utils/formSchemas';
@@ -27,19 +29,20 @@ import { replaceScreens } from '../navigation/replaceScreens';
 const reasonFormSchema = z.object({ reason: allowEmpty(noteSchema) });
 
 interface ConfirmationSheetProps {
-  totalCents: number;
+  draft: ReturnDraft;
   onConfirm(reason: string | null): Promise<void>;
   onClose(): void;
 }
 
-function ConfirmationSheet({ totalCents, onConfirm, onClose }: ConfirmationSheetProps): ReactElement {
+function ConfirmationSheet({ draft, onConfirm, onClose }: ConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { control, handleSubmit } = useZodForm(reasonFormSchema, { reason: '' });
   return (
     <Sheet title={t('returns.confirmTitle')} subtitle={t('returns.confirmMessage')} onClose={onClose}>
+{draft.unearnedBonuses.map((bonus) => (<UnearnedBonusNotice key={bonus.orderLineId} bonus={bonus} draft={draft} />))}
       <TextField control={control} name="reason" label={t('returns.optionalReason')} />
-      <DetailRow label={t('returns.credit')} value={formatMoney(totalCents)} isTotal />
+      <DetailRow label={t('returns.credit')} value={formatMoney(draft.totalCents)} isTotal />
       <Button label={t('returns.submit')} onPress={handleSubmit(({ reason }) => onConfirm(reason))} />
     </Sheet>
   );
@@ -55,6 +58,7 @@ interface ReturnEditorProps {
 export function ReturnEditor({ invoice, lines, firstProductId }: ReturnEditorProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const { formatLineName } = usePromotionFormatters();
   const { showSuccess, showError } = useFeedback();
   const navigation = useAppNavigation();
   const describeError = useSalesErrorText();
@@ -116,7 +120,7 @@ export function ReturnEditor({ invoice, lines, firstProductId }: ReturnEditorPro
       />
       {edited && (
         <QuantitySheet
-          product={{ name: edited.line.productName, unit: edited.line.unit, caseSize: null }}
+          product={{ name: formatLineName(edited.line), unit: edited.line.unit, caseSize: null }}
           subtitle={t(`returns.conditions.${edited.condition}`)}
           quantity={draft.getQuantity(edited.line.id, edited.condition)}
           onSubmit={(quantity) => {
@@ -128,7 +132,7 @@ export function ReturnEditor({ invoice, lines, firstProductId }: ReturnEditorPro
       )}
       {isConfirming && (
         <ConfirmationSheet
-          totalCents={draft.totalCents}
+          draft={draft}
           onConfirm={saveReturn}
           onClose={() => setIsConfirming(false)}
         />

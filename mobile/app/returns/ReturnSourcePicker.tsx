@@ -11,6 +11,7 @@ import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useOptionalRow } from '../../hooks/core/useOptionalRow';
+import { usePromotionFormatters } from '../../hooks/promotions/usePromotionFormatters';
 import { useReturnableInvoices, useReturnableLines } from '../../hooks/returns/useReturns';
 import type { ReturnSearch } from '../../services/entities/salesListQueries';
 import { DocumentRow } from '../salesDocuments/DocumentItems';
@@ -44,13 +45,14 @@ function InvoiceSources({ search, emptyState }: SourceListProps): ReactElement {
 function ProductSources({ search, emptyState }: SourceListProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatQuantity } = useFormatters();
+  const { formatLineName } = usePromotionFormatters();
   const navigation = useAppNavigation();
   return (
     <PagedList
       list={useReturnableLines(search)}
       renderItem={(line) => (
         <ListRow
-          title={line.productName}
+          title={formatLineName(line)}
           subtitle={[
             t('returns.returnable', { quantity: formatQuantity(getReturnableQuantity(line)) }),
             formatDate(line.businessDate),

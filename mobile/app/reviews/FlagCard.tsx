@@ -1,3 +1,4 @@
+import { getSellerDiscountPercent } from '@carreta/domain/rules/orderLines';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -35,7 +36,7 @@ function FlagFigures({ entry }: { entry: FlagEntry }): ReactElement {
       )}
       {kind === 'discount_limit_exceeded' && discountPercent !== null && (
         <>
-          <DetailRow label={t('reviews.figures.discount')} value={formatPercent(discountPercent)} isTotal />
+          <DetailRow label={t('reviews.figures.discount')} value={formatPercent(getSellerDiscountPercent({ discountPercent, promotion: entry.promotion }))} isTotal />
           <DetailRow label={t('reviews.figures.discountLimit')} value={formatPercent(maxDiscountPercent)} />
         </>
       )}

@@ -21,6 +21,8 @@ export const REVIEW_KINDS: Record<ReviewKind, ReviewKindDefinition> = {
     figure: 'overLimit',
   },
   discount_limit_exceeded: { icon: 'sale-outline', tone: 'warning' },
+  unjustified_promotion: { icon: 'sale-outline', tone: 'warning' },
+  unearned_bonus: { icon: 'gift-outline', tone: 'warning', figure: 'excess' },
   stale_price: { icon: 'tag-outline', tone: 'warning' },
   arithmetic_mismatch: { icon: 'calculator-variant-outline', tone: 'error' },
   double_payment: { icon: 'cash-multiple', tone: 'warning', resolution: 'customer', figure: 'inFavor' },

@@ -9,16 +9,15 @@ import { Column, Row } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useQuantityFormatters } from '../../hooks/core/useQuantityFormatters';
+import { usePromotionFormatters } from '../../hooks/promotions/usePromotionFormatters';
 
 function LineRow({ line, remark }: { line: OrderLineFields; remark?: string | null }): ReactElement {
-  const { t } = useTranslation();
-  const { formatMoney, formatUnitPrice, formatQuantity, formatPercent } = useFormatters();
+  const { formatMoney, formatUnitPrice, formatQuantity } = useFormatters();
+  const { formatLineDiscounts } = usePromotionFormatters();
   const { formatUnits } = useQuantityFormatters();
   const quantityText =
     line.unit === 'unit' ? formatQuantity(line.quantity) : formatUnits(line.quantity, line.unit);
-  const discountText =
-    line.discountCents > 0 && t('orders.percentOff', { percent: formatPercent(line.discountPercent) });
-  const caption = [discountText, remark].filter(Boolean).join(' · ');
+  const caption = [formatLineDiscounts(line), remark].filter(Boolean).join(' · ');
   return (
     <Column gap="none">
       <AppText variant="bodyMedium">{line.productName}</AppText>

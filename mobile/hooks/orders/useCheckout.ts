@@ -1,6 +1,7 @@
 import { listFiscalIssues, type FiscalIssue } from '@carreta/domain/ebilling/validation';
 import type { CreditOverride } from '@carreta/domain/models/creditOverride';
 import type { Customer } from '@carreta/domain/models/customer';
+import type { OrderLineFields } from '@carreta/domain/models/order';
 import type { BusinessDate } from '@carreta/domain/models/primitives';
 import { authorizeCredit, calculateCreditExcessCents } from '@carreta/domain/rules/credit';
 import { addDays } from '@carreta/domain/rules/dates';
@@ -50,6 +51,7 @@ function getCreditStatus(
 export interface Checkout extends CheckoutPreview {
   form: CheckoutForm;
   values: CheckoutValues;
+  pricedLines: OrderLineFields[];
   totalCents: number;
   /** Null on cash terms. */
   credit: CreditCheck | null;
@@ -84,5 +86,5 @@ export function useCheckout({ customer, pricing }: OrderCatalog, lines: readonly
         }
       : null;
   const fiscalIssues = listFiscalIssues({ company, customer, lines: pricedLines, terms: values.terms });
-  return { ...preview, form, values, totalCents, credit, fiscalIssues };
+  return { ...preview, form, values, pricedLines, totalCents, credit, fiscalIssues };
 }

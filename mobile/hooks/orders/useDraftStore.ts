@@ -10,7 +10,7 @@ import { checkStock } from '@carreta/domain/rules/stockCheck';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext';
-import { saveOrderDraft } from '../../services/entities/orderDrafts';
+import { saveOrderDraft, type OrderTarget } from '../../services/entities/orderDrafts';
 import type { OrderEditorData } from '../../services/entities/orderEditorQueries';
 import { createObservable, type Observable } from '../../utils/emitter';
 import { useObservable } from '../core/useObservable';
@@ -40,7 +40,7 @@ function createDraftStore(initialLines: readonly DraftLine[]): DraftStore {
 }
 
 /** Every change is written to the database at once, so the draft survives process termination. */
-export function useDraftStore({ target, initialLines }: OrderEditorData): DraftStore {
+export function useDraftStore(target: OrderTarget, initialLines: readonly DraftLine[]): DraftStore {
   const { t } = useTranslation();
   const { showError } = useFeedback();
   const saveDraft = useSessionAction(saveOrderDraft);
@@ -61,6 +61,11 @@ export function useDraftLine(store: DraftStore, productId: string): DraftLine | 
 
 export function useDraftLineCount(store: DraftStore): number {
   return useSyncExternalStore(store.subscribe, () => store.getValue().length);
+}
+
+/** Whether the draft has a line, of any quantity, for each product of lines. */
+export function useHasDraftLines(store: DraftStore, lines: readonly DraftLine[]): boolean {
+  return useSyncExternalStore(store.subscribe, () => lines.every((line) => store.findLine(line.productId)));
 }
 
 interface DraftSummary {

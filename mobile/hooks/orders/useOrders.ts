@@ -1,12 +1,13 @@
 import type { CreditOverride } from '@carreta/domain/models/creditOverride';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useProfile } from '../../context/SessionContext';
 import {
   createCreditOverride,
   decideCreditOverride,
   listCreditOverrides,
 } from '../../services/entities/creditOverrideService';
 import { issueInvoice, voidInvoice } from '../../services/entities/invoiceService';
-import type { OrderTarget } from '../../services/entities/orderDrafts';
+import { findOrderDraft, type OrderTarget } from '../../services/entities/orderDrafts';
 import {
   getOrderCatalog,
   getOrderEditorData,
@@ -14,6 +15,7 @@ import {
   type OrderEditorData,
 } from '../../services/entities/orderEditorQueries';
 import { cancelPreorder, savePreorder } from '../../services/entities/preorderService';
+import { findSuggestedInvoice, type SuggestedInvoice } from '../../services/entities/suggestedInvoiceQueries';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
 
@@ -33,6 +35,15 @@ export function useOrderCatalog({
   return useLocalQuery(['orderCatalog', customerId, preorderId], (session) =>
     getOrderCatalog(session, { customerId, preorderId }),
   );
+}
+
+export function useSuggestedInvoice(customerId: string): UseQueryResult<SuggestedInvoice | null> {
+  const { today } = useProfile();
+  return useLocalQuery(['suggestedInvoice', customerId, today], (session) => findSuggestedInvoice(session, customerId, today));
+}
+
+export function useFindOrderDraft(): SessionAction<typeof findOrderDraft> {
+  return useSessionAction(findOrderDraft);
 }
 
 export function useIssueInvoice(): SessionAction<typeof issueInvoice> {

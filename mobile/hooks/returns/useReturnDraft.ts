@@ -2,6 +2,7 @@ import type { ReturnCondition } from '@carreta/domain/models/creditNote';
 import type { OrderLine } from '@carreta/domain/models/order';
 import type { Quantity } from '@carreta/domain/models/primitives';
 import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
+import { listUnearnedBonuses, type UnearnedBonus } from '@carreta/domain/rules/promotionChecks';
 import {
   priceReturnLines,
   type ExcessReturnError,
@@ -14,6 +15,7 @@ export interface ReturnDraft {
   /** The credit for the valid lines. */
   totalCents: number;
   errors: ExcessReturnError[];
+  unearnedBonuses: UnearnedBonus[];
   getQuantity(orderLineId: string, condition: ReturnCondition): Quantity;
   setLine(line: ReturnLineInput): void;
 }
@@ -35,6 +37,7 @@ export function useReturnDraft(invoiceLines: readonly OrderLine[]): ReturnDraft 
     lines,
     totalCents: calculateTotals(results.flatMap((result) => (result.ok ? result.value : []))).totalCents,
     errors: results.flatMap((result) => (result.ok ? [] : [result.error])),
+    unearnedBonuses: listUnearnedBonuses(invoiceLines, lines),
     getQuantity: (orderLineId, condition) => findLine(orderLineId, condition)?.quantity ?? 0,
     setLine(newLine) {
       const previousLine = findLine(newLine.orderLineId, newLine.condition);

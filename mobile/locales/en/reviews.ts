@@ -57,6 +57,14 @@ export const reviews = {
       message:
         'The seller gave more discount than they are allowed. Accept it, or open the document to reverse it.',
     },
+    unjustified_promotion: {
+      title: 'Promotion not on offer',
+      message: 'No promotion gives these free goods or this discount. It may have changed while the phone had no signal. Accept it, or open the document to reverse it.',
+    },
+    unearned_bonus: {
+      title: 'Free goods kept after a return',
+      message: 'The customer returned paid goods and kept the free ones that came with them. Accept it, or have the free goods returned.',
+    },
     stale_price: {
       title: 'Sold at an old price',
       message:

@@ -1,4 +1,18 @@
 export const suggestions = {
+  order: {
+    title: 'Usual order',
+    invoice: 'Invoice the usual · {{amount}}',
+    limited: 'Usually {{quantity}}; not enough on the truck',
+    outOfStock: 'Usually {{quantity}}; none on the truck',
+    usualQuantity: 'Usually {{quantity}}',
+    add: 'Add the usual order',
+    added: 'Usual order added',
+    draftTitle: 'There is an unfinished invoice',
+    draftMessage_one: 'You already added {{count}} product for this customer.',
+    draftMessage_other: 'You already added {{count}} products for this customer.',
+    keepDraft: 'Continue that invoice',
+    replaceDraft: 'Replace it with the usual',
+  },
   load: {
     apply: 'Fill in the load for {{date}}',
     applied: 'Suggested for {{date}}',

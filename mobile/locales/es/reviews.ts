@@ -56,6 +56,14 @@ export const reviews = {
       title: 'Descuento sobre el límite',
       message: 'El vendedor dio más descuento del permitido. Acéptelo, o abra el documento para revertirlo.',
     },
+    unjustified_promotion: {
+      title: 'Promoción no vigente',
+      message: 'Ninguna promoción da esta bonificación o este descuento. Pudo cambiar mientras el teléfono estaba sin señal. Acéptelo, o abra el documento para revertirlo.',
+    },
+    unearned_bonus: {
+      title: 'Bonificación sin devolver',
+      message: 'El cliente devolvió producto pagado y se dejó la bonificación que venía con él. Acéptelo, o pida que devuelva la bonificación.',
+    },
     stale_price: {
       title: 'Venta con precio anterior',
       message:

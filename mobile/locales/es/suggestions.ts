@@ -1,4 +1,18 @@
 export const suggestions = {
+  order: {
+    title: 'Pedido habitual',
+    invoice: 'Facturar lo habitual · {{amount}}',
+    limited: 'Suele llevar {{quantity}}; no alcanza lo del camión',
+    outOfStock: 'Suele llevar {{quantity}}; no hay en el camión',
+    usualQuantity: 'Suele llevar {{quantity}}',
+    add: 'Agregar lo habitual',
+    added: 'Se agregó lo habitual',
+    draftTitle: 'Hay una factura sin terminar',
+    draftMessage_one: 'Ya agregó {{count}} producto para este cliente.',
+    draftMessage_other: 'Ya agregó {{count}} productos para este cliente.',
+    keepDraft: 'Continuar esa factura',
+    replaceDraft: 'Cambiarla por lo habitual',
+  },
   load: {
     apply: 'Completar la carga del {{date}}',
     applied: 'Sugerida para el {{date}}',

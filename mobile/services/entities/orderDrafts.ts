@@ -66,7 +66,7 @@ interface OrderDraft {
 
 /** Prices a draft for saving, with the checks that invoices and pre-orders share. */
 export async function priceOrderDraft(
-  { reader, user }: Transaction,
+  { reader, user, businessDate }: Transaction,
   { customer, preorderId, lines }: OrderDraft,
 ): Promise<Result<OrderLineFields[], OrderDraftError>> {
   if (preorderId !== null && (await reader.getRow('orders', preorderId)).status !== 'open') {
@@ -80,7 +80,7 @@ export async function priceOrderDraft(
   if (archivedProduct) {
     return createFailure({ code: 'product_archived', productName: archivedProduct.name });
   }
-  const pricing = await getOrderPricing(reader, { products, customer, preorderId });
+  const pricing = await getOrderPricing(reader, { products, customer, preorderId, businessDate });
   const pricedLines = priceOrderLines(pricing, lines);
   const discountError = lines.map((line) => checkLineDiscount(pricing, user, line)).find(Boolean);
   const error = checkOrderSize(pricedLines) ?? discountError;

@@ -2,13 +2,17 @@ import type { Customer } from '@carreta/domain/models/customer';
 import type { Order } from '@carreta/domain/models/order';
 import type { Quantity } from '@carreta/domain/models/primitives';
 import type { Product } from '@carreta/domain/models/product';
-import { getOrderPricing, listOrderLines } from '@carreta/domain/queries/orders';
+import { getCompany } from '@carreta/domain/queries/company';
+import { getOrderPricing } from '@carreta/domain/queries/orders';
 import { getStockByProductId } from '@carreta/domain/queries/stockLevels';
 import { indexById } from '@carreta/domain/rules/collections';
+import { getBusinessDate } from '@carreta/domain/rules/dates';
 import type { DraftLine, OrderPricing } from '@carreta/domain/rules/orderPricing';
+import { buildSuggestedOrder, type SuggestedLine } from '@carreta/domain/rules/suggestedOrder';
 import { getCurrentOrigin } from './documentOrigin';
 import { listNamedRows, type NamedRow } from './namedRows';
 import { findOrderDraft, type OrderTarget } from './orderDrafts';
+import { listRecentPurchases } from './recentPurchases';
 import type { Session } from '../session/session';
 
 export interface OrderCatalog {
@@ -19,7 +23,7 @@ export interface OrderCatalog {
 }
 
 export async function getOrderCatalog(
-  { reader }: Session,
+  { reader, runtime }: Session,
   { customerId, preorderId }: Omit<OrderTarget, 'kind'>,
 ): Promise<OrderCatalog> {
   const customer = customerId === null ? null : await reader.getRow('customers', customerId);
@@ -29,10 +33,12 @@ export async function getOrderCatalog(
     .where('archivedAt', 'is', null)
     .orderBy('searchText')
     .execute();
+  const { timeZone } = await getCompany(reader);
   const pricing = await getOrderPricing(reader, {
     products: indexById(products),
     customer,
     preorderId: preorderId ?? null,
+    businessDate: getBusinessDate(runtime.getTime(), timeZone),
   });
   return { customer, products, pricing };
 }
@@ -44,7 +50,7 @@ interface TruckChoice {
   selectableTrucks: NamedRow[];
 }
 
-async function resolveTruck(session: Session, pickedTruckId: string | null): Promise<TruckChoice> {
+export async function resolveTruck(session: Session, pickedTruckId: string | null): Promise<TruckChoice> {
   const { truckId } = await getCurrentOrigin(session.reader, session.userId);
   const { role } = await session.reader.getRow('users', session.userId);
   if (truckId !== null || role !== 'admin') {
@@ -65,6 +71,8 @@ export interface OrderEditorData extends OrderCatalog, TruckChoice {
   originalLines: DraftLine[];
   /** The stored draft, or else originalLines. */
   initialLines: DraftLine[];
+  /** Empty for a walk-in sale, and when the order starts from a pre-order. */
+  suggestedLines: SuggestedLine[];
 }
 
 export async function getOrderEditorData(
@@ -80,16 +88,19 @@ export async function getOrderEditorData(
       : { truckId: null, selectableTrucks: [] };
   const preorder = target.preorderId ? await reader.getRow('orders', target.preorderId) : null;
   const isOnSale = (line: DraftLine): boolean => catalog.pricing.products.has(line.productId);
-  const originalLines = (preorder ? await listOrderLines(reader, preorder.id) : [])
+  const originalLines = [...catalog.pricing.quotedLines.values()]
     .map(({ productId, quantity, discountPercent }) => ({ productId, quantity, discountPercent }))
     .filter(isOnSale);
+  const stock = truck.truckId === null ? null : await getStockByProductId(reader, truck.truckId);
+  const invoices = target.customerId === null || preorder ? [] : await listRecentPurchases(session, target.customerId);
   return {
     ...catalog,
     ...truck,
     target,
     preorder,
-    stock: truck.truckId === null ? null : await getStockByProductId(reader, truck.truckId),
+    stock,
     originalLines,
     initialLines: (await findOrderDraft(session, target))?.filter(isOnSale) ?? originalLines,
+    suggestedLines: buildSuggestedOrder({ invoices, pricing: catalog.pricing, stock }),
   };
 }

@@ -25,6 +25,7 @@ export interface FlagEntry extends ReviewItem {
   /** Of the flagged order line, if there is one. */
   soldPrice: Decimal | null;
   discountPercent: Decimal | null;
+  promotion: string | null;
   currentPrice: Decimal | null;
   maxDiscountPercent: Decimal;
 }
@@ -51,6 +52,7 @@ function listFlagEntries(reader: Reader, status: ReviewStatus, limit: number): P
         .selectFrom('orderLines')
         .whereRef('orderId', '=', 'item.referenceId')
         .whereRef('orderLines.productId', '=', 'item.productId')
+        .orderBy('position')
         .limit(1);
       const listPrice = eb
         .selectFrom('priceListItems')
@@ -86,6 +88,7 @@ function listFlagEntries(reader: Reader, status: ReviewStatus, limit: number): P
           .as('routeName'),
         line.select('unitPrice').as('soldPrice'),
         line.select('discountPercent').as('discountPercent'),
+        line.select('promotion').as('promotion'),
         sql<Decimal | null>`coalesce(${listPrice}, products.price)`.as('currentPrice'),
         sql<LinkedDocumentType | null>`coalesce(
           (select case kind when 'preorder' then 'preorder' else 'invoice' end from orders where id = item.reference_id),

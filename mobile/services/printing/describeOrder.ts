@@ -7,6 +7,7 @@ import {
   describeLines,
   describeOrigin,
   describeParty,
+  describePromotions,
   describeTender,
   describeTotals,
   type DocumentContext,
@@ -45,6 +46,7 @@ export async function describeOrder(context: DocumentContext, orderId: string): 
   const isPreorder = order.kind === 'preorder';
   const notes = [
     order.note,
+    ...describePromotions(context, lines),
     order.discountCents > 0
       ? t('printing.discountNote', { amount: formatters.formatAmount(order.discountCents) })
       : null,

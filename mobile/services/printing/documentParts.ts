@@ -4,11 +4,13 @@ import type { OrderLineFields, OrderTotals } from '@carreta/domain/models/order'
 import type { Party } from '@carreta/domain/models/party';
 import type { Tender } from '@carreta/domain/models/payment';
 import type { BusinessDate, Instant } from '@carreta/domain/models/primitives';
+import { parseLinePromotion } from '@carreta/domain/models/promotion';
 import { groupBy, sumBy } from '@carreta/domain/rules/collections';
 import { roundToCents } from '@carreta/domain/rules/money';
 import type { TFunction } from 'i18next';
 import type { LabelledValue, PrintDocument, PrintedParty, PrintedTable } from './printDocument';
 import type { Formatters } from '../../utils/formatters';
+import { createPromotionFormatters } from '../../utils/promotionFormatters';
 
 export interface DocumentContext {
   reader: Reader;
@@ -48,6 +50,7 @@ export function describeLines(
   lines: readonly OrderLineFields[],
 ): PrintedTable {
   const { formatAmount, formatPercent, formatQuantity } = formatters;
+  const { formatLineName } = createPromotionFormatters(t, formatters);
   return {
     columns: (['product', 'quantity', 'price', 'discount', 'tax', 'amount'] as const).map((name) =>
       t(`printing.columns.${name}`),
@@ -58,7 +61,7 @@ export function describeLines(
       const discount = line.discountCents > 0 ? `−${formatPercent(line.discountPercent)}` : '';
       return {
         cells: [
-          line.productName,
+          formatLineName(line),
           quantity,
           price,
           discount,
@@ -69,6 +72,16 @@ export function describeLines(
       };
     }),
   };
+}
+
+/** One note for each offer that lines received. */
+export function describePromotions({ t, formatters }: DocumentContext, lines: readonly OrderLineFields[]): string[] {
+  const { formatOffer } = createPromotionFormatters(t, formatters);
+  const notes = lines.flatMap((line) => {
+    const promotion = parseLinePromotion(line);
+    return promotion ? [`${promotion.name}: ${formatOffer(promotion.offer, line.quantity)}`] : [];
+  });
+  return [...new Set(notes)];
 }
 
 /** Thermal code pages have no ₡, so documents name the currency by its code. */

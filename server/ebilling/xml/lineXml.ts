@@ -1,12 +1,11 @@
 import { getIvaRateId, IVA_RATES } from '@carreta/domain/countries/ivaRates';
-import type { OrderLineFields } from '@carreta/domain/models/order';
+import { DISCOUNT_CODES, type OrderLineFields } from '@carreta/domain/models/order';
 import { calculateLineAmounts } from '@carreta/domain/rules/lineAmounts';
 import { convertCentsToDecimal, convertQuantityToDecimal } from '@carreta/domain/rules/money';
+import { getSellerDiscountPercent, isBonusLine } from '@carreta/domain/rules/orderLines';
 import { writeElement, writeText } from './canonicalXml';
 import { IVA_TAX_CODE, UNIT_CODES } from '../hacienda/codes';
 
-const BONUS_DISCOUNT_CODE = '03';
-const COMMERCIAL_DISCOUNT_CODE = '07';
 const SELLER_CODE_TYPE = '01';
 const MAX_SELLER_CODE_LENGTH = 20;
 
@@ -20,10 +19,29 @@ export function getTaxRateCode(line: OrderLineFields): string {
 
 /** IVA on a bonus is due on the amount before the discount. The issuer bears what the customer does not pay. */
 export function calculateIssuerTaxCents(line: OrderLineFields): number {
-  if (line.discountCode !== BONUS_DISCOUNT_CODE) {
+  if (!isBonusLine(line)) {
     return 0;
   }
   return calculateLineAmounts({ ...line, discountPercent: '0' }).taxCents - line.taxCents;
+}
+
+/** A seller's discount on top of a volume discount is a second Descuento, with the commercial code. */
+function writeDiscounts(line: OrderLineFields): string[] {
+  const isVolumePromotion = line.discountCode === DISCOUNT_CODES.volume && line.promotion !== null;
+  const sellerPercent = isVolumePromotion ? getSellerDiscountPercent(line) : '0';
+  const sellerCents = Math.min(
+    line.discountCents,
+    calculateLineAmounts({ ...line, discountPercent: sellerPercent }).discountCents,
+  );
+  const discounts = [
+    { code: line.discountCode ?? DISCOUNT_CODES.commercial, cents: line.discountCents - sellerCents },
+    { code: DISCOUNT_CODES.commercial, cents: sellerCents },
+  ];
+  return discounts
+    .filter(({ cents }) => cents > 0)
+    .map(({ code, cents }) =>
+      writeElement('Descuento', [writeAmount('MontoDescuento', cents), writeText('CodigoDescuento', code)]),
+    );
 }
 
 /** Writes the amounts that the phone printed. It does not calculate them again. */
@@ -41,11 +59,7 @@ export function writeLine(line: OrderLineFields, index: number): string {
     writeText('Detalle', line.productName),
     writeText('PrecioUnitario', line.unitPrice),
     writeAmount('MontoTotal', line.grossCents),
-    line.discountCents > 0 &&
-      writeElement('Descuento', [
-        writeAmount('MontoDescuento', line.discountCents),
-        writeText('CodigoDescuento', line.discountCode ?? COMMERCIAL_DISCOUNT_CODE),
-      ]),
+    ...writeDiscounts(line),
     writeAmount('SubTotal', line.netCents),
     line.factoryTaxCode && writeText('IVACobradoFabrica', line.factoryTaxCode),
     writeAmount('BaseImponible', line.netCents),

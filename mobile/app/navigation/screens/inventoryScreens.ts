@@ -4,6 +4,9 @@ import { PriceListDetailScreen } from '../../priceLists/PriceListDetailScreen';
 import { PriceListListScreen } from '../../priceLists/PriceListListScreen';
 import { ProductDetailScreen } from '../../products/ProductDetailScreen';
 import { ProductFormScreen } from '../../products/ProductFormScreen';
+import { PromotionDetailScreen } from '../../promotions/PromotionDetailScreen';
+import { PromotionFormScreen } from '../../promotions/PromotionFormScreen';
+import { PromotionListScreen } from '../../promotions/PromotionListScreen';
 import { StockAdjustmentScreen } from '../../stock/StockAdjustmentScreen';
 import { StockMoveListScreen } from '../../stock/StockMoveListScreen';
 import { StockReceiptScreen } from '../../stock/StockReceiptScreen';
@@ -22,6 +25,8 @@ export type InventoryParamList = {
   CategoryList: undefined;
   PriceListList: undefined;
   PriceListDetail: { priceListId: string };
+  PromotionDetail: { promotionId: string };
+  PromotionForm: { promotionId?: string };
   PromotionList: undefined;
   Import: undefined;
   WarehouseList: undefined;
@@ -40,6 +45,9 @@ export const inventoryScreens: ScreenDefinition<InventoryParamList>[] = [
   { name: 'ProductDetail', component: ProductDetailScreen, isAdminOnly: true },
   { name: 'ProductForm', component: ProductFormScreen, isAdminOnly: true },
   { name: 'CategoryList', component: CategoryListScreen, isAdminOnly: true },
+  { name: 'PromotionList', component: PromotionListScreen, isAdminOnly: true },
+  { name: 'PromotionDetail', component: PromotionDetailScreen, isAdminOnly: true },
+  { name: 'PromotionForm', component: PromotionFormScreen, isAdminOnly: true },
   { name: 'PriceListList', component: PriceListListScreen, isAdminOnly: true },
   { name: 'PriceListDetail', component: PriceListDetailScreen, isAdminOnly: true },
   { name: 'WarehouseList', component: WarehouseListScreen, isAdminOnly: true },
