@@ -1,22 +1,29 @@
 import { IVA_RATES, ivaRateIdSchema } from '@carreta/domain/countries/ivaRates';
 import type { CustomerFields } from '@carreta/domain/models/customer';
+import type { OrderLine } from '@carreta/domain/models/order';
 import { paymentMethodSchema } from '@carreta/domain/models/payment';
 import { QUANTITY_SCALE } from '@carreta/domain/models/primitives';
 import { unitSchema, type Product } from '@carreta/domain/models/product';
-import { getItemAt, sumBy } from '@carreta/domain/rules/collections';
-import { calculateLineAmounts } from '@carreta/domain/rules/lineAmounts';
+import { listOrderLines } from '@carreta/domain/queries/orders';
+import { getItemAt } from '@carreta/domain/rules/collections';
+import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
+import { isBonusLine } from '@carreta/domain/rules/orderLines';
+import { priceOrderLines } from '@carreta/domain/rules/orderPricing';
 import { isFractionalUnit } from '@carreta/domain/rules/quantity';
 import type { TenderInput } from '@carreta/domain/rules/tender';
 import { createRandom, type Random } from '@carreta/domain/rules/random';
 import { issueFiscalDocument } from '@carreta/mobile/services/eBilling/fiscalDocumentService';
 import { createCustomer } from '@carreta/mobile/services/entities/customerService';
 import { issueInvoice } from '@carreta/mobile/services/entities/invoiceService';
+import { getOrderCatalog } from '@carreta/mobile/services/entities/orderEditorQueries';
 import { createProduct } from '@carreta/mobile/services/entities/productService';
-import { cancelInvoiceByCreditNote } from '@carreta/mobile/services/entities/returnService';
+import { createPromotion } from '@carreta/mobile/services/entities/promotionService';
+import { cancelInvoiceByCreditNote, recordReturn } from '@carreta/mobile/services/entities/returnService';
 import { receiveStock, transferStock } from '@carreta/mobile/services/entities/stockService';
 import { updateCompany } from '@carreta/mobile/services/entities/teamService';
 import { buildCustomerFields, buildProductFields, unwrapResult } from '../testing/builders';
 import { setHaciendaMode, transmitFiscalDocument, type EBillingScenario } from '../testing/eBilling';
+import { BONUS_OFFER, buildPromotionFields, VOLUME_OFFER } from '../testing/promotions';
 import { returnUnits } from '../testing/salesActions';
 
 const RANDOM_SEED = 44;
@@ -24,6 +31,21 @@ const PRODUCT_COUNT = 36;
 const INVOICE_COUNT = 170;
 const REPLACED_INVOICE_COUNT = 6;
 const STOCK_QUANTITY = 100_000 * QUANTITY_SCALE;
+
+/** Products take these in turn. The length is a prime, so that each offer meets several tax rates and units. */
+const OFFERS = [
+  BONUS_OFFER,
+  null,
+  VOLUME_OFFER,
+  null,
+  null,
+  BONUS_OFFER,
+  null,
+  VOLUME_OFFER,
+  null,
+  BONUS_OFFER,
+  null,
+];
 
 const NAMES = [
   'Café & Azúcar Ñandú',
@@ -70,6 +92,15 @@ async function seedProducts(
   return products;
 }
 
+async function seedPromotions({ admin }: EBillingScenario, products: readonly Product[]): Promise<void> {
+  for (const [index, product] of products.entries()) {
+    const offer = OFFERS[index % OFFERS.length];
+    if (offer) {
+      await createPromotion(admin, buildPromotionFields(product.id, { offer }));
+    }
+  }
+}
+
 async function seedCustomers({ admin }: EBillingScenario): Promise<string[]> {
   const customerIds: string[] = [];
   for (const [index, taxId] of TAX_IDS.entries()) {
@@ -103,25 +134,39 @@ async function seedInvoice(
   const firstIndex = random.getInteger(0, products.length - 1);
   const lines = products.slice(firstIndex, firstIndex + random.getInteger(1, 12)).map((product) => ({
     productId: product.id,
-    unitPrice: product.price,
-    taxPercent: product.taxPercent,
     quantity:
       random.getInteger(2, 30) * QUANTITY_SCALE +
       (isFractionalUnit(product.unit) ? random.getInteger(0, 999) : 0),
     discountPercent: random.pickItem(['0', '0', '5', '7.5', '33.33']),
   }));
   const terms = customerId !== null && random.getBoolean(0.4) ? 'credit' : 'cash';
-  const totalCents = sumBy(lines, (line) => calculateLineAmounts(line).totalCents);
+  const { pricing } = await getOrderCatalog(admin, { customerId });
+  const { totalCents } = calculateTotals(priceOrderLines(pricing, lines));
   const tenders = terms === 'cash' ? splitIntoTenders(random, totalCents) : [];
   return unwrapResult(await issueInvoice(admin, { customerId, truckId, terms, lines, tenders }));
 }
 
-/** Makes facturas, tiquetes, replacements, returns and cancellations on the administrator's phone. */
+/** Returns one unit of each line that isReturned selects, if there is any. */
+async function returnSelectedLines(
+  { admin }: EBillingScenario,
+  orderId: string,
+  isReturned: (line: OrderLine) => boolean,
+): Promise<void> {
+  const lines = (await listOrderLines(admin.reader, orderId))
+    .filter(isReturned)
+    .map(({ id }) => ({ orderLineId: id, condition: 'resaleable', quantity: QUANTITY_SCALE }) as const);
+  if (lines.length > 0) {
+    unwrapResult(await recordReturn(admin, { orderId, lines }));
+  }
+}
+
+/** Makes facturas, tiquetes, replacements, returns and cancellations, with promotions, on the administrator's phone. */
 export async function seedVariedDocuments(scenario: EBillingScenario): Promise<void> {
   const { admin } = scenario;
   const random = createRandom(RANDOM_SEED);
   await updateCompany(admin, { name: 'Pérez & Núñez <Mayoreo>', address: 'De la iglesia,\n200 m al sur' });
   const products = await seedProducts(scenario, random);
+  await seedPromotions(scenario, products);
   const customerIds = [null, ...(await seedCustomers(scenario))];
 
   for (let index = 0; index < INVOICE_COUNT; index++) {
@@ -137,6 +182,10 @@ export async function seedVariedDocuments(scenario: EBillingScenario): Promise<v
     }
     if (index % 7 === 0) {
       unwrapResult(await cancelInvoiceByCreditNote(admin, orderId, random.pickItem(NAMES).repeat(2)));
+    } else if (index % 4 === 1) {
+      await returnSelectedLines(scenario, orderId, (line) => line.promotion !== null);
+    } else if (index % 12 === 2) {
+      await returnSelectedLines(scenario, orderId, isBonusLine);
     }
   }
 }

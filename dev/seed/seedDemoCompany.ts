@@ -9,6 +9,7 @@ import { createRandom } from '@carreta/domain/rules/random';
 import { seedProducts, seedWholesalePrices } from './seedCatalog';
 import { seedRoutes } from './seedCustomers';
 import { seedFiscalResults } from './seedEBilling';
+import { seedPromotions } from './seedPromotions';
 import { loadTruck, restockWarehouse } from './seedStock';
 import { seedTracks } from './seedTracks';
 import { getCostaRicaTimeMs, seedPastDay, seedPreorders, seedToday } from './seedTrade';
@@ -65,6 +66,7 @@ export async function seedDemoCompany(server: DevServer): Promise<void> {
   const { admin, sellers, products } = company;
   const sessions = [admin, ...sellers.map((seller) => seller.session)];
   const routes = await seedRoutes(company, await seedWholesalePrices(admin, products));
+  await seedPromotions(company, today);
   await restockWarehouse(company);
   for (const { truckId } of sellers) {
     await loadTruck(company, truckId);

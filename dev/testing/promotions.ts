@@ -16,8 +16,19 @@ export const VOLUME_OFFER: Offer = {
   ],
 };
 
-export function buildPromotionFields(targetId: string, overrides: Partial<PromotionFields> = {}): PromotionFields {
-  return { name: 'Verano', targetId, offer: BONUS_OFFER, startDate: '2020-01-01', endDate: null, archivedAt: null, ...overrides };
+export function buildPromotionFields(
+  targetId: string,
+  overrides: Partial<PromotionFields> = {},
+): PromotionFields {
+  return {
+    name: 'Verano',
+    targetId,
+    offer: BONUS_OFFER,
+    startDate: '2020-01-01',
+    endDate: null,
+    archivedAt: null,
+    ...overrides,
+  };
 }
 
 /** A synced route scenario whose product has one promotion, by default BONUS_OFFER without an end date. */
@@ -27,7 +38,10 @@ export async function createPromotionScenario(
   options: ScenarioOptions = {},
 ): Promise<RouteScenario & { promotionId: string }> {
   const scenario = await createRouteScenario(server, options);
-  const promotionId = await createPromotion(scenario.admin, buildPromotionFields(scenario.productId, promotion));
+  const promotionId = await createPromotion(
+    scenario.admin,
+    buildPromotionFields(scenario.productId, promotion),
+  );
   await synchronizeSessions(scenario.admin, scenario.seller);
   return { ...scenario, promotionId };
 }

@@ -18,7 +18,10 @@ const bonusOfferSchema = z.strictObject({
   freeQuantity: positiveQuantitySchema,
 });
 
-const tierSchema = z.strictObject({ minimumQuantity: positiveQuantitySchema, discountPercent: percentSchema });
+const tierSchema = z.strictObject({
+  minimumQuantity: positiveQuantitySchema,
+  discountPercent: percentSchema,
+});
 export type Tier = z.infer<typeof tierSchema>;
 
 const volumeOfferSchema = z.strictObject({

@@ -3,7 +3,10 @@ import type { BusinessDate } from '../models/primitives';
 import { parseOffer, type Promotion } from '../models/promotion';
 import { getPromotionStatus } from '../rules/promotions';
 
-export async function listRunningPromotions(reader: Reader, businessDate: BusinessDate): Promise<Promotion[]> {
+export async function listRunningPromotions(
+  reader: Reader,
+  businessDate: BusinessDate,
+): Promise<Promotion[]> {
   const rows = await reader.selectFrom('promotions').selectAll().where('archivedAt', 'is', null).execute();
   return rows
     .filter((row) => getPromotionStatus(row, businessDate) === 'running')

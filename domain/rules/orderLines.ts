@@ -43,7 +43,10 @@ function buildOrderLine(
   };
 }
 
-function serializePromotion({ promotion: { id, name, offer } }: AppliedPromotion, discountPercent: Decimal): string {
+function serializePromotion(
+  { promotion: { id, name, offer } }: AppliedPromotion,
+  discountPercent: Decimal,
+): string {
   return JSON.stringify({ id, name, offer, discountPercent } satisfies LinePromotion);
 }
 
@@ -59,16 +62,28 @@ function buildVolumeLine(product: Product, terms: LineTerms, applied: AppliedPro
 }
 
 /** Hacienda takes free goods as a line of their own, at the normal price with a full discount. */
-function buildBonusLine(product: Product, { unitPrice }: LineTerms, applied: AppliedPromotion): OrderLineFields {
+function buildBonusLine(
+  product: Product,
+  { unitPrice }: LineTerms,
+  applied: AppliedPromotion,
+): OrderLineFields {
   return {
-    ...buildOrderLine(product, { quantity: applied.freeQuantity, unitPrice, discountPercent: FULL_DISCOUNT_PERCENT }),
+    ...buildOrderLine(product, {
+      quantity: applied.freeQuantity,
+      unitPrice,
+      discountPercent: FULL_DISCOUNT_PERCENT,
+    }),
     discountCode: DISCOUNT_CODES.bonus,
     promotion: serializePromotion(applied, FULL_DISCOUNT_PERCENT),
   };
 }
 
 /** The paid line, followed by a bonus line if the promotion gives free goods. */
-export function buildProductLines(product: Product, terms: LineTerms, applied: AppliedPromotion | null): OrderLineFields[] {
+export function buildProductLines(
+  product: Product,
+  terms: LineTerms,
+  applied: AppliedPromotion | null,
+): OrderLineFields[] {
   if (applied === null) {
     return [buildOrderLine(product, terms)];
   }
@@ -84,7 +99,9 @@ export function isBonusLine(line: Pick<OrderLineFields, 'discountCode'>): boolea
 }
 
 /** The part of a line's discount that no promotion gave. Only this part counts against the seller's limit. */
-export function getSellerDiscountPercent(line: Pick<OrderLineFields, 'discountPercent' | 'promotion'>): Decimal {
+export function getSellerDiscountPercent(
+  line: Pick<OrderLineFields, 'discountPercent' | 'promotion'>,
+): Decimal {
   const percent = new Big(line.discountPercent).minus(parseLinePromotion(line)?.discountPercent ?? 0);
   return percent.gt(0) ? percent.toFixed() : '0';
 }

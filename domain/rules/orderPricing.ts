@@ -1,7 +1,13 @@
 import Big from 'big.js';
 import { z } from 'zod';
 import { getRequiredValue, sumBy } from './collections';
-import { buildProductLines, checkDiscountLimit, getSellerDiscountPercent, isBonusLine, type DiscountLimitError } from './orderLines';
+import {
+  buildProductLines,
+  checkDiscountLimit,
+  getSellerDiscountPercent,
+  isBonusLine,
+  type DiscountLimitError,
+} from './orderLines';
 import { selectPromotion } from './promotions';
 import { orderLineFieldsSchema, type OrderLineFields } from '../models/order';
 import { MAX_CENTS, MAX_LINES_PER_DOCUMENT, type Decimal } from '../models/primitives';
@@ -18,7 +24,11 @@ export const draftLineSchema = orderLineFieldsSchema.pick({
 export type DraftLine = z.infer<typeof draftLineSchema>;
 
 export function convertToDraftLine(line: OrderLineFields): DraftLine {
-  return { productId: line.productId, quantity: line.quantity, discountPercent: getSellerDiscountPercent(line) };
+  return {
+    productId: line.productId,
+    quantity: line.quantity,
+    discountPercent: getSellerDiscountPercent(line),
+  };
 }
 
 interface QuotedLine extends DraftLine {
@@ -30,7 +40,11 @@ interface QuotedLine extends DraftLine {
 export function indexQuotedLines(lines: readonly OrderLineFields[]): Map<string, QuotedLine> {
   const quotedLines = lines
     .filter((line) => !isBonusLine(line))
-    .map((line) => ({ ...convertToDraftLine(line), unitPrice: line.unitPrice, promotion: parseLinePromotion(line) }));
+    .map((line) => ({
+      ...convertToDraftLine(line),
+      unitPrice: line.unitPrice,
+      promotion: parseLinePromotion(line),
+    }));
   return new Map(quotedLines.map((line) => [line.productId, line]));
 }
 
@@ -49,7 +63,10 @@ export function getUnitPrice({ quotedLines, priceOverrides }: OrderPricing, prod
 }
 
 /** The promotions that compete for a product's line. A quoted promotion replaces the running ones. */
-export function listProductPromotions({ quotedLines, promotions }: OrderPricing, product: Product): PromotionTerms[] {
+export function listProductPromotions(
+  { quotedLines, promotions }: OrderPricing,
+  product: Product,
+): PromotionTerms[] {
   const quotedPromotion = quotedLines.get(product.id)?.promotion;
   return quotedPromotion
     ? [quotedPromotion]
@@ -61,7 +78,11 @@ export function priceOrderLines(pricing: OrderPricing, lines: readonly DraftLine
   return lines.flatMap(({ productId, quantity, discountPercent }) => {
     const product = getRequiredValue(pricing.products, productId);
     const terms = { quantity, discountPercent, unitPrice: getUnitPrice(pricing, product) };
-    return buildProductLines(product, terms, selectPromotion(listProductPromotions(pricing, product), quantity));
+    return buildProductLines(
+      product,
+      terms,
+      selectPromotion(listProductPromotions(pricing, product), quantity),
+    );
   });
 }
 

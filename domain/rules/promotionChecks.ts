@@ -23,7 +23,11 @@ function calculateUnearnedQuantity(lines: readonly OrderLineFields[], bonusLine:
   return Math.max(0, freeQuantity - calculateBenefit(promotion.offer, paidQuantity).freeQuantity);
 }
 
-function isPromotionJustified(pricing: OrderPricing, lines: readonly OrderLineFields[], line: OrderLineFields): boolean {
+function isPromotionJustified(
+  pricing: OrderPricing,
+  lines: readonly OrderLineFields[],
+  line: OrderLineFields,
+): boolean {
   const promotion = parseLinePromotion(line);
   if (promotion === null) {
     return line.discountCode === null || line.discountCode === DISCOUNT_CODES.commercial;
@@ -36,11 +40,16 @@ function isPromotionJustified(pricing: OrderPricing, lines: readonly OrderLineFi
   }
   return isBonusLine(line)
     ? calculateUnearnedQuantity(lines, line) === 0
-    : new Big(promotion.discountPercent).lte(calculateBenefit(promotion.offer, line.quantity).discountPercent);
+    : new Big(promotion.discountPercent).lte(
+        calculateBenefit(promotion.offer, line.quantity).discountPercent,
+      );
 }
 
 /** The first line with free goods or a volume discount that no running or quoted promotion gives. */
-export function findUnjustifiedPromotionLine(pricing: OrderPricing, lines: readonly OrderLineFields[]): OrderLineFields | undefined {
+export function findUnjustifiedPromotionLine(
+  pricing: OrderPricing,
+  lines: readonly OrderLineFields[],
+): OrderLineFields | undefined {
   return lines.find((line) => !isPromotionJustified(pricing, lines, line));
 }
 
@@ -54,15 +63,23 @@ export interface UnearnedBonus {
 }
 
 /** The free goods that the customer would keep after a return, although the remaining paid goods do not earn them. */
-export function listUnearnedBonuses(invoiceLines: readonly OrderLine[], returnLines: readonly ReturnLineInput[]): UnearnedBonus[] {
+export function listUnearnedBonuses(
+  invoiceLines: readonly OrderLine[],
+  returnLines: readonly ReturnLineInput[],
+): UnearnedBonus[] {
   const getReturnQuantity = ({ id }: OrderLine): Quantity =>
     sumBy(returnLines, (line) => (line.orderLineId === id ? line.quantity : 0));
   const returnedProductIds = new Set(
-    invoiceLines.filter((line) => !isBonusLine(line) && getReturnQuantity(line) > 0).map((line) => line.productId),
+    invoiceLines
+      .filter((line) => !isBonusLine(line) && getReturnQuantity(line) > 0)
+      .map((line) => line.productId),
   );
   const remainingLines = invoiceLines
     .filter((line) => returnedProductIds.has(line.productId))
-    .map((line) => ({ ...line, quantity: Math.max(0, getReturnableQuantity(line) - getReturnQuantity(line)) }));
+    .map((line) => ({
+      ...line,
+      quantity: Math.max(0, getReturnableQuantity(line) - getReturnQuantity(line)),
+    }));
 
   return remainingLines
     .filter(isBonusLine)

@@ -58,7 +58,10 @@ function compareText(first: string, second: string): number {
 }
 
 /** Promotions never add up: the one that is worth most at paidQuantity wins, and on a tie the first by name. */
-export function selectPromotion(promotions: readonly PromotionTerms[], paidQuantity: Quantity): AppliedPromotion | null {
+export function selectPromotion(
+  promotions: readonly PromotionTerms[],
+  paidQuantity: Quantity,
+): AppliedPromotion | null {
   const candidates = promotions
     .map((promotion) => ({ promotion, paidQuantity, ...calculateBenefit(promotion.offer, paidQuantity) }))
     .filter((candidate) => calculateSavedQuantity(candidate).gt(0))
@@ -78,7 +81,10 @@ function listNextThresholds(offer: Offer, paidQuantity: Quantity): Quantity[] {
 }
 
 /** The nearest larger quantity that earns more. A threshold at which another promotion wins does not count. */
-export function findNextPromotionStep(promotions: readonly PromotionTerms[], paidQuantity: Quantity): AppliedPromotion | null {
+export function findNextPromotionStep(
+  promotions: readonly PromotionTerms[],
+  paidQuantity: Quantity,
+): AppliedPromotion | null {
   const steps: AppliedPromotion[] = [];
   for (const promotion of promotions) {
     for (const threshold of listNextThresholds(promotion.offer, paidQuantity)) {

@@ -30,8 +30,16 @@ function calculateMedian(quantities: readonly Quantity[]): Quantity {
 }
 
 /** Leaves room in availableQuantity for the free goods that the result earns. */
-function limitToStock(quantity: Quantity, availableQuantity: Quantity, promotions: readonly PromotionTerms[]): Quantity {
-  for (let paidQuantity = Math.min(quantity, availableQuantity); paidQuantity > 0; paidQuantity -= QUANTITY_SCALE) {
+function limitToStock(
+  quantity: Quantity,
+  availableQuantity: Quantity,
+  promotions: readonly PromotionTerms[],
+): Quantity {
+  for (
+    let paidQuantity = Math.min(quantity, availableQuantity);
+    paidQuantity > 0;
+    paidQuantity -= QUANTITY_SCALE
+  ) {
     const freeQuantity = selectPromotion(promotions, paidQuantity)?.freeQuantity ?? 0;
     if (paidQuantity + freeQuantity <= availableQuantity) {
       return paidQuantity;

@@ -1,4 +1,6 @@
 import { expect, test } from '../support/fixtures';
+import { createPromotedCatalogScenario } from '../support/promotionScenario';
+import { openVisit, pressStepper, PRODUCT_NAME } from '../support/sales';
 import { captureScreen } from '../support/screenshots';
 import { createSuggestionScenario } from '../support/suggestionScenario';
 
@@ -19,4 +21,19 @@ test('the suggested load and stop order', async ({ phone, server }) => {
   await phone.pressButton(t('suggestions.stopOrder.action'));
   await expect(phone.getButton(t('suggestions.stopOrder.undo'))).toBeVisible();
   await captureScreen(phone, 'route-form-ordered');
+});
+
+test('the usual order', async ({ phone, server }) => {
+  const { t } = phone;
+  await openVisit(phone, await createPromotedCatalogScenario(server));
+  const invoiceButton = phone.getRow(t('suggestions.order.invoice', { amount: '' }));
+  await invoiceButton.scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'visit-usual-order');
+  await invoiceButton.evaluate((button) => button.scrollIntoView({ block: 'center' }));
+  await captureScreen(phone, 'visit-usual-order-scrolled');
+  await phone.pressButton(t('routeRuns.visit.newInvoice'));
+  await pressStepper(phone, PRODUCT_NAME, 1);
+  await phone.goBack();
+  await invoiceButton.click();
+  await captureScreen(phone, 'visit-usual-order-draft');
 });

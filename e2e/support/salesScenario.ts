@@ -31,7 +31,7 @@ const PRODUCTS_BY_CATEGORY = {
 };
 
 /** Returns the product ids by SKU. */
-async function loadProducts({ admin, warehouseId, truckId }) {
+export async function loadProducts({ admin, warehouseId, truckId }) {
   const productIds = {};
   const lines = [];
   for (const [categoryName, products] of Object.entries(PRODUCTS_BY_CATEGORY)) {

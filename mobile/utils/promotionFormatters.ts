@@ -26,12 +26,18 @@ export function createPromotionFormatters(
   { formatQuantity, formatPercent, formatDate, formatDateRange }: Formatters,
 ): PromotionFormatters {
   function formatTier({ minimumQuantity, discountPercent }: Tier): string {
-    return t('promotions.tierOffer', { percent: formatPercent(discountPercent), quantity: formatQuantity(minimumQuantity) });
+    return t('promotions.tierOffer', {
+      percent: formatPercent(discountPercent),
+      quantity: formatQuantity(minimumQuantity),
+    });
   }
 
   function formatOffer(offer: Offer, quantity: Quantity = 0): string {
     if (offer.kind === 'bonus') {
-      return t('promotions.bonusOffer', { paid: formatQuantity(offer.paidQuantity), free: formatQuantity(offer.freeQuantity) });
+      return t('promotions.bonusOffer', {
+        paid: formatQuantity(offer.paidQuantity),
+        free: formatQuantity(offer.freeQuantity),
+      });
     }
     const tier = offer.tiers.length === 1 ? getItemAt(offer.tiers, 0) : findTier(offer.tiers, quantity);
     const maxPercent = Math.max(...offer.tiers.map(({ discountPercent }) => Number(discountPercent)));
@@ -60,7 +66,9 @@ export function createPromotionFormatters(
       return promotionText ?? '';
     }
     const percent = formatPercent(sellerPercent);
-    return promotionText ? `${promotionText} · ${t('promotions.extraDiscount', { percent })}` : t('orders.percentOff', { percent });
+    return promotionText
+      ? `${promotionText} · ${t('promotions.extraDiscount', { percent })}`
+      : t('orders.percentOff', { percent });
   }
 
   return {
@@ -69,7 +77,10 @@ export function createPromotionFormatters(
     formatLinePromotion,
     formatLineDiscounts,
     formatPeriod: ({ startDate, endDate }) =>
-      endDate === null ? t('promotions.openPeriod', { date: formatDate(startDate) }) : formatDateRange({ startDate, endDate }),
-    formatLineName: (line) => (isBonusLine(line) ? t('promotions.freeProduct', { name: line.productName }) : line.productName),
+      endDate === null
+        ? t('promotions.openPeriod', { date: formatDate(startDate) })
+        : formatDateRange({ startDate, endDate }),
+    formatLineName: (line) =>
+      isBonusLine(line) ? t('promotions.freeProduct', { name: line.productName }) : line.productName,
   };
 }

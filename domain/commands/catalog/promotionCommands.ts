@@ -17,7 +17,9 @@ export const createPromotionCommand = defineCommand({
   payloadSchema: z.strictObject({ id: idSchema, fields: promotionFieldsSchema }),
   verify: (context, { fields }) => verifyTarget(context, fields.targetId),
   apply: ({ store }, { id, fields }) =>
-    store.insertRows('promotions', [{ id, ...fields, offer: JSON.stringify(fields.offer), fieldTimestamps: '{}' }]),
+    store.insertRows('promotions', [
+      { id, ...fields, offer: JSON.stringify(fields.offer), fieldTimestamps: '{}' },
+    ]),
 });
 
 export const updatePromotionCommand = defineCommand({

@@ -49,7 +49,11 @@ export function buildReturnMove(
     : { ...move, kind: 'loss', toLocationId: null };
 }
 
-async function flagUnearnedBonuses(context: CommandContext, { id, number, lines }: Payload, invoice: Order): Promise<void> {
+async function flagUnearnedBonuses(
+  context: CommandContext,
+  { id, number, lines }: Payload,
+  invoice: Order,
+): Promise<void> {
   const invoiceLines = await listOrderLines(context.store, invoice.id);
   for (const { productId, quantity } of listUnearnedBonuses(invoiceLines, lines)) {
     context.flagForReview({

@@ -75,7 +75,7 @@ function InvoiceCheckout({
           </AppText>
           <FittedText align="center">{formatMoney(totalCents)}</FittedText>
         </Column>
-<AppliedPromotions lines={checkout.pricedLines} />
+        <AppliedPromotions lines={checkout.pricedLines} />
       </Card>
       <FiscalIssueNotice issues={fiscalIssues} />
       {(credit !== null || (canTakeCredit(catalog.customer) && totalCents > 0)) && (

@@ -78,7 +78,9 @@ function renderPrecondition({ data, onPickTruck }: OrderEditorProps): ReactNode 
 function OrderEditor(props: OrderEditorProps): ReactElement {
   const { data, startsWithSuggestion, onPickTruck } = props;
   const { t } = useTranslation();
-  const initialLines = startsWithSuggestion ? convertSuggestionToDraft(data.suggestedLines) : data.initialLines;
+  const initialLines = startsWithSuggestion
+    ? convertSuggestionToDraft(data.suggestedLines)
+    : data.initialLines;
   const store = useDraftStore(data.target, initialLines);
   const precondition = renderPrecondition(props);
   const pickedTruck = data.selectableTrucks.find((truck) => truck.id === data.truckId);
@@ -117,7 +119,9 @@ export function OrderEditorScreen({ route }: ScreenProps<'OrderEditor'>): ReactE
       query={useOrderEditorData(target, pickedTruckId)}
       skeleton="rows"
     >
-      {(data) => <OrderEditor data={data} startsWithSuggestion={startsWithSuggestion} onPickTruck={setPickedTruckId} />}
+      {(data) => (
+        <OrderEditor data={data} startsWithSuggestion={startsWithSuggestion} onPickTruck={setPickedTruckId} />
+      )}
     </QueryScreen>
   );
 }

@@ -136,7 +136,10 @@ export function ProductPicker({ store, data }: { store: DraftStore; data: OrderE
       </ListControls>
       <VirtualList
         items={moveSuggestedFirst(data, listedProducts)}
-        header={activeFilter?.type === 'available' && suggestedDraft.length > 0 && <SuggestedOrderBanner store={store} lines={suggestedDraft} />}
+        header={
+          activeFilter?.type === 'available' &&
+          suggestedDraft.length > 0 && <SuggestedOrderBanner store={store} lines={suggestedDraft} />
+        }
         renderItem={(product) => (
           <ProductRow
             store={store}

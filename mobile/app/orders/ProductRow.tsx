@@ -36,7 +36,8 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
   const { width, fontScale } = useWindowDimensions();
   const line = useDraftLine(store, product.id);
   const caption = useProductCaption(data, product);
-  const shortage = line && data.stock && checkStock(priceOrderLines(data.pricing, [line]), data.stock)?.shortages[0];
+  const shortage =
+    line && data.stock && checkStock(priceOrderLines(data.pricing, [line]), data.stock)?.shortages[0];
   const promotions = listProductPromotions(data.pricing, product);
   const suggestedLine = data.suggestedLines.find((suggestion) => suggestion.product.id === product.id);
   const remarks = [
@@ -49,42 +50,43 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
       t('orders.percentOff', { percent: formatPercent(line.discountPercent) }),
   ].filter(Boolean);
   return (
-    <Column gap="none" style={styles.row}><Row>
-      {hasPhoto && width / fontScale >= MIN_PHOTO_SCREEN_WIDTH && (
-        <Photo photoId={product.photoId} size={40} />
-      )}
-      <Touchable onPress={() => onEdit(product)} style={styles.description}>
-        <AppText variant="bodyStrong" numberOfLines={3}>
-          {product.name}
-        </AppText>
-        {shortage ? (
-          <Row gap="xs" role="alert">
-            <Icon name="alert-circle-outline" size={16} color="error" />
-            <AppText variant="label" color="error" isFlexible>
-              {t('orders.editor.available', { quantity: formatQuantity(shortage.availableQuantity) })}
+    <Column gap="none" style={styles.row}>
+      <Row>
+        {hasPhoto && width / fontScale >= MIN_PHOTO_SCREEN_WIDTH && (
+          <Photo photoId={product.photoId} size={40} />
+        )}
+        <Touchable onPress={() => onEdit(product)} style={styles.description}>
+          <AppText variant="bodyStrong" numberOfLines={3}>
+            {product.name}
+          </AppText>
+          {shortage ? (
+            <Row gap="xs" role="alert">
+              <Icon name="alert-circle-outline" size={16} color="error" />
+              <AppText variant="label" color="error" isFlexible>
+                {t('orders.editor.available', { quantity: formatQuantity(shortage.availableQuantity) })}
+              </AppText>
+            </Row>
+          ) : (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {caption}
             </AppText>
-          </Row>
-        ) : (
-          <AppText variant="caption" color="onSurfaceVariant">
-            {caption}
-          </AppText>
-        )}
-        {remarks.length > 0 && (
-          <AppText variant="smallStrong" color="onPrimaryContainer">
-            {remarks.join(' · ')}
-          </AppText>
-        )}
-      </Touchable>
-      <Stepper
-        name={product.name}
-        quantity={line?.quantity ?? 0}
-        isInvalid={Boolean(shortage)}
-        onChange={(quantity) => store.updateLine(product.id, { quantity })}
-        onEdit={() => onEdit(product)}
-      />
-    </Row>
-{promotions.length > 0 && <PromotionNote promotions={promotions} quantity={line?.quantity ?? 0} />}
-</Column>
+          )}
+          {remarks.length > 0 && (
+            <AppText variant="smallStrong" color="onPrimaryContainer">
+              {remarks.join(' · ')}
+            </AppText>
+          )}
+        </Touchable>
+        <Stepper
+          name={product.name}
+          quantity={line?.quantity ?? 0}
+          isInvalid={Boolean(shortage)}
+          onChange={(quantity) => store.updateLine(product.id, { quantity })}
+          onEdit={() => onEdit(product)}
+        />
+      </Row>
+      {promotions.length > 0 && <PromotionNote promotions={promotions} quantity={line?.quantity ?? 0} />}
+    </Column>
   );
 }
 

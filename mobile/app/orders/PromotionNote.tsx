@@ -39,7 +39,10 @@ export function PromotionNote({ promotions, quantity }: PromotionNoteProps): Rea
         </AppText>
         {quantity > 0 && nextStep && (
           <AppText variant="small" color="onSurfaceVariant">
-            {t('promotions.nextStep', { quantity: formatQuantity(nextStep.paidQuantity - quantity), benefit: formatBenefit(nextStep) })}
+            {t('promotions.nextStep', {
+              quantity: formatQuantity(nextStep.paidQuantity - quantity),
+              benefit: formatBenefit(nextStep),
+            })}
           </AppText>
         )}
       </Column>

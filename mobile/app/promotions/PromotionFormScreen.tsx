@@ -13,8 +13,16 @@ import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useZodForm } from '../../hooks/core/useZodForm';
-import { buildPromotionValues, promotionFormSchema, type PromotionOutput } from '../../hooks/promotions/promotionForm';
-import { useCreatePromotion, useOptionalPromotion, useUpdatePromotion } from '../../hooks/promotions/usePromotions';
+import {
+  buildPromotionValues,
+  promotionFormSchema,
+  type PromotionOutput,
+} from '../../hooks/promotions/promotionForm';
+import {
+  useCreatePromotion,
+  useOptionalPromotion,
+  useUpdatePromotion,
+} from '../../hooks/promotions/usePromotions';
 import type { PromotionWithTarget } from '../../services/entities/promotionQueries';
 import type { ScreenProps } from '../navigation/types';
 
@@ -47,7 +55,12 @@ function PromotionEditor({ promotion }: { promotion: PromotionWithTarget | null 
       submitLabel={t('promotions.form.submit')}
       onSubmit={savePromotion}
     >
-      <TextField control={form.control} name="name" label={t('common.fields.name')} hint={t('promotions.form.nameHint')} />
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('common.fields.name')}
+        hint={t('promotions.form.nameHint')}
+      />
       <TargetSection form={form} original={original} />
       <OfferSection form={form} />
       <PeriodSection form={form} />

@@ -41,7 +41,10 @@ function PromotionCard({ promotion }: { promotion: PromotionWithTarget }): React
 export function PromotionListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const addAction = { label: t('promotions.add'), onPress: (): void => navigation.navigate('PromotionForm', {}) };
+  const addAction = {
+    label: t('promotions.add'),
+    onPress: (): void => navigation.navigate('PromotionForm', {}),
+  };
   return (
     <Screen title={t('promotions.title')}>
       <QueryView query={usePromotions()} skeleton="cards">

@@ -13,7 +13,12 @@ import type { Tone } from '../../styles/colors';
 
 export const OFFER_ICONS: Record<Offer['kind'], IconName> = { bonus: 'gift-outline', volume: 'sale-outline' };
 
-const STATUS_TONES: Record<PromotionStatus, Tone> = { running: 'success', scheduled: 'info', ended: 'neutral', archived: 'neutral' };
+const STATUS_TONES: Record<PromotionStatus, Tone> = {
+  running: 'success',
+  scheduled: 'info',
+  ended: 'neutral',
+  archived: 'neutral',
+};
 
 export function PromotionStatusBadge({ promotion }: { promotion: PromotionWithTarget }): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +31,10 @@ export function PromotionScope({ promotion }: { promotion: PromotionWithTarget }
   const { formatPeriod } = usePromotionFormatters();
   return (
     <Column gap="xs">
-      <IconText icon={promotion.targetType === 'product' ? 'package-variant-closed' : 'shape-outline'} text={promotion.targetName} />
+      <IconText
+        icon={promotion.targetType === 'product' ? 'package-variant-closed' : 'shape-outline'}
+        text={promotion.targetName}
+      />
       <IconText icon="calendar-outline" text={formatPeriod(promotion)} />
     </Column>
   );

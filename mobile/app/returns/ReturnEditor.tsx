@@ -40,7 +40,9 @@ function ConfirmationSheet({ draft, onConfirm, onClose }: ConfirmationSheetProps
   const { control, handleSubmit } = useZodForm(reasonFormSchema, { reason: '' });
   return (
     <Sheet title={t('returns.confirmTitle')} subtitle={t('returns.confirmMessage')} onClose={onClose}>
-{draft.unearnedBonuses.map((bonus) => (<UnearnedBonusNotice key={bonus.orderLineId} bonus={bonus} draft={draft} />))}
+      {draft.unearnedBonuses.map((bonus) => (
+        <UnearnedBonusNotice key={bonus.orderLineId} bonus={bonus} draft={draft} />
+      ))}
       <TextField control={control} name="reason" label={t('returns.optionalReason')} />
       <DetailRow label={t('returns.credit')} value={formatMoney(draft.totalCents)} isTotal />
       <Button label={t('returns.submit')} onPress={handleSubmit(({ reason }) => onConfirm(reason))} />
@@ -131,11 +133,7 @@ export function ReturnEditor({ invoice, lines, firstProductId }: ReturnEditorPro
         />
       )}
       {isConfirming && (
-        <ConfirmationSheet
-          draft={draft}
-          onConfirm={saveReturn}
-          onClose={() => setIsConfirming(false)}
-        />
+        <ConfirmationSheet draft={draft} onConfirm={saveReturn} onClose={() => setIsConfirming(false)} />
       )}
       <DiscardGuard hasUnsavedInput={draft.lines.length > 0} isSavingRef={isSavingRef} />
     </Screen>

@@ -28,7 +28,12 @@ export function ReturnLineCard({ line, draft, onEdit }: ReturnLineCardProps): Re
   const error = draft.errors.find(({ orderLineId }) => orderLineId === line.id);
   const unearnedBonus = draft.unearnedBonuses.find(({ orderLineId }) => orderLineId === line.id);
   const details = [
-    isBonusLine(line) ? formatLinePromotion(line) : t('returns.sold', { quantity: formatQuantity(line.quantity), price: formatUnitPrice(line.unitPrice) }),
+    isBonusLine(line)
+      ? formatLinePromotion(line)
+      : t('returns.sold', {
+          quantity: formatQuantity(line.quantity),
+          price: formatUnitPrice(line.unitPrice),
+        }),
     line.returnedQuantity > 0 &&
       t('returns.returnedQuantity', { quantity: formatQuantity(line.returnedQuantity) }),
   ];
@@ -64,7 +69,7 @@ export function ReturnLineCard({ line, draft, onEdit }: ReturnLineCardProps): Re
           />
         </Row>
       ))}
-{unearnedBonus && <UnearnedBonusNotice bonus={unearnedBonus} draft={draft} />}
+      {unearnedBonus && <UnearnedBonusNotice bonus={unearnedBonus} draft={draft} />}
     </Card>
   );
 }

@@ -7,7 +7,13 @@ import { useFormatters } from '../../hooks/core/useFormatters';
 import type { ReturnDraft } from '../../hooks/returns/useReturnDraft';
 
 /** Warns of free goods that the customer would keep, and adds them to the return in one tap. */
-export function UnearnedBonusNotice({ bonus, draft }: { bonus: UnearnedBonus; draft: ReturnDraft }): ReactElement {
+export function UnearnedBonusNotice({
+  bonus,
+  draft,
+}: {
+  bonus: UnearnedBonus;
+  draft: ReturnDraft;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatQuantity } = useFormatters();
   const { orderLineId, productName, valueCents } = bonus;
@@ -26,7 +32,11 @@ export function UnearnedBonusNotice({ bonus, draft }: { bonus: UnearnedBonus; dr
         title={t('promotions.unearned.title', { quantity: quantityText })}
         message={t('promotions.unearned.message', { amount: formatMoney(valueCents), name: productName })}
       />
-      <Button variant="tonal" label={t('promotions.unearned.takeBack', { quantity: quantityText })} onPress={addToReturn} />
+      <Button
+        variant="tonal"
+        label={t('promotions.unearned.takeBack', { quantity: quantityText })}
+        onPress={addToReturn}
+      />
     </>
   );
 }

@@ -36,7 +36,11 @@ function FlagFigures({ entry }: { entry: FlagEntry }): ReactElement {
       )}
       {kind === 'discount_limit_exceeded' && discountPercent !== null && (
         <>
-          <DetailRow label={t('reviews.figures.discount')} value={formatPercent(getSellerDiscountPercent({ discountPercent, promotion: entry.promotion }))} isTotal />
+          <DetailRow
+            label={t('reviews.figures.discount')}
+            value={formatPercent(getSellerDiscountPercent({ discountPercent, promotion: entry.promotion }))}
+            isTotal
+          />
           <DetailRow label={t('reviews.figures.discountLimit')} value={formatPercent(maxDiscountPercent)} />
         </>
       )}

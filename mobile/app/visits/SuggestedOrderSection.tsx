@@ -20,7 +20,10 @@ interface SuggestedLineRowProps {
   pricedLines: readonly OrderLineFields[];
 }
 
-function SuggestedLineRow({ line: { product, quantity, medianQuantity }, pricedLines }: SuggestedLineRowProps): ReactElement {
+function SuggestedLineRow({
+  line: { product, quantity, medianQuantity },
+  pricedLines,
+}: SuggestedLineRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const { formatUnits } = useQuantityFormatters();
@@ -31,10 +34,15 @@ function SuggestedLineRow({ line: { product, quantity, medianQuantity }, pricedL
     .find(Boolean);
   return (
     <Column gap="none">
-      <DetailRow label={product.name} value={product.unit === 'unit' ? formatQuantity(quantity) : formatUnits(quantity, product.unit)} />
+      <DetailRow
+        label={product.name}
+        value={product.unit === 'unit' ? formatQuantity(quantity) : formatUnits(quantity, product.unit)}
+      />
       {quantity < medianQuantity && (
         <AppText variant="smallStrong" color="warning">
-          {t(quantity === 0 ? 'suggestions.order.outOfStock' : 'suggestions.order.limited', { quantity: formatQuantity(medianQuantity) })}
+          {t(quantity === 0 ? 'suggestions.order.outOfStock' : 'suggestions.order.limited', {
+            quantity: formatQuantity(medianQuantity),
+          })}
         </AppText>
       )}
       {promotionText ? (
@@ -95,7 +103,11 @@ export function SuggestedOrderSection({ customerId }: { customerId: string }): R
           onClose={() => setConflictingLineCount(0)}
         >
           <Button label={t('suggestions.order.keepDraft')} onPress={() => openEditor(false)} />
-          <Button variant="dangerTonal" label={t('suggestions.order.replaceDraft')} onPress={() => openEditor(true)} />
+          <Button
+            variant="dangerTonal"
+            label={t('suggestions.order.replaceDraft')}
+            onPress={() => openEditor(true)}
+          />
         </Sheet>
       )}
     </Section>

@@ -2,6 +2,7 @@ import type { RecordVisitPayload } from '@carreta/domain/commands/routeRuns/reco
 import type { Customer } from '@carreta/domain/models/customer';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SuggestedOrderSection } from './SuggestedOrderSection';
 import { VisitReasonSheet } from './VisitReasonSheet';
 import { ActionTile } from '../../components/buttons/ActionTile';
 import { Button, type ButtonAction } from '../../components/buttons/Button';
@@ -138,6 +139,7 @@ function VisitDetail({ visit }: { visit: VisitOverview }): ReactElement {
             onPress: () => navigation.push('CustomerHistory', { customerId }),
           }}
         />
+        {!hasSale && <SuggestedOrderSection customerId={customerId} />}
         <DocumentSection
           title={t('routeRuns.visit.documents')}
           links={documents.map((document) => ({ document }))}

@@ -39,7 +39,9 @@ export function useOrderCatalog({
 
 export function useSuggestedInvoice(customerId: string): UseQueryResult<SuggestedInvoice | null> {
   const { today } = useProfile();
-  return useLocalQuery(['suggestedInvoice', customerId, today], (session) => findSuggestedInvoice(session, customerId, today));
+  return useLocalQuery(['suggestedInvoice', customerId, today], (session) =>
+    findSuggestedInvoice(session, customerId, today),
+  );
 }
 
 export function useFindOrderDraft(): SessionAction<typeof findOrderDraft> {

@@ -1,5 +1,10 @@
 import { positiveQuantitySchema, type BusinessDate } from '@carreta/domain/models/primitives';
-import { promotionFieldsSchema, type Offer, type PromotionFields, type Tier } from '@carreta/domain/models/promotion';
+import {
+  promotionFieldsSchema,
+  type Offer,
+  type PromotionFields,
+  type Tier,
+} from '@carreta/domain/models/promotion';
 import { convertQuantityToDecimal } from '@carreta/domain/rules/money';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -38,12 +43,18 @@ interface OfferValues {
 const offerInput = z.preprocess(
   (values: OfferValues) => values,
   z.discriminatedUnion('kind', [
-    z.object({ kind: z.literal('bonus'), paidQuantity: wholeQuantityInput, freeQuantity: wholeQuantityInput }),
+    z.object({
+      kind: z.literal('bonus'),
+      paidQuantity: wholeQuantityInput,
+      freeQuantity: wholeQuantityInput,
+    }),
     z.object({ kind: z.literal('volume'), tiers: z.array(tierInput).superRefine(checkTierOrder) }),
   ]),
 );
 
-export const promotionFormSchema = promotionFieldsSchema.omit({ archivedAt: true }).extend({ offer: offerInput });
+export const promotionFormSchema = promotionFieldsSchema
+  .omit({ archivedAt: true })
+  .extend({ offer: offerInput });
 
 type PromotionValues = z.input<typeof promotionFormSchema>;
 export type PromotionOutput = Omit<PromotionFields, 'archivedAt'>;
@@ -68,7 +79,11 @@ function buildOfferValues(offer: Offer, { formatInput }: Formatters): OfferValue
   return { ...EMPTY_OFFER, kind: 'volume', tiers };
 }
 
-export function buildPromotionValues(promotion: PromotionWithTarget | null, today: BusinessDate, formatters: Formatters): PromotionValues {
+export function buildPromotionValues(
+  promotion: PromotionWithTarget | null,
+  today: BusinessDate,
+  formatters: Formatters,
+): PromotionValues {
   if (promotion === null) {
     return { name: '', targetId: '', offer: EMPTY_OFFER, startDate: today, endDate: null };
   }

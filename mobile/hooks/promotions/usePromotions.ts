@@ -18,7 +18,9 @@ export function usePromotions(): UseQueryResult<PromotionWithTarget[]> {
 
 /** The promotion that a form edits, or null without an id. */
 export function useOptionalPromotion(id: string | undefined): UseQueryResult<PromotionWithTarget | null> {
-  return useLocalQuery(['promotion', id], async (session) => (id === undefined ? null : getPromotion(session, id)));
+  return useLocalQuery(['promotion', id], async (session) =>
+    id === undefined ? null : getPromotion(session, id),
+  );
 }
 
 export function usePromotionDetail(id: string): UseQueryResult<PromotionDetail> {
@@ -26,7 +28,9 @@ export function usePromotionDetail(id: string): UseQueryResult<PromotionDetail> 
 }
 
 export function useProductSearch(query: string, limit: number): UseQueryResult<Product[]> {
-  return useLocalQuery(['productSearch', query, limit], (session) => searchProductsOnSale(session, query, limit));
+  return useLocalQuery(['productSearch', query, limit], (session) =>
+    searchProductsOnSale(session, query, limit),
+  );
 }
 
 export function useCreatePromotion(): SessionAction<typeof createPromotion> {

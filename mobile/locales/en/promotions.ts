@@ -3,7 +3,8 @@ export const promotions = {
   add: 'Add promotion',
   searchPlaceholder: 'Name, product or category',
   emptyTitle: 'Add your first promotion',
-  emptyMessage: 'Give free goods or a discount for buying more. Orders apply it by themselves, even without signal.',
+  emptyMessage:
+    'Give free goods or a discount for buying more. Orders apply it by themselves, even without signal.',
   archiveConsequence: 'New orders no longer get it. Invoices and open pre-orders keep it.',
   statuses: { running: 'Running', scheduled: 'Scheduled', ended: 'Ended', archived: 'Archived' },
   kinds: { bonus: 'Free goods', volume: 'Quantity discount' },

@@ -59,11 +59,13 @@ export const reviews = {
     },
     unjustified_promotion: {
       title: 'Promotion not on offer',
-      message: 'No promotion gives these free goods or this discount. It may have changed while the phone had no signal. Accept it, or open the document to reverse it.',
+      message:
+        'No promotion gives these free goods or this discount. It may have changed while the phone had no signal. Accept it, or open the document to reverse it.',
     },
     unearned_bonus: {
       title: 'Free goods kept after a return',
-      message: 'The customer returned paid goods and kept the free ones that came with them. Accept it, or have the free goods returned.',
+      message:
+        'The customer returned paid goods and kept the free ones that came with them. Accept it, or have the free goods returned.',
     },
     stale_price: {
       title: 'Sold at an old price',

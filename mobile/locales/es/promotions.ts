@@ -3,8 +3,10 @@ export const promotions = {
   add: 'Agregar promoción',
   searchPlaceholder: 'Nombre, producto o categoría',
   emptyTitle: 'Agregue su primera promoción',
-  emptyMessage: 'Dé una bonificación o un descuento por comprar más. Se aplica sola en cada pedido, aun sin señal.',
-  archiveConsequence: 'Los pedidos nuevos ya no la reciben. Las facturas y las preventas abiertas la conservan.',
+  emptyMessage:
+    'Dé una bonificación o un descuento por comprar más. Se aplica sola en cada pedido, aun sin señal.',
+  archiveConsequence:
+    'Los pedidos nuevos ya no la reciben. Las facturas y las preventas abiertas la conservan.',
   statuses: { running: 'Vigente', scheduled: 'Programada', ended: 'Finalizada', archived: 'Archivada' },
   kinds: { bonus: 'Bonificación', volume: 'Descuento por volumen' },
   targetTypes: { product: 'Producto', category: 'Categoría' },
@@ -22,7 +24,8 @@ export const promotions = {
     purchase: 'Al comprar {{quantity}}',
     bonusRule: 'La bonificación se entrega además de lo comprado y sale del inventario del camión.',
     volumeRule: 'El descuento se aplica a toda la cantidad. El descuento del vendedor se le suma.',
-    overlapRule: 'Cada producto cuenta por separado y recibe una sola promoción: la que más le sirve al cliente.',
+    overlapRule:
+      'Cada producto cuenta por separado y recibe una sola promoción: la que más le sirve al cliente.',
     noProducts: 'Ningún producto en venta recibe esta promoción',
     noProductsMessage: 'Edítela para elegir otro producto u otra categoría.',
   },

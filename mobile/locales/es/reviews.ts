@@ -58,11 +58,13 @@ export const reviews = {
     },
     unjustified_promotion: {
       title: 'Promoción no vigente',
-      message: 'Ninguna promoción da esta bonificación o este descuento. Pudo cambiar mientras el teléfono estaba sin señal. Acéptelo, o abra el documento para revertirlo.',
+      message:
+        'Ninguna promoción da esta bonificación o este descuento. Pudo cambiar mientras el teléfono estaba sin señal. Acéptelo, o abra el documento para revertirlo.',
     },
     unearned_bonus: {
       title: 'Bonificación sin devolver',
-      message: 'El cliente devolvió producto pagado y se dejó la bonificación que venía con él. Acéptelo, o pida que devuelva la bonificación.',
+      message:
+        'El cliente devolvió producto pagado y se dejó la bonificación que venía con él. Acéptelo, o pida que devuelva la bonificación.',
     },
     stale_price: {
       title: 'Venta con precio anterior',

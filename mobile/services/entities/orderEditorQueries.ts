@@ -92,7 +92,8 @@ export async function getOrderEditorData(
     .map(({ productId, quantity, discountPercent }) => ({ productId, quantity, discountPercent }))
     .filter(isOnSale);
   const stock = truck.truckId === null ? null : await getStockByProductId(reader, truck.truckId);
-  const invoices = target.customerId === null || preorder ? [] : await listRecentPurchases(session, target.customerId);
+  const invoices =
+    target.customerId === null || preorder ? [] : await listRecentPurchases(session, target.customerId);
   return {
     ...catalog,
     ...truck,

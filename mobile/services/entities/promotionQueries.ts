@@ -9,7 +9,10 @@ export interface PromotionWithTarget extends Promotion {
   targetName: string;
 }
 
-async function addTargets({ reader }: Session, rows: readonly PromotionRow[]): Promise<PromotionWithTarget[]> {
+async function addTargets(
+  { reader }: Session,
+  rows: readonly PromotionRow[],
+): Promise<PromotionWithTarget[]> {
   const targetIds = rows.map((row) => row.targetId);
   const products = await reader.findRows('products', targetIds);
   const categories = await reader.findRows('categories', targetIds);
@@ -23,7 +26,12 @@ async function addTargets({ reader }: Session, rows: readonly PromotionRow[]): P
 
 /** The latest start date first. */
 export async function listPromotions(session: Session): Promise<PromotionWithTarget[]> {
-  const rows = await session.reader.selectFrom('promotions').selectAll().orderBy('startDate', 'desc').orderBy('name').execute();
+  const rows = await session.reader
+    .selectFrom('promotions')
+    .selectAll()
+    .orderBy('startDate', 'desc')
+    .orderBy('name')
+    .execute();
   return addTargets(session, rows);
 }
 

@@ -4,7 +4,10 @@ import { SUGGESTED_ORDER_INVOICE_COUNT } from '@carreta/domain/rules/suggestedOr
 import type { Session } from '../session/session';
 
 /** The paid quantities on each of the customer's latest invoices that were not voided or cancelled, newest first. */
-export async function listRecentPurchases({ reader }: Session, customerId: string): Promise<ProductQuantity[][]> {
+export async function listRecentPurchases(
+  { reader }: Session,
+  customerId: string,
+): Promise<ProductQuantity[][]> {
   const cancelledOrderIds = reader
     .selectFrom('creditNotes')
     .select('orderId')

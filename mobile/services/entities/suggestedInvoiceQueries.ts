@@ -4,7 +4,11 @@ import { getOrderPricing } from '@carreta/domain/queries/orders';
 import { getStockByProductId } from '@carreta/domain/queries/stockLevels';
 import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
 import { priceOrderLines } from '@carreta/domain/rules/orderPricing';
-import { buildSuggestedOrder, convertSuggestionToDraft, type SuggestedLine } from '@carreta/domain/rules/suggestedOrder';
+import {
+  buildSuggestedOrder,
+  convertSuggestionToDraft,
+  type SuggestedLine,
+} from '@carreta/domain/rules/suggestedOrder';
 import { resolveTruck } from './orderEditorQueries';
 import { listRecentPurchases } from './recentPurchases';
 import type { Session } from '../session/session';
@@ -17,7 +21,11 @@ export interface SuggestedInvoice {
 }
 
 /** Null when the user has no truck, or the customer's invoices suggest nothing. */
-export async function findSuggestedInvoice(session: Session, customerId: string, today: BusinessDate): Promise<SuggestedInvoice | null> {
+export async function findSuggestedInvoice(
+  session: Session,
+  customerId: string,
+  today: BusinessDate,
+): Promise<SuggestedInvoice | null> {
   const { reader } = session;
   const { truckId } = await resolveTruck(session, null);
   if (truckId === null) {

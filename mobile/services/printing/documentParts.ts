@@ -75,7 +75,10 @@ export function describeLines(
 }
 
 /** One note for each offer that lines received. */
-export function describePromotions({ t, formatters }: DocumentContext, lines: readonly OrderLineFields[]): string[] {
+export function describePromotions(
+  { t, formatters }: DocumentContext,
+  lines: readonly OrderLineFields[],
+): string[] {
   const { formatOffer } = createPromotionFormatters(t, formatters);
   const notes = lines.flatMap((line) => {
     const promotion = parseLinePromotion(line);

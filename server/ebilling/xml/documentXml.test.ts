@@ -1,5 +1,6 @@
 import { inspectDocument, readElement } from '@carreta/dev/fakes/hacienda/inspectDocument';
 import { buildFiscalLine, buildSignedXml } from '@carreta/dev/testing/fiscalContent';
+import { VOLUME_OFFER } from '@carreta/dev/testing/promotions';
 import { IVA_RATES } from '@carreta/domain/countries/ivaRates';
 import { expect, test } from 'vitest';
 
@@ -29,6 +30,23 @@ test('writes the code of a volume discount', () => {
 
   expect(readElement(xml, 'Descuento')).toBe(
     '<MontoDescuento>50.00</MontoDescuento><CodigoDescuento>04</CodigoDescuento>',
+  );
+});
+
+test("writes a seller's discount apart from the volume discount", () => {
+  const promotion = JSON.stringify({
+    id: 'volume',
+    name: 'Mayoreo',
+    offer: VOLUME_OFFER,
+    discountPercent: '5',
+  });
+
+  const xml = buildSignedXml({
+    lines: [buildFiscalLine({ discountPercent: '8', discountCode: '04', promotion })],
+  });
+
+  expect(xml).toContain(
+    '<MontoDescuento>50.00</MontoDescuento><CodigoDescuento>04</CodigoDescuento></Descuento><Descuento><MontoDescuento>30.00</MontoDescuento><CodigoDescuento>07</CodigoDescuento>',
   );
 });
 

@@ -19,9 +19,13 @@ import type { ScreenDefinition } from '../types';
 
 export type SalesParamList = {
   /** A null customerId is a walk-in sale. A preorderId edits that pre-order, or converts it to an invoice. */
-  OrderEditor: { kind: 'invoice' | 'preorder'; customerId: string | null; preorderId?: string;
-/** Opens with the suggested order instead of the stored draft. */
-startsWithSuggestion?: boolean };
+  OrderEditor: {
+    kind: 'invoice' | 'preorder';
+    customerId: string | null;
+    preorderId?: string;
+    /** Opens with the suggested order instead of the stored draft. */
+    startsWithSuggestion?: boolean;
+  };
   InvoiceCheckout: { customerId: string | null; truckId: string; lines: DraftLine[]; preorderId?: string };
   OrderResult: { orderId: string };
   InvoiceList: undefined;

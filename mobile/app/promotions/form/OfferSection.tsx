@@ -27,8 +27,18 @@ function BonusFields({ form: { control } }: { form: PromotionForm }): ReactEleme
   const { t } = useTranslation();
   return (
     <FieldPair>
-      <NumberField control={control} name="offer.paidQuantity" label={t('promotions.form.paidQuantity')} inputMode="numeric" />
-      <NumberField control={control} name="offer.freeQuantity" label={t('promotions.form.freeQuantity')} inputMode="numeric" />
+      <NumberField
+        control={control}
+        name="offer.paidQuantity"
+        label={t('promotions.form.paidQuantity')}
+        inputMode="numeric"
+      />
+      <NumberField
+        control={control}
+        name="offer.freeQuantity"
+        label={t('promotions.form.freeQuantity')}
+        inputMode="numeric"
+      />
     </FieldPair>
   );
 }
@@ -63,7 +73,12 @@ function TierFields({ form: { control } }: { form: PromotionForm }): ReactElemen
           onPress={() => append(EMPTY_TIER)}
         />
         {tiers.length > 1 && (
-          <IconButton icon="trash-can-outline" isTonal label={t('promotions.form.removeTier')} onPress={() => remove(tiers.length - 1)} />
+          <IconButton
+            icon="trash-can-outline"
+            isTonal
+            label={t('promotions.form.removeTier')}
+            onPress={() => remove(tiers.length - 1)}
+          />
         )}
       </Row>
     </>

@@ -30,9 +30,20 @@ export function PeriodSection({ form: { control } }: { form: PromotionForm }): R
   return (
     <Section title={t('promotions.form.period')}>
       <FieldRow>
-        <DateInput label={t('common.fields.startDate')} value={startDate} isFlexible onChange={changeStartDate} />
+        <DateInput
+          label={t('common.fields.startDate')}
+          value={startDate}
+          isFlexible
+          onChange={changeStartDate}
+        />
         {endDate !== null && (
-          <DateInput label={t('common.fields.endDate')} value={endDate} minimumDate={startDate} isFlexible onChange={setEndDate} />
+          <DateInput
+            label={t('common.fields.endDate')}
+            value={endDate}
+            minimumDate={startDate}
+            isFlexible
+            onChange={setEndDate}
+          />
         )}
       </FieldRow>
       <RowGroup>

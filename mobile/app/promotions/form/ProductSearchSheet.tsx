@@ -26,7 +26,13 @@ export function ProductSearchSheet({ onSelect, onClose }: ProductSearchSheetProp
       {products.length > 0 && (
         <RowGroup>
           {products.slice(0, MAX_RESULT_COUNT).map((product) => (
-            <ListRow key={product.id} title={product.name} subtitle={product.sku} hasChevron={false} onPress={() => onSelect(product)} />
+            <ListRow
+              key={product.id}
+              title={product.name}
+              subtitle={product.sku}
+              hasChevron={false}
+              onPress={() => onSelect(product)}
+            />
           ))}
         </RowGroup>
       )}

@@ -44,7 +44,9 @@ function ProductField({ form }: { form: PromotionForm }): ReactElement {
         label={label}
         error={fieldState.error?.message}
         trailing={<Icon name="magnify" />}
-        overlay={<Touchable aria-label={`${label}: ${text}`} onPress={openSearch} style={StyleSheet.absoluteFill} />}
+        overlay={
+          <Touchable aria-label={`${label}: ${text}`} onPress={openSearch} style={StyleSheet.absoluteFill} />
+        }
       >
         <AppText color={product ? 'onSurface' : 'onSurfaceVariant'} numberOfLines={1} aria-hidden>
           {text}
@@ -55,7 +57,13 @@ function ProductField({ form }: { form: PromotionForm }): ReactElement {
   );
 }
 
-export function TargetSection({ form, original }: { form: PromotionForm; original: PromotionWithTarget | null }): ReactElement {
+export function TargetSection({
+  form,
+  original,
+}: {
+  form: PromotionForm;
+  original: PromotionWithTarget | null;
+}): ReactElement {
   const { t } = useTranslation();
   const categoryOptions = useNamedRowOptions('categories');
   const [targetType, setTargetType] = useState(original?.targetType ?? 'product');
@@ -63,7 +71,9 @@ export function TargetSection({ form, original }: { form: PromotionForm; origina
   function changeTargetType(newType: TargetType): void {
     if (newType !== targetType) {
       setTargetType(newType);
-      form.setValue('targetId', original?.targetType === newType ? original.targetId : '', { shouldDirty: true });
+      form.setValue('targetId', original?.targetType === newType ? original.targetId : '', {
+        shouldDirty: true,
+      });
     }
   }
 
@@ -78,7 +88,12 @@ export function TargetSection({ form, original }: { form: PromotionForm; origina
       {targetType === 'product' ? (
         <ProductField form={form} />
       ) : (
-        <SelectField control={form.control} name="targetId" label={t('promotions.targetTypes.category')} options={categoryOptions} />
+        <SelectField
+          control={form.control}
+          name="targetId"
+          label={t('promotions.targetTypes.category')}
+          options={categoryOptions}
+        />
       )}
     </Section>
   );
