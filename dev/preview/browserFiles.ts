@@ -1,7 +1,11 @@
 import type { FileService } from '@carreta/mobile/services/device/deviceServices';
 
+async function readBytes(file: File): Promise<Uint8Array<ArrayBuffer>> {
+  return new Uint8Array(await file.arrayBuffer());
+}
+
 async function readBase64(file: File): Promise<string> {
-  const bytes = new Uint8Array(await file.arrayBuffer());
+  const bytes = await readBytes(file);
   return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 }
 
@@ -23,7 +27,16 @@ export const browserFiles: FileService = {
       input.addEventListener('cancel', () => resolve(null));
       input.addEventListener('change', () => {
         const file = input.files?.[0];
-        resolve(file ? { name: file.name, sizeBytes: file.size, readBase64: () => readBase64(file) } : null);
+        resolve(
+          file
+            ? {
+                name: file.name,
+                sizeBytes: file.size,
+                readBase64: () => readBase64(file),
+                readBytes: () => readBytes(file),
+              }
+            : null,
+        );
       });
       input.click();
     }),

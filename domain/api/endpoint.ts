@@ -13,6 +13,8 @@ export interface Endpoint<Input extends z.ZodType = z.ZodType, Output extends z.
   access: 'public' | 'session' | 'member' | 'admin';
   /** Per 15 minutes, and per user or, for a public endpoint, per email. */
   rateLimit?: { maxCount: number; counts: 'requests' | 'failures' };
+  /** Makes the body a file's raw bytes, up to this size. The input is then the query string. */
+  maxFileBytes?: number;
   input: Input;
   output: Output;
 }

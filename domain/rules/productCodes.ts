@@ -39,16 +39,25 @@ export function checkProductCodes(
   return null;
 }
 
+/** Returns a function that generates SKUs like generateSku, each one different from the earlier ones. */
+export function createSkuGenerator(existingSkus: readonly string[]): (name: string) => string {
+  const usedSkus = new Set(existingSkus.map((sku) => sku.toUpperCase()));
+  const lastSequences = new Map<string, number>();
+  return (name) => {
+    const letters = normalizeSearchText(name).replace(/[^a-z]/g, '');
+    const prefix = letters.slice(0, SKU_PREFIX_LENGTH).toUpperCase() || FALLBACK_SKU_PREFIX;
+    const formatSku = (sequence: number): string =>
+      `${prefix}-${String(sequence).padStart(SKU_SEQUENCE_LENGTH, '0')}`;
+    let sequence = (lastSequences.get(prefix) ?? 0) + 1;
+    while (usedSkus.has(formatSku(sequence))) {
+      sequence += 1;
+    }
+    lastSequences.set(prefix, sequence);
+    return formatSku(sequence);
+  };
+}
+
 /** The name's first letters and the lowest unused number: "Café Tarrazú" yields CAF-001. */
 export function generateSku(name: string, existingSkus: readonly string[]): string {
-  const letters = normalizeSearchText(name).replace(/[^a-z]/g, '');
-  const prefix = letters.slice(0, SKU_PREFIX_LENGTH).toUpperCase() || FALLBACK_SKU_PREFIX;
-  const formatSku = (sequence: number): string =>
-    `${prefix}-${String(sequence).padStart(SKU_SEQUENCE_LENGTH, '0')}`;
-  const usedSkus = new Set(existingSkus.map((sku) => sku.toUpperCase()));
-  let sequence = 1;
-  while (usedSkus.has(formatSku(sequence))) {
-    sequence += 1;
-  }
-  return formatSku(sequence);
+  return createSkuGenerator(existingSkus)(name);
 }

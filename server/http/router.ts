@@ -12,6 +12,11 @@ export interface Router {
     endpoint: Endpoint<Input, Output>,
     handleRequest: (input: z.output<Input>, caller: Caller) => Promise<z.output<Output>>,
   ): void;
+  /** Like addRoute, for an endpoint that declares maxFileBytes. The body is not parsed, whatever its Content-Type. */
+  addFileRoute<Input extends z.ZodType, Output extends z.ZodType>(
+    endpoint: Endpoint<Input, Output>,
+    handleRequest: (input: z.output<Input>, caller: Caller, fileBytes: Buffer) => Promise<z.output<Output>>,
+  ): void;
   /** The endpoint's rate limit is per email. All public routes also share a limit per IP address. */
   addPublicRoute<Input extends z.ZodType<{ email: string }>, Output extends z.ZodType>(
     endpoint: Endpoint<Input, Output>,
@@ -23,7 +28,7 @@ function getInputSource(endpoint: Endpoint): 'params' | 'query' | 'body' {
   if (endpoint.path.includes(':')) {
     return 'params';
   }
-  return endpoint.method === 'GET' ? 'query' : 'body';
+  return endpoint.method === 'GET' || endpoint.maxFileBytes !== undefined ? 'query' : 'body';
 }
 
 function buildSchema(endpoint: Endpoint): FastifySchema {
@@ -41,11 +46,13 @@ export function createRouter(server: FastifyInstance, context: ServerContext): R
   function registerEndpoint<Input extends z.ZodType>(
     endpoint: Endpoint<Input>,
     handleRequest: (input: z.output<Input>, request: FastifyRequest) => Promise<unknown>,
+    scope = server,
   ): void {
-    server.route({
+    scope.route({
       method: endpoint.method,
       url: endpoint.path,
       schema: buildSchema(endpoint),
+      bodyLimit: endpoint.maxFileBytes,
       // This runs before the body is read, so a refused client cannot make the server parse it.
       async onRequest(request) {
         if (endpoint.access === 'public') {
@@ -78,12 +85,35 @@ export function createRouter(server: FastifyInstance, context: ServerContext): R
     return output;
   }
 
+  function runForCaller(
+    endpoint: Endpoint,
+    request: FastifyRequest,
+    run: (caller: Caller) => Promise<unknown>,
+  ): Promise<unknown> {
+    const caller = request.getDecorator<Caller>('caller');
+    return runWithRateLimit(endpoint, caller.userId, () => run(caller));
+  }
+
   return {
     addRoute: (endpoint, handleRequest) =>
-      registerEndpoint(endpoint, (input, request) => {
-        const caller = request.getDecorator<Caller>('caller');
-        return runWithRateLimit(endpoint, caller.userId, () => handleRequest(input, caller));
-      }),
+      registerEndpoint(endpoint, (input, request) =>
+        runForCaller(endpoint, request, (caller) => handleRequest(input, caller)),
+      ),
+    addFileRoute(endpoint, handleRequest) {
+      // A plugin's content type parsers do not affect other routes.
+      void server.register(async (scope) => {
+        scope.removeAllContentTypeParsers();
+        scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+        registerEndpoint(
+          endpoint,
+          (input, request) => {
+            const fileBytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
+            return runForCaller(endpoint, request, (caller) => handleRequest(input, caller, fileBytes));
+          },
+          scope,
+        );
+      });
+    },
     addPublicRoute: (endpoint, handleRequest) =>
       registerEndpoint(endpoint, (input) =>
         runWithRateLimit(endpoint, input.email, () => handleRequest(input)),

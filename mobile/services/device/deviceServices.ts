@@ -39,6 +39,7 @@ export interface PickedFile {
   name: string;
   sizeBytes: number;
   readBase64(): Promise<string>;
+  readBytes(): Promise<Uint8Array<ArrayBuffer>>;
 }
 
 export interface FileService {

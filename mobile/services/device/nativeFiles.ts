@@ -19,6 +19,11 @@ export const nativeFiles: FileService = {
       return null;
     }
     const file = new File(asset.uri);
-    return { name: asset.name, sizeBytes: file.size, readBase64: () => file.base64() };
+    return {
+      name: asset.name,
+      sizeBytes: file.size,
+      readBase64: () => file.base64(),
+      readBytes: () => file.bytes(),
+    };
   },
 };

@@ -34,14 +34,15 @@ export interface ApiConfiguration {
 }
 
 export interface ApiClient {
-  /** Throws NetworkError or ApiError. */
+  /** Throws NetworkError or ApiError. fileBytes is the body of an endpoint that declares maxFileBytes. */
   sendRequest<Input extends z.ZodType<unknown, object>, Output extends z.ZodType>(
     endpoint: Endpoint<Input, Output>,
     input: z.input<Input>,
+    fileBytes?: Uint8Array<ArrayBuffer>,
   ): Promise<z.output<Output>>;
 }
 
-function buildGetPath(pathTemplate: string, input: object): string {
+function buildQueryPath(pathTemplate: string, input: object): string {
   let path = pathTemplate;
   const query: string[] = [];
   for (const [name, value] of Object.entries(input)) {
@@ -67,11 +68,31 @@ function encodeBody(input: object): Pick<HttpRequest, 'headers' | 'body'> {
   };
 }
 
+type EncodedRequest = Pick<HttpRequest, 'headers' | 'body'> & { path: string };
+
+function encodeRequest(
+  { method, path }: Endpoint,
+  input: object,
+  fileBytes?: Uint8Array<ArrayBuffer>,
+): EncodedRequest {
+  if (fileBytes) {
+    return {
+      path: buildQueryPath(path, input),
+      headers: { 'content-type': 'application/octet-stream' },
+      body: fileBytes,
+    };
+  }
+  return method === 'GET'
+    ? { path: buildQueryPath(path, input), headers: {} }
+    : { path, ...encodeBody(input) };
+}
+
 export function createApiClient(configuration: ApiConfiguration, token: string | null): ApiClient {
-  async function fetchJson(endpoint: Endpoint, input: object): Promise<{ status: number; body: unknown }> {
+  async function fetchJson(
+    endpoint: Endpoint,
+    { path, headers, body }: EncodedRequest,
+  ): Promise<{ status: number; body: unknown }> {
     const { method } = endpoint;
-    const path = method === 'GET' ? buildGetPath(endpoint.path, input) : endpoint.path;
-    const { headers, body } = method === 'POST' ? encodeBody(input) : { headers: {}, body: undefined };
     const controller = new AbortController();
     const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
@@ -91,8 +112,8 @@ export function createApiClient(configuration: ApiConfiguration, token: string |
   }
 
   return {
-    async sendRequest(endpoint, input) {
-      const { status, body } = await fetchJson(endpoint, input);
+    async sendRequest(endpoint, input, fileBytes) {
+      const { status, body } = await fetchJson(endpoint, encodeRequest(endpoint, input, fileBytes));
       if (status === 200) {
         return endpoint.output.parse(body);
       }
