@@ -1,4 +1,5 @@
-import { sql, type Kysely, type QueryExecutorProvider, type RawBuilder } from 'kysely';
+import type { Kysely, QueryExecutorProvider } from 'kysely';
+import { executeRowStatement } from './rowStatements';
 import type { SqlValue, SyncedTableName, SyncedTables } from './tables';
 import { getRequiredValue, indexById, splitIntoChunks } from '../rules/collections';
 
@@ -59,32 +60,8 @@ export interface StoreColumns {
 
 type Database = Pick<Kysely<SyncedTables>, 'selectFrom'> & QueryExecutorProvider;
 
-function buildEqualities(values: object): RawBuilder<unknown>[] {
-  return Object.entries(values)
-    .filter(([, value]) => value !== undefined)
-    .map(([column, value]) => sql`${sql.ref(column)} = ${value}`);
-}
-
-function buildColumnList(columns: readonly string[]): RawBuilder<unknown> {
-  return sql.join(columns.map((column) => sql.ref(column)));
-}
-
-function buildKeyFilter(key: StoreColumns['key'], ids: readonly string[]): RawBuilder<unknown> {
-  return sql.join([sql`id in (${sql.join(ids)})`, ...buildEqualities(key)], sql` and `);
-}
-
-export function createReader(database: Database, key: StoreColumns['key']): Reader {
-  const findRows: Reader['findRows'] = async (table, ids) => {
-    const rows: SyncedTables[typeof table][] = [];
-    for (const chunk of splitIntoChunks([...new Set(ids)], ROWS_PER_STATEMENT)) {
-      const query = sql<
-        SyncedTables[typeof table]
-      >`select * from ${sql.table(table)} where ${buildKeyFilter(key, chunk)}`;
-      rows.push(...(await query.execute(database)).rows);
-    }
-    return indexById(rows);
-  };
-
+/** Derives a reader's other lookups by id from findRows. */
+export function createRowGetters(findRows: Reader['findRows']): Omit<Reader, 'selectFrom'> {
   const getRows: Reader['getRows'] = async (table, optionalIds) => {
     const ids = optionalIds.filter((id) => id !== null);
     const rows = await findRows(table, ids);
@@ -96,7 +73,6 @@ export function createReader(database: Database, key: StoreColumns['key']): Read
   };
 
   return {
-    selectFrom: database.selectFrom.bind(database),
     findRows,
     getRows,
     findRow: async (table, id) => (await findRows(table, [id])).get(id) ?? null,
@@ -104,11 +80,30 @@ export function createReader(database: Database, key: StoreColumns['key']): Read
   };
 }
 
+export function createReader(database: Database, key: StoreColumns['key']): Reader {
+  const findRows: Reader['findRows'] = async (table, ids) => {
+    const rows: SyncedTables[typeof table][] = [];
+    for (const chunk of splitIntoChunks([...new Set(ids)], ROWS_PER_STATEMENT)) {
+      const chunkRows = await executeRowStatement<SyncedTables[typeof table]>(
+        database,
+        { kind: 'select', table, keyColumns: Object.keys(key), rowCount: chunk.length },
+        [...chunk, ...Object.values(key)],
+      );
+      rows.push(...chunkRows);
+    }
+    return indexById(rows);
+  };
+
+  return { selectFrom: database.selectFrom.bind(database), ...createRowGetters(findRows) };
+}
+
 export function createStore(database: Database, { key, createWriteColumns }: StoreColumns): Store {
+  const keyColumns = Object.keys(key);
+
   async function writeRows(
     table: SyncedTableName,
     rows: readonly object[],
-    mode: 'insert' | 'upsert',
+    kind: 'insert' | 'upsert',
   ): Promise<void> {
     for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
       const records: Record<string, SqlValue>[] = chunk.map((row) => ({
@@ -117,15 +112,12 @@ export function createStore(database: Database, { key, createWriteColumns }: Sto
         ...createWriteColumns(),
       }));
       const columns = Object.keys(records[0] ?? {});
-      const tuples = records.map((record) => sql`(${sql.join(columns.map((column) => record[column]))})`);
-      const insert = sql`insert into ${sql.table(table)} (${buildColumnList(columns)}) values ${sql.join(tuples)}`;
-      await (mode === 'insert' ? insert : sql`${insert} ${buildConflictClause(columns)}`).execute(database);
+      await executeRowStatement(
+        database,
+        { kind, table, keyColumns, columns, rowCount: records.length },
+        records.flatMap((record) => columns.map((column) => record[column])),
+      );
     }
-  }
-
-  function buildConflictClause(columns: readonly string[]): RawBuilder<unknown> {
-    const assignments = columns.map((column) => sql`${sql.ref(column)} = excluded.${sql.ref(column)}`);
-    return sql`on conflict (${buildColumnList(['id', ...Object.keys(key)])}) do update set ${sql.join(assignments)}`;
   }
 
   return {
@@ -133,10 +125,13 @@ export function createStore(database: Database, { key, createWriteColumns }: Sto
     insertRows: (table, rows) => writeRows(table, rows, 'insert'),
     upsertRows: (table, rows) => writeRows(table, rows, 'upsert'),
     async updateRow(table, id, changes) {
-      const assignments = buildEqualities({ ...changes, ...createWriteColumns() });
-      await sql`update ${sql.table(table)} set ${sql.join(assignments)} where ${buildKeyFilter(key, [id])}`.execute(
-        database,
-      );
+      const record: Record<string, unknown> = { ...changes, ...createWriteColumns() };
+      const columns = Object.keys(record).filter((column) => record[column] !== undefined);
+      await executeRowStatement(database, { kind: 'update', table, keyColumns, columns }, [
+        ...columns.map((column) => record[column]),
+        id,
+        ...Object.values(key),
+      ]);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { Store } from '@carreta/domain/database/store';
+import { createCachingStore, type CachingStore } from '@carreta/domain/database/cachingStore';
 import { createCompanyStore } from './companyScope';
 import type { Connection } from './serverDatabase';
 import type { ServerContext } from '../serverContext';
@@ -9,7 +9,7 @@ export interface CompanyTransaction {
   companyId: string;
   /** For the server's own tables. Synced tables are written through the store. */
   connection: Connection;
-  store: Store;
+  store: CachingStore;
   /** The rows that this transaction writes have higher versions. */
   startVersion: number;
   takeVersion(): number;
@@ -33,7 +33,7 @@ export async function lockCompany<Value>(
 
   let version = startVersion;
   const takeVersion = (): number => ++version;
-  const store = createCompanyStore(connection, companyId, takeVersion);
+  const store = createCachingStore(createCompanyStore(connection, companyId, takeVersion));
   const value = await write({ companyId, connection, store, startVersion, takeVersion });
 
   if (version !== startVersion) {

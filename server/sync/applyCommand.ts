@@ -111,6 +111,7 @@ export async function applyCommand(
     return { commandId, status: await executeCommand(transaction, received), reason: null };
   } catch (error) {
     await sql`rollback to savepoint command`.execute(transaction.connection);
+    transaction.store.clearCache();
     const failure = await classifyFailure(transaction, error);
     if (failure.reason === 'server_error') {
       context.log.error({ err: error, commandId, type }, 'command failed');

@@ -1,0 +1,37 @@
+import { openNodeSqlite } from '@carreta/dev/fakes/nodeSqlite';
+import { createLocalStore, openLocalDatabase } from '@carreta/mobile/services/database/localDatabase';
+import { expect, test } from 'vitest';
+import { createCachingStore } from './cachingStore';
+
+async function createStoreWithCachedCost() {
+  const store = createLocalStore(await openLocalDatabase(openNodeSqlite(':memory:')));
+  const cachingStore = createCachingStore(store);
+  await cachingStore.insertRows('productCosts', [{ id: 'product', unitCost: '4' }]);
+  await cachingStore.getRow('productCosts', 'product');
+  return { store, cachingStore };
+}
+
+test('returns a cached row with its update', async () => {
+  const { cachingStore } = await createStoreWithCachedCost();
+
+  await cachingStore.updateRow('productCosts', 'product', { unitCost: '5' });
+
+  expect(await cachingStore.getRow('productCosts', 'product')).toEqual({ id: 'product', unitCost: '5' });
+});
+
+test('returns a cached row with its upsert', async () => {
+  const { cachingStore } = await createStoreWithCachedCost();
+
+  await cachingStore.upsertRows('productCosts', [{ id: 'product', unitCost: '6' }]);
+
+  expect(await cachingStore.getRow('productCosts', 'product')).toEqual({ id: 'product', unitCost: '6' });
+});
+
+test('reads the database again after clearCache', async () => {
+  const { store, cachingStore } = await createStoreWithCachedCost();
+  await store.updateRow('productCosts', 'product', { unitCost: '7' });
+
+  cachingStore.clearCache();
+
+  expect(await cachingStore.getRow('productCosts', 'product')).toEqual({ id: 'product', unitCost: '7' });
+});
