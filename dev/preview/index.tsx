@@ -1,6 +1,7 @@
 import { createFakeDevice } from '@carreta/dev/fakes/device/fakeDevice';
 import { screenControls } from '@carreta/dev/testing/screens/screenControls';
 import { App } from '@carreta/mobile/app/App';
+import { cacheStatements } from '@carreta/mobile/services/database/statementCache';
 import { registerRootComponent } from 'expo';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { ReactElement } from 'react';
@@ -21,10 +22,12 @@ const { services, controls } = createFakeDevice({
     deviceName: 'Browser preview',
     getTime: () => new Date(),
     createId: () => crypto.randomUUID(),
-    openDatabase: (name) =>
-      isTrackDatabase(name)
-        ? openDatabaseAsync(':memory:', { useNewConnection: true })
-        : openDatabaseAsync(name),
+    openDatabase: async (name) =>
+      cacheStatements(
+        isTrackDatabase(name)
+          ? await openDatabaseAsync(':memory:', { useNewConnection: true })
+          : await openDatabaseAsync(name),
+      ),
     deleteDatabase: (name) => (isTrackDatabase(name) ? Promise.resolve() : deleteDatabaseAsync(name)),
   },
   storage: {

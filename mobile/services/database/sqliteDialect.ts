@@ -9,7 +9,7 @@ import {
   type Driver,
 } from 'kysely';
 
-/** The part of expo-sqlite's SQLiteDatabase that the app uses. */
+/** One SQLite connection. Its methods are named after those of expo-sqlite. */
 export interface SqliteConnection {
   getAllAsync<Row>(source: string, parameters: SqlValue[]): Promise<Row[]>;
   execAsync(source: string): Promise<void>;

@@ -5,6 +5,7 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { nativeLocation } from './nativeLocation';
+import { cacheStatements } from '../database/statementCache';
 import type { Runtime } from '../session/session';
 import { createSessionManager, type KeyValueStorage } from '../session/sessionManager';
 
@@ -17,7 +18,7 @@ export const nativeRuntime: Runtime = {
   deviceName: modelName ?? Platform.OS,
   getTime: () => new Date(),
   createId: randomUUID,
-  openDatabase: openDatabaseAsync,
+  openDatabase: async (name) => cacheStatements(await openDatabaseAsync(name)),
   deleteDatabase: deleteDatabaseAsync,
 };
 
