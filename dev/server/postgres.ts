@@ -43,17 +43,17 @@ export async function createDatabaseIfMissing(url: URL): Promise<void> {
   }
 }
 
+export async function dropDatabase(url: URL): Promise<void> {
+  await runMaintenanceQuery(`drop database ${escapeIdentifier(url.pathname.slice(1))}`);
+}
+
 export interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }
 
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
-  const name = `carreta_test_${randomBytes(6).toString('hex')}`;
-  const url = getDatabaseUrl(name);
+  const url = getDatabaseUrl(`carreta_test_${randomBytes(6).toString('hex')}`);
   await createDatabaseIfMissing(url);
-  return {
-    url: url.href,
-    drop: async () => void (await runMaintenanceQuery(`drop database ${escapeIdentifier(name)}`)),
-  };
+  return { url: url.href, drop: () => dropDatabase(url) };
 }

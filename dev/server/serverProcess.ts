@@ -7,6 +7,7 @@ import type { ServerHandle } from '../fakes/nodeRuntime';
 const ENTRY_POINT = join(__dirname, '../../server/main.ts');
 
 export interface ServerProcess extends ServerHandle {
+  processId: number | undefined;
   /** Null after a signal that the process did not handle. */
   exitCode: Promise<number | null>;
   getLog(): string;
@@ -45,6 +46,7 @@ export async function startServerProcess(databaseUrl: string): Promise<ServerPro
   return {
     api: { baseUrl, fetch },
     clock: { getTime: () => new Date() },
+    processId: child.pid,
     exitCode,
     getLog: () => log,
     async stop(signal) {

@@ -10,7 +10,7 @@ export function hashToken(token: string): string {
 
 export async function createSession(
   { database, clock }: ServerContext,
-  account: Account,
+  account: Pick<Account, 'userId' | 'companyId' | 'email'>,
 ): Promise<Credentials> {
   const { userId, companyId, email } = account;
   const token = randomBytes(32).toString('base64url');
