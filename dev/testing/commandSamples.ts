@@ -19,6 +19,7 @@ import {
   updatePriceList,
 } from '@carreta/mobile/services/entities/priceListService';
 import { createProduct, updateProduct } from '@carreta/mobile/services/entities/productService';
+import { createPromotion, updatePromotion } from '@carreta/mobile/services/entities/promotionService';
 import { recordVisit } from '@carreta/mobile/services/entities/routeRunService';
 import { createRoute, updateRoute } from '@carreta/mobile/services/entities/routeService';
 import { approveSettlement } from '@carreta/mobile/services/entities/settlementService';
@@ -30,6 +31,7 @@ import { issueFiscalDocument } from '@carreta/mobile/services/eBilling/fiscalDoc
 import { resolveReviewItem } from '@carreta/mobile/services/entities/reviewService';
 import { buildCustomerFields, buildProductFields } from './builders';
 import type { CompleteScenario } from './completeScenario';
+import { buildPromotionFields } from './promotions';
 import { buildExpenseInput, closeBalancedRun, startScenarioRun } from './routeRuns';
 import { buildInvoiceInput, sellUnits } from './routeScenario';
 import { collectCents, preorderUnits, returnUnits } from './salesActions';
@@ -53,6 +55,7 @@ export const ADMIN_COMMAND_SAMPLES: CommandSamples = {
   createCategory: ({ admin }) => createCategory(admin, name),
   createPriceList: ({ admin }) => createPriceList(admin, name),
   createProduct: ({ admin, categoryId }) => createProduct(admin, buildProductFields({ categoryId }), '1'),
+  createPromotion: ({ admin, productId }) => createPromotion(admin, buildPromotionFields(productId)),
   createRoute: ({ admin, truckId }) =>
     createRoute(admin, { name, weekdays: '1', sellerId: null, truckId, archivedAt: null }, []),
   createTruck: ({ admin }) =>
@@ -84,6 +87,7 @@ export const ADMIN_COMMAND_SAMPLES: CommandSamples = {
   updateCompany: ({ admin }) => updateCompany(admin, { name }),
   updatePriceList: ({ admin, priceListId }) => updatePriceList(admin, priceListId, { name }),
   updateProduct: ({ admin, productId }) => updateProduct(admin, productId, { price: '1' }),
+  updatePromotion: ({ admin, promotionId }) => updatePromotion(admin, promotionId, { name }),
   updateRoute: ({ admin, routeId }) => updateRoute(admin, routeId, { name }),
   updateTruck: ({ admin, truckId }) => updateTruck(admin, truckId, { name }),
   updateWarehouse: ({ admin, warehouseId }) => updateWarehouse(admin, warehouseId, { name }),

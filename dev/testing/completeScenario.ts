@@ -2,8 +2,10 @@ import { createCategory } from '@carreta/mobile/services/entities/categoryServic
 import { createCreditOverride } from '@carreta/mobile/services/entities/creditOverrideService';
 import { recordExpense } from '@carreta/mobile/services/entities/expenseService';
 import { createPriceList } from '@carreta/mobile/services/entities/priceListService';
+import { createPromotion } from '@carreta/mobile/services/entities/promotionService';
 import { synchronizeSessions } from './accounts';
 import { unwrapResult } from './builders';
+import { buildPromotionFields, VOLUME_OFFER } from './promotions';
 import { buildExpenseInput, closeBalancedRun, startScenarioRun } from './routeRuns';
 import { createBillableScenario } from './eBilling';
 import { sellUnits, type RouteScenario } from './routeScenario';
@@ -13,6 +15,7 @@ import type { ServerHandle } from '../fakes/nodeRuntime';
 export interface CompleteScenario extends RouteScenario {
   categoryId: string;
   priceListId: string;
+  promotionId: string;
   settlementId: string;
   routeRunId: string;
   invoiceId: string;
@@ -36,6 +39,10 @@ export async function createCompleteScenario(server: ServerHandle): Promise<Comp
   const ids = {
     categoryId: await createCategory(admin, 'Bebidas'),
     priceListId: await createPriceList(admin, 'Mayoreo'),
+    promotionId: await createPromotion(
+      admin,
+      buildPromotionFields(scenario.productId, { offer: VOLUME_OFFER }),
+    ),
     settlementId,
     routeRunId: await startScenarioRun(scenario, { openingCashCents: 20_000_00 }),
     invoiceId: await sellUnits(seller, scenario, 3, 'credit'),

@@ -54,6 +54,8 @@ export function buildScreenSamples(scenario: CompleteScenario): Omit<AppParamLis
     Privacy: undefined,
     ProductDetail: { productId },
     ProductForm: { productId },
+    PromotionDetail: { promotionId: scenario.promotionId },
+    PromotionForm: { promotionId: scenario.promotionId },
     PromotionList: undefined,
     Report: { request: buildReportRequest('sales', { startDate: today, endDate: today }) },
     ReportList: undefined,

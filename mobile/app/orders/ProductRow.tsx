@@ -42,7 +42,6 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
   const suggestedLine = data.suggestedLines.find((suggestion) => suggestion.product.id === product.id);
   const remarks = [
     suggestedLine &&
-      suggestedLine.medianQuantity !== line?.quantity &&
       t('suggestions.order.usualQuantity', { quantity: formatQuantity(suggestedLine.medianQuantity) }),
     line && formatCases(line.quantity, product.caseSize),
     line &&
@@ -85,7 +84,13 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
           onEdit={() => onEdit(product)}
         />
       </Row>
-      {promotions.length > 0 && <PromotionNote promotions={promotions} quantity={line?.quantity ?? 0} />}
+      {promotions.length > 0 && (
+        <PromotionNote
+          promotions={promotions}
+          hasShortage={Boolean(shortage)}
+          quantity={line?.quantity ?? 0}
+        />
+      )}
     </Column>
   );
 }

@@ -14,10 +14,11 @@ import { OFFER_ICONS } from '../promotions/PromotionSummary';
 interface PromotionNoteProps {
   promotions: readonly PromotionTerms[];
   quantity: Quantity;
+  hasShortage: boolean;
 }
 
 /** The offer that a row's quantity earns, or else the nearest one, and how many more reach the next step. */
-export function PromotionNote({ promotions, quantity }: PromotionNoteProps): ReactNode {
+export function PromotionNote({ promotions, quantity, hasShortage }: PromotionNoteProps): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const { formatOffer, formatBenefit } = usePromotionFormatters();
@@ -29,15 +30,21 @@ export function PromotionNote({ promotions, quantity }: PromotionNoteProps): Rea
   }
   const { offer } = displayed.promotion;
   const offerText = formatOffer(offer, displayed.paidQuantity);
+  const freeQuantity = applied?.freeQuantity ?? 0;
   const color = applied ? 'success' : 'onPrimaryContainer';
   return (
     <Row gap="xs" align="flex-start" style={styles.note}>
       <Icon name={OFFER_ICONS[offer.kind]} size={16} color={color} />
       <Column gap="none" isFlexible>
         <AppText variant="smallStrong" color={color}>
-          {applied && applied.freeQuantity > 0 ? `+${formatBenefit(applied)} · ${offerText}` : offerText}
+          {freeQuantity > 0 ? `+${formatBenefit(displayed)} · ${offerText}` : offerText}
         </AppText>
-        {quantity > 0 && nextStep && (
+        {hasShortage && freeQuantity > 0 && (
+          <AppText variant="small" color="error">
+            {t('promotions.quantityWithBonus', { quantity: formatQuantity(quantity + freeQuantity) })}
+          </AppText>
+        )}
+        {!hasShortage && quantity > 0 && nextStep && (
           <AppText variant="small" color="onSurfaceVariant">
             {t('promotions.nextStep', {
               quantity: formatQuantity(nextStep.paidQuantity - quantity),

@@ -43,8 +43,8 @@ function OfferCards({ promotion }: { promotion: PromotionWithTarget }): ReactEle
       <Card>
         <Column gap="xs">
           <Row>
-            <AppText variant="caption" color="onSurfaceVariant" isFlexible>
-              {t(`promotions.kinds.${offer.kind}`)}
+            <AppText variant="bodyMedium" color="onSurfaceVariant" isFlexible>
+              {promotion.name}
             </AppText>
             <PromotionStatusBadge promotion={promotion} />
           </Row>
@@ -89,7 +89,7 @@ function PromotionDetailView({ detail: { promotion, products } }: { detail: Prom
     </>
   );
   return (
-    <Screen title={promotion.name} subtitle={t('sync.subjects.promotion')} actions={actions}>
+    <Screen title={t('sync.subjects.promotion')} actions={actions}>
       <VirtualList
         items={products}
         header={

@@ -9,12 +9,13 @@ export const promotions = {
   statuses: { running: 'Running', scheduled: 'Scheduled', ended: 'Ended', archived: 'Archived' },
   kinds: { bonus: 'Free goods', volume: 'Quantity discount' },
   targetTypes: { product: 'Product', category: 'Category' },
-  openPeriod: 'From {{date}}, no end date',
+  openPeriod: 'From {{date}} onward',
   bonusOffer: 'Buy {{paid}}, get {{free}} free',
   tierOffer: '{{percent}} off from {{quantity}}',
   tiersOffer: 'Up to {{percent}} off',
   freeQuantity: '{{quantity}} free',
   freeProduct: '{{name}} (free)',
+  quantityWithBonus: '{{quantity}} needed with the free ones',
   nextStep: '{{quantity}} more for {{benefit}}',
   extraDiscount: 'plus {{percent}} off',
   addedToTier: 'Added to the promotion’s discount',
@@ -49,7 +50,7 @@ export const promotions = {
   },
   unearned: {
     title: '{{quantity}} free no longer earned',
-    message: 'The customer would keep {{amount}} of {{name}} without paying. Your administrator will see it.',
+    message: 'The customer would keep {{amount}} of {{name}} without paying. The return would go to review.',
     takeBack: 'Take back {{quantity}} free',
   },
 };

@@ -8,14 +8,15 @@ export const promotions = {
   archiveConsequence:
     'Los pedidos nuevos ya no la reciben. Las facturas y las preventas abiertas la conservan.',
   statuses: { running: 'Vigente', scheduled: 'Programada', ended: 'Finalizada', archived: 'Archivada' },
-  kinds: { bonus: 'Bonificación', volume: 'Descuento por volumen' },
+  kinds: { bonus: 'Bonificación', volume: 'Descuento' },
   targetTypes: { product: 'Producto', category: 'Categoría' },
-  openPeriod: 'Desde el {{date}}, sin fecha final',
+  openPeriod: 'A partir del {{date}}',
   bonusOffer: '{{free}} gratis por cada {{paid}}',
   tierOffer: '{{percent}} menos desde {{quantity}}',
   tiersOffer: 'Hasta {{percent}} de descuento',
   freeQuantity: '{{quantity}} gratis',
   freeProduct: '{{name}} (bonificación)',
+  quantityWithBonus: 'Se necesitan {{quantity}} con la bonificación',
   nextStep: '{{quantity}} más para {{benefit}}',
   extraDiscount: 'más {{percent}} de descuento',
   addedToTier: 'Se suma al descuento de la promoción',
@@ -51,7 +52,7 @@ export const promotions = {
   },
   unearned: {
     title: 'Pierde el derecho a {{quantity}} gratis',
-    message: 'El cliente se dejaría {{amount}} en {{name}} sin pagar. Su administrador lo verá.',
+    message: 'El cliente se dejaría {{amount}} en {{name}} sin pagar. La devolución pasaría a revisión.',
     takeBack: 'Recoger {{quantity}} gratis',
   },
 };

@@ -1,5 +1,5 @@
 export const returns = {
-  action: 'Devolución',
+  action: 'Devolver',
   returnProducts: 'Devolver productos',
   findBy: 'Buscar la venta',
   modes: { invoice: 'Por factura', product: 'Por producto' },
