@@ -11,6 +11,7 @@ import { sendErrorResponse, sendNotFoundResponse } from './http/errors';
 import { buildLoggerOptions } from './http/logging';
 import { registerOperationRoutes } from './http/operationRoutes';
 import { createRouter } from './http/router';
+import { registerImportRoutes } from './imports/importRoutes';
 import { ALL_JOBS } from './jobs/registry';
 import { registerPrivacyRoutes } from './privacy/privacyRoutes';
 import { registerReportRoutes } from './reports/reportRoutes';
@@ -41,6 +42,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   registerAuthRoutes(router, context);
   registerDeviceRoutes(router, context);
   registerEBillingRoutes(router, context);
+  registerImportRoutes(router, context);
   registerPasswordRoutes(router, context);
   registerPhotoRoutes(router, context);
   registerPrivacyRoutes(router, context);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { recordOpeningBalanceCommand } from './recordOpeningBalance';
 import { customerFieldsSchema, type CustomerFields } from '../../models/customer';
 import { idSchema } from '../../models/primitives';
 import { canAccessCustomer } from '../../queries/sellerScope';
@@ -81,4 +82,8 @@ export const updateCustomerCommand = defineCommand({
   },
 });
 
-export const customerCommands: Command[] = [createCustomerCommand, updateCustomerCommand];
+export const customerCommands: Command[] = [
+  createCustomerCommand,
+  updateCustomerCommand,
+  recordOpeningBalanceCommand,
+];

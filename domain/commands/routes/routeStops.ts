@@ -13,7 +13,7 @@ export const stopChangesSchema = z.strictObject({
 });
 export type StopChanges = z.infer<typeof stopChangesSchema>;
 
-function listRouteStops(reader: Reader, routeId: string): Promise<RouteStop[]> {
+export function listRouteStops(reader: Reader, routeId: string): Promise<RouteStop[]> {
   return reader
     .selectFrom('routeStops')
     .selectAll()

@@ -13,6 +13,7 @@ import { ListControls, PagedList } from '../../components/lists/VirtualList';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useNamedRowOptions } from '../../hooks/core/useNamedRows';
 import { useCustomerCounts, useCustomerList } from '../../hooks/customers/useCustomers';
+import { useImportAction } from '../../hooks/imports/useImports';
 import type { CustomerFilter, CustomerStatusFilter } from '../../services/entities/customerQueries';
 
 const STATUS_FILTERS: CustomerStatusFilter[] = ['active', 'owing', 'overdue', 'archived'];
@@ -69,6 +70,7 @@ function CustomerList({ counts }: { counts: Record<CustomerStatusFilter, number>
 export function CustomerListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const importAction = useImportAction({ kind: 'customers' });
   const addAction = {
     label: t('customers.add'),
     onPress: (): void => navigation.navigate('CustomerForm', {}),
@@ -90,6 +92,7 @@ export function CustomerListScreen(): ReactElement {
               title={t('customers.emptyTitle')}
               message={t('customers.emptyMessage')}
               action={{ ...addAction, icon: 'plus' }}
+              secondaryAction={importAction}
             />
           ) : (
             <>

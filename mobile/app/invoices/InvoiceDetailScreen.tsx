@@ -35,6 +35,8 @@ function InvoiceSummary({ detail: { order, sellerName } }: InvoiceProps): ReactE
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useFormatters();
   const isOpen = order.status === 'open';
+  const noteLabel =
+    order.kind === 'opening_balance' ? t('imports.fields.reference') : t('common.fields.note');
   return (
     <DocumentSummaryCard
       document={order}
@@ -48,7 +50,7 @@ function InvoiceSummary({ detail: { order, sellerName } }: InvoiceProps): ReactE
       {isOpen && order.balanceDueCents !== order.totalCents && (
         <DetailRow label={t('orders.total')} value={formatMoney(order.totalCents)} />
       )}
-      {order.note !== null && <DetailRow label={t('common.fields.note')} value={order.note} />}
+      {order.note !== null && <DetailRow label={noteLabel} value={order.note} />}
     </DocumentSummaryCard>
   );
 }
@@ -137,15 +139,17 @@ function InvoiceDetail({ detail }: InvoiceProps): ReactElement {
         )}
         <FiscalDocumentSection sourceType="invoice" sourceId={order.id} />
         {order.kind === 'invoice' && <DocumentActions kind="invoice" id={order.id} />}
-        <LinesCard
-          lines={detail.lines}
-          totals={order}
-          getRemark={({ returnedQuantity }) =>
-            returnedQuantity > 0
-              ? t('returns.returnedQuantity', { quantity: formatQuantity(returnedQuantity) })
-              : null
-          }
-        />
+        {order.kind === 'invoice' && (
+          <LinesCard
+            lines={detail.lines}
+            totals={order}
+            getRemark={({ returnedQuantity }) =>
+              returnedQuantity > 0
+                ? t('returns.returnedQuantity', { quantity: formatQuantity(returnedQuantity) })
+                : null
+            }
+          />
+        )}
         <DocumentSection title={t('orders.invoices.payments')} links={detail.settlements} />
         <DocumentSection
           title={t('navigation.menu.CreditNoteList')}

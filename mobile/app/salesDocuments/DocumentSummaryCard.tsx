@@ -28,6 +28,9 @@ export function DocumentSummaryCard({
   const { t } = useTranslation();
   const { formatMoney, formatDate, formatTime } = useFormatters();
   const { badge, amountCents } = useDocumentSummary(document);
+  // An opening balance has the time and user of its import, not those of the sale.
+  const isImported = document.kind === 'opening_balance';
+  const dateText = formatDate(document.businessDate);
   return (
     <Card>
       <Column gap="none">
@@ -42,9 +45,9 @@ export function DocumentSummaryCard({
       <Divider />
       <DetailRow
         label={t('orders.date')}
-        value={`${formatDate(document.businessDate)}, ${formatTime(document.occurredAt)}`}
+        value={isImported ? dateText : `${dateText}, ${formatTime(document.occurredAt)}`}
       />
-      <DetailRow label={t('common.fields.seller')} value={sellerName} />
+      {!isImported && <DetailRow label={t('common.fields.seller')} value={sellerName} />}
       {children}
     </Card>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/lists/EmptyState';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useImportAction } from '../../hooks/imports/useImports';
 
 /** The company has no warehouse. */
 export function WarehouseEmptyState(): ReactElement {
@@ -30,6 +31,7 @@ export function WarehouseNoStockState({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const importAction = useImportAction({ kind: 'stock', warehouseId });
   const receiveAction = {
     label: t('stock.receipt.title'),
     onPress: (): void => navigation.navigate('StockReceipt', { warehouseId }),
@@ -40,6 +42,7 @@ export function WarehouseNoStockState({
       title={t('stock.warehouses.noStockTitle')}
       message={isArchived ? t('stock.archivedMessage') : t('stock.warehouses.noStockMessage')}
       action={isArchived ? undefined : receiveAction}
+      secondaryAction={isArchived ? undefined : importAction}
     />
   );
 }

@@ -10,24 +10,11 @@ import type { Grouping, ReportRequest } from '@carreta/domain/reports/reportRequ
 import { splitIntoChunks } from '@carreta/domain/rules/collections';
 import { convertCentsToDecimal, convertQuantityToDecimal } from '@carreta/domain/rules/money';
 import type { TFunction } from 'i18next';
-import Papa from 'papaparse';
 import { getBreakdownLabel, getDocumentReference, getRowLabel } from '../../utils/reportLabels';
 import type { SharedFile } from '../device/deviceServices';
+import { BYTE_ORDER_MARK, CSV_FORMATS, formatCsvRows, LINE_BREAK } from '../files/csvFormat';
 
 const ROWS_PER_CHUNK = 500;
-const LINE_BREAK = '\r\n';
-
-/** Without it Excel reads the file in the system's legacy code page. */
-const BYTE_ORDER_MARK = '\uFEFF';
-
-/** Text that a spreadsheet would evaluate. A plain negative number is not a formula. */
-const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r]/;
-
-const CSV_FORMATS: Record<Language, { delimiter: string; decimalMark: string }> = {
-  en: { delimiter: ',', decimalMark: '.' },
-  es: { delimiter: ';', decimalMark: ',' },
-};
-
 interface CsvLocale {
   t: TFunction;
   language: Language;
@@ -93,18 +80,13 @@ function buildFileName(t: TFunction, { kind, startDate, endDate }: ReportRequest
 /** The rows, their total, and then the breakdown as a second table. */
 export function buildReportCsv(locale: CsvLocale, request: ReportRequest, report: Report): SharedFile {
   const { t, language } = locale;
-  const options = {
-    delimiter: CSV_FORMATS[language].delimiter,
-    newline: LINE_BREAK,
-    escapeFormulae: FORMULA_PATTERN,
-  };
   const formatHeader = (columns: CsvColumn[]): string =>
-    Papa.unparse([columns.map((column) => column.header)], options) + LINE_BREAK;
+    formatCsvRows([columns.map((column) => column.header)], language);
   const formatRows = (columns: CsvColumn[], rows: ReportRow[]): string =>
-    Papa.unparse(
+    formatCsvRows(
       rows.map((row) => columns.map((column) => column.getCell(row))),
-      options,
-    ) + LINE_BREAK;
+      language,
+    );
 
   const labelColumns = buildLabelColumns(t, request.grouping);
   const rowMeasures = listRowMeasures(request);

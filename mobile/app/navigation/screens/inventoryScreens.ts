@@ -1,5 +1,7 @@
 import type { DateRange } from '@carreta/domain/reports/reportRequest';
+import type { ImportTarget } from '../../../hooks/imports/useImports';
 import { CategoryListScreen } from '../../categories/CategoryListScreen';
+import { ImportScreen } from '../../imports/ImportScreen';
 import { PriceListDetailScreen } from '../../priceLists/PriceListDetailScreen';
 import { PriceListListScreen } from '../../priceLists/PriceListListScreen';
 import { ProductDetailScreen } from '../../products/ProductDetailScreen';
@@ -28,7 +30,7 @@ export type InventoryParamList = {
   PromotionDetail: { promotionId: string };
   PromotionForm: { promotionId?: string };
   PromotionList: undefined;
-  Import: undefined;
+  Import: ImportTarget | undefined;
   WarehouseList: undefined;
   WarehouseDetail: { warehouseId: string };
   WarehouseForm: { warehouseId?: string };
@@ -60,4 +62,5 @@ export const inventoryScreens: ScreenDefinition<InventoryParamList>[] = [
   { name: 'StockTransfer', component: StockTransferScreen, isAdminOnly: true },
   { name: 'StockAdjustment', component: StockAdjustmentScreen, isAdminOnly: true },
   { name: 'StockMoveList', component: StockMoveListScreen },
+  { name: 'Import', component: ImportScreen, isAdminOnly: true },
 ];

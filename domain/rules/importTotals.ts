@@ -1,0 +1,15 @@
+import { sumBy } from './collections';
+import { calculateValueCents } from './money';
+import type { ImportRow } from '../api/imports';
+
+function getValueCents({ action }: ImportRow): number {
+  if (action?.type === 'receiveStock') {
+    return calculateValueCents(action.quantity, action.unitCost);
+  }
+  return action?.type === 'recordOpeningBalance' ? action.balance.amountCents : 0;
+}
+
+/** The debt, or the stock at cost, that saving the rows adds. */
+export function sumImportValueCents(rows: readonly ImportRow[]): number {
+  return sumBy(rows, getValueCents);
+}

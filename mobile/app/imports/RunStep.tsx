@@ -1,0 +1,118 @@
+import { sumImportValueCents } from '@carreta/domain/rules/importTotals';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { Banner } from '../../components/cards/Banner';
+import { Card } from '../../components/cards/Card';
+import { DetailRow } from '../../components/cards/DetailRow';
+import { SyncBadge } from '../../components/cards/SyncBadge';
+import { ProgressBar } from '../../components/charts/ProgressBar';
+import { Column } from '../../components/layout/Row';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { Illustration } from '../../components/lists/EmptyState';
+import { AppText } from '../../components/text/AppText';
+import { FittedText } from '../../components/text/FittedText';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useFormatters } from '../../hooks/core/useFormatters';
+import type { ImportRun } from '../../hooks/imports/useImportRun';
+
+const ILLUSTRATIONS = {
+  saving: { icon: 'file-table-outline', tone: 'info' },
+  finished: { icon: 'check', tone: 'success' },
+  stopped: { icon: 'pause', tone: 'warning' },
+  failed: { icon: 'alert-circle-outline', tone: 'error' },
+} as const;
+
+interface RunStepProps {
+  run: ImportRun;
+  fileName: string;
+  onResume(): void;
+  onRestart(): void;
+}
+
+function RunActions({ run, onResume, onRestart }: RunStepProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (run.status === 'saving') {
+    return <Button variant="tonal" label={t('imports.run.stop')} onPress={run.stop} />;
+  }
+  if (run.status !== 'finished') {
+    return <Button label={t('imports.run.resume')} onPress={onResume} />;
+  }
+  return (
+    <>
+      <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      <Button variant="text" label={t('imports.run.restart')} onPress={onRestart} />
+    </>
+  );
+}
+
+function RunSummary({ run: { kind, rows, faultyRowCount } }: { run: ImportRun }): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber, formatMoney } = useFormatters();
+  const newRowCount = rows.filter((row) => row.status === 'new').length;
+  return (
+    <>
+      <Card>
+        <DetailRow label={t('imports.filters.new')} value={formatNumber(newRowCount)} />
+        {kind === 'stock' || kind === 'balances' ? (
+          <DetailRow
+            label={t(`imports.kinds.${kind}.total`)}
+            value={formatMoney(sumImportValueCents(rows))}
+            isTotal
+          />
+        ) : (
+          <DetailRow label={t('imports.filters.changed')} value={formatNumber(rows.length - newRowCount)} />
+        )}
+      </Card>
+      {faultyRowCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          title={t('imports.run.leftOut', { count: faultyRowCount, total: formatNumber(faultyRowCount) })}
+          message={t('imports.run.leftOutHint')}
+        />
+      )}
+    </>
+  );
+}
+
+export function RunStep(props: RunStepProps): ReactElement {
+  const { run, fileName } = props;
+  const { kind, status, rows, savedRowCount } = run;
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const title = t(`imports.run.titles.${status}`);
+  return (
+    <Screen title={t(`imports.kinds.${kind}.name`)} subtitle={fileName} footer={<RunActions {...props} />}>
+      <ScrollContent>
+        <Illustration {...ILLUSTRATIONS[status]} />
+        <Column gap="xs" align="center">
+          <AppText variant="title" align="center" role="heading">
+            {title}
+          </AppText>
+          <FittedText align="center">
+            {status === 'finished'
+              ? t('imports.run.rowCount', { count: rows.length, total: formatNumber(rows.length) })
+              : t('imports.run.progress', {
+                  saved: formatNumber(savedRowCount),
+                  total: formatNumber(rows.length),
+                })}
+          </FittedText>
+          {status === 'finished' && <SyncBadge />}
+        </Column>
+        {status === 'finished' ? (
+          <RunSummary run={run} />
+        ) : (
+          <>
+            <ProgressBar label={title} progress={savedRowCount / rows.length} />
+            <AppText color="onSurfaceVariant" align="center">
+              {t(`imports.run.messages.${status}`)}
+            </AppText>
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
