@@ -29,6 +29,7 @@ import { createTruck, updateTruck } from '@carreta/mobile/services/entities/truc
 import { createWarehouse, updateWarehouse } from '@carreta/mobile/services/entities/warehouseService';
 import { issueFiscalDocument } from '@carreta/mobile/services/eBilling/fiscalDocumentService';
 import { resolveReviewItem } from '@carreta/mobile/services/entities/reviewService';
+import { saveImport } from '@carreta/mobile/services/imports/saveImport';
 import { buildCustomerFields, buildProductFields } from './builders';
 import type { CompleteScenario } from './completeScenario';
 import { buildPromotionFields } from './promotions';
@@ -71,6 +72,13 @@ export const ADMIN_COMMAND_SAMPLES: CommandSamples = {
       supplierReference: null,
       lines: [{ productId, quantity: 1, unitCost: '1' }],
     }),
+  recordOpeningBalance({ admin, customerId }) {
+    const dates = { issueDate: '2027-01-01', dueDate: '2027-01-09' };
+    const balance = { id: admin.runtime.createId(), customerId, amountCents: 1, reference: null, ...dates };
+    return saveImport(admin, 'balances', [
+      { rowNumber: 2, status: 'new', name, values: {}, action: { type: 'recordOpeningBalance', balance } },
+    ]);
+  },
   resolveReviewItem: ({ admin, reviewItem }) => resolveReviewItem(admin, reviewItem.id),
   reversePayment: ({ admin, paymentId }) => reversePayment(admin, paymentId, reason),
   setDiscountLimit: async ({ admin, seller }) =>

@@ -49,6 +49,7 @@ const ADMIN_ROUTES = [
   'POST /devices/revoke',
   'POST /ebilling/disable',
   'POST /ebilling/setup',
+  'POST /imports/preview',
   'POST /invites',
   'POST /invites/revoke',
   'POST /stock/moves/search',

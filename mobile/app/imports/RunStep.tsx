@@ -1,6 +1,7 @@
 import { sumImportValueCents } from '@carreta/domain/rules/importTotals';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/cards/Banner';
 import { Card } from '../../components/cards/Card';
@@ -16,6 +17,7 @@ import { FittedText } from '../../components/text/FittedText';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import type { ImportRun } from '../../hooks/imports/useImportRun';
+import { spacing } from '../../styles/tokens';
 
 const ILLUSTRATIONS = {
   saving: { icon: 'file-table-outline', tone: 'info' },
@@ -54,6 +56,14 @@ function RunSummary({ run: { kind, rows, faultyRowCount } }: { run: ImportRun })
   const newRowCount = rows.filter((row) => row.status === 'new').length;
   return (
     <>
+      {faultyRowCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          title={t('imports.run.leftOut', { count: faultyRowCount, total: formatNumber(faultyRowCount) })}
+          message={t('imports.run.leftOutHint')}
+        />
+      )}
       <Card>
         <DetailRow label={t('imports.filters.new')} value={formatNumber(newRowCount)} />
         {kind === 'stock' || kind === 'balances' ? (
@@ -66,14 +76,6 @@ function RunSummary({ run: { kind, rows, faultyRowCount } }: { run: ImportRun })
           <DetailRow label={t('imports.filters.changed')} value={formatNumber(rows.length - newRowCount)} />
         )}
       </Card>
-      {faultyRowCount > 0 && (
-        <Banner
-          tone="warning"
-          icon="alert-outline"
-          title={t('imports.run.leftOut', { count: faultyRowCount, total: formatNumber(faultyRowCount) })}
-          message={t('imports.run.leftOutHint')}
-        />
-      )}
     </>
   );
 }
@@ -87,7 +89,9 @@ export function RunStep(props: RunStepProps): ReactElement {
   return (
     <Screen title={t(`imports.kinds.${kind}.name`)} subtitle={fileName} footer={<RunActions {...props} />}>
       <ScrollContent>
-        <Illustration {...ILLUSTRATIONS[status]} />
+        <View style={styles.illustration}>
+          <Illustration {...ILLUSTRATIONS[status]} />
+        </View>
         <Column gap="xs" align="center">
           <AppText variant="title" align="center" role="heading">
             {title}
@@ -116,3 +120,7 @@ export function RunStep(props: RunStepProps): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { paddingTop: spacing.xl },
+});

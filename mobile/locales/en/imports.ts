@@ -190,8 +190,7 @@ export const imports = {
     too_many_decimals: '{{value}} has too many decimals.',
     out_of_range: '{{value}} is too large.',
     wrong_currency: '{{value}} is not in your company’s currency.',
-    scientific_notation:
-      'Excel shortened it to {{value}}. Format the column as Text and enter it again.',
+    scientific_notation: 'Excel shortened it to {{value}}. Format the column as Text and enter it again.',
     missing_leading_zero:
       '{{value}} has lost its first zero. Format the column as Text and enter 0{{value}}.',
     invalid_cabys: '“{{value}}” must have 13 digits. Check for a lost first zero.',

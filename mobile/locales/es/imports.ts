@@ -8,8 +8,8 @@ export const imports = {
   kinds: {
     customers: {
       name: 'Clientes',
-      description: 'Nombres, cédulas, crédito y rutas',
-      template: 'Con una fila de ejemplo para reemplazar',
+      description: 'Cédulas, crédito y rutas',
+      template: 'Con una fila de ejemplo',
       fileName: 'clientes',
       save_one: 'Importar {{total}} cliente',
       save_other: 'Importar {{total}} clientes',
@@ -17,7 +17,7 @@ export const imports = {
     products: {
       name: 'Productos',
       description: 'Un catálogo o precios nuevos',
-      template: 'Con una fila de ejemplo para reemplazar',
+      template: 'Con una fila de ejemplo',
       fileName: 'productos',
       save_one: 'Importar {{total}} producto',
       save_other: 'Importar {{total}} productos',
@@ -111,7 +111,7 @@ export const imports = {
     skippedRows_one: 'Fila {{rowNumbers}}',
     skippedRows_other: 'Filas {{rowNumbers}}',
   },
-  filters: { faulty: 'Errores', changed: 'Con cambios', new: 'Nuevos', unchanged: 'Sin cambios' },
+  filters: { faulty: 'Errores', changed: 'Cambios', new: 'Nuevos', unchanged: 'Sin cambios' },
   statuses: { faulty: 'Error', changed: 'Cambia', new: 'Nuevo', unchanged: 'Sin cambios' },
   review: {
     row: 'Fila {{rowNumber}}',

@@ -23,7 +23,7 @@ const HEADER_NAMES: Record<Exclude<ImportField, 'name'>, string> = {
   priceList: 'lista de precios, lista de precio, price list',
   route: 'ruta, route',
   product: PRODUCT_NAMES,
-  sku: 'sku, código, code, código del producto, product code, código del artículo, item code, código interno, cód, referencia, ref',
+  sku: 'sku, código sku, código, code, código del producto, product code, código del artículo, item code, código interno, cód, referencia, ref',
   barcode: 'código de barras, barcode, código de barra, cód barras, ean, ean13, upc, gtin',
   category: 'categoría, category, familia, grupo, departamento',
   unit: 'unidad, unit, unidad de medida, unit of measure, uom',
