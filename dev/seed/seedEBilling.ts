@@ -29,7 +29,7 @@ async function seedRejectedSale({ sellers }: DemoCompany): Promise<void> {
     .selectFrom('visits')
     .select('customerId')
     .where('status', '=', 'visited')
-    .orderBy('businessDate', 'desc')
+    .orderBy('occurredAt', 'desc')
     .executeTakeFirstOrThrow();
   const { productId } = await session.reader
     .selectFrom('stockLevels')
