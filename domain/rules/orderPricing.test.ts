@@ -1,6 +1,6 @@
 import { buildProductFields } from '@carreta/dev/testing/builders';
 import { expect, test } from 'vitest';
-import { checkLineDiscount, checkOrderSize, priceOrderLines } from './orderPricing';
+import { checkLineDiscount, checkOrderSize, createOrderPricer, priceOrderLines } from './orderPricing';
 
 const SELLER = { role: 'seller', maxDiscountPercent: '10' };
 const LINE = { productId: 'water', quantity: 2000, discountPercent: '0' };
@@ -50,4 +50,18 @@ test('refuses a total beyond the largest amount', () => {
   const lines = priceOrderLines(buildPricing({ price: '999999999' }), [{ ...LINE, quantity: 101_000 }]);
 
   expect(checkOrderSize(lines)).toEqual({ code: 'total_too_large' });
+});
+
+test('reuses the amounts of an unchanged line', () => {
+  const priceLines = createOrderPricer(buildPricing());
+  const [pricedLine] = priceLines([LINE]);
+
+  expect(priceLines([LINE])[0]).toBe(pricedLine);
+});
+
+test('prices a changed line again', () => {
+  const priceLines = createOrderPricer(buildPricing());
+  priceLines([LINE]);
+
+  expect(priceLines([{ ...LINE, quantity: 3000 }])).toMatchObject([{ totalCents: 30_00 }]);
 });

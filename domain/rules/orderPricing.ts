@@ -86,6 +86,19 @@ export function priceOrderLines(pricing: OrderPricing, lines: readonly DraftLine
   });
 }
 
+export type OrderPricer = (lines: readonly DraftLine[]) => OrderLineFields[];
+
+/** priceOrderLines that prices each line object once, so that an edit of a long order costs one line. */
+export function createOrderPricer(pricing: OrderPricing): OrderPricer {
+  const pricedLinesByLine = new WeakMap<DraftLine, OrderLineFields[]>();
+  return (lines) =>
+    lines.flatMap((line) => {
+      const pricedLines = pricedLinesByLine.get(line) ?? priceOrderLines(pricing, [line]);
+      pricedLinesByLine.set(line, pricedLines);
+      return pricedLines;
+    });
+}
+
 /** A quoted discount is honored even where it exceeds the limit of the seller who delivers. */
 export function checkLineDiscount(
   { quotedLines }: OrderPricing,

@@ -2,12 +2,12 @@ import type { OrderTotals } from '@carreta/domain/models/order';
 import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
 import {
   checkOrderSize,
-  priceOrderLines,
+  createOrderPricer,
   type DraftLine,
   type OrderSizeError,
 } from '@carreta/domain/rules/orderPricing';
 import { checkStock } from '@carreta/domain/rules/stockCheck';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext';
 import { saveOrderDraft, type OrderTarget } from '../../services/entities/orderDrafts';
@@ -78,7 +78,8 @@ interface DraftSummary {
 export function useDraftSummary(store: DraftStore, { pricing, stock }: OrderEditorData): DraftSummary {
   // A sync may archive a product while the editor is open.
   const lines = useObservable(store).filter((line) => pricing.products.has(line.productId));
-  const pricedLines = priceOrderLines(pricing, lines);
+  const priceLines = useMemo(() => createOrderPricer(pricing), [pricing]);
+  const pricedLines = priceLines(lines);
   const stockError = stock && checkStock(pricedLines, stock);
   return {
     lines,
