@@ -6,7 +6,8 @@ import { getStockLevelId } from '@carreta/domain/models/stock';
 import { sumBy } from '@carreta/domain/rules/collections';
 import { listUnsyncedChanges } from '@carreta/mobile/services/sync/outbox';
 import { createCompanyReader } from '@carreta/server/database/companyScope';
-import { buildSellerFilters, SELLER_HIDDEN_COLUMNS } from '@carreta/server/sync/sellerFilters';
+import { getCallerScope } from '@carreta/server/sync/callerScope';
+import { SELLER_HIDDEN_COLUMNS } from '@carreta/server/sync/sellerFilters';
 import { sql } from 'kysely';
 import type { SimulatedPhone } from './simulatedPhone';
 import { INITIAL_UNITS, type SimulationState } from './simulationState';
@@ -88,17 +89,18 @@ async function assertPhoneEqualsServer(
   serverReader: Reader,
 ): Promise<void> {
   const { reader, userId } = phone.session;
-  const sellerFilters = phone === state.adminPhone ? null : buildSellerFilters(serverReader, userId);
+  const role = phone === state.adminPhone ? 'admin' : 'seller';
+  const { filters } = await getCallerScope(serverReader, { role, userId });
   for (const table of SYNCED_TABLE_NAMES) {
     const hiddenColumns = [
       'companyId',
       'version',
-      ...((sellerFilters && SELLER_HIDDEN_COLUMNS[table]) ?? []),
+      ...(role === 'seller' ? (SELLER_HIDDEN_COLUMNS[table] ?? []) : []),
     ];
     const serverRows = await serverReader
       .selectFrom(table)
       .selectAll()
-      .where(sellerFilters?.[table] ?? sql.lit(true))
+      .where(filters[table] ?? sql.lit(true))
       .execute();
     const phoneRows = await reader.selectFrom(table).selectAll().execute();
     assert.deepEqual(

@@ -23,17 +23,24 @@ export function selectSellerTruckIds(reader: Reader, sellerId: string): IdQuery<
 
 /** The customers on the seller's routes, and those that the seller added and that are on no route. */
 export function selectSellerCustomerIds(reader: Reader, sellerId: string): IdQuery<'customers'> {
-  const stops = reader.selectFrom('routeStops').select('customerId').where('removedAt', 'is', null);
-  const sellerStops = stops.where('routeId', 'in', selectSellerRouteIds(reader, sellerId));
+  const routedCustomerIds = reader
+    .selectFrom('routeStops')
+    .select('customerId')
+    .where('removedAt', 'is', null)
+    .where('routeId', 'in', selectSellerRouteIds(reader, sellerId));
+  const unroutedOwnCustomerIds = reader
+    .selectFrom('customers')
+    .leftJoin('routeStops', (join) =>
+      join.onRef('routeStops.customerId', '=', 'customers.id').on('routeStops.removedAt', 'is', null),
+    )
+    .select('customers.id as customerId')
+    .where('createdBy', '=', sellerId)
+    .where('routeStops.customerId', 'is', null);
+  // Unlike an OR of two conditions, a union lets both databases use their indexes.
   return reader
     .selectFrom('customers')
     .select('id')
-    .where((eb) =>
-      eb.or([
-        eb('id', 'in', sellerStops),
-        eb.and([eb('createdBy', '=', sellerId), eb('id', 'not in', stops)]),
-      ]),
-    );
+    .where('id', 'in', routedCustomerIds.unionAll(unroutedOwnCustomerIds));
 }
 
 export async function canAccessCustomer(reader: Reader, user: User, customerId: string): Promise<boolean> {

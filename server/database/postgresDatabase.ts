@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
 import type { ServerDatabase } from './serverDatabase';
 import type { ServerTables } from './tables';
@@ -31,6 +31,14 @@ export function createPostgresDatabase(connectionString: string): ServerDatabase
   return {
     connection,
     readSnapshot: (read) =>
-      connection.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(read),
+      connection
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .setAccessMode('read only')
+        .execute(async (transaction) => {
+          // Compiling the many filters of a pull takes PostgreSQL far longer than evaluating them.
+          await sql`set local jit = off`.execute(transaction);
+          return read(transaction);
+        }),
   };
 }

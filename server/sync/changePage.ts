@@ -2,9 +2,10 @@ import type { TableChanges } from '@carreta/domain/api/sync';
 import { SYNCED_TABLE_NAMES, type SqlValue, type SyncedTableName } from '@carreta/domain/database/tables';
 import { sumBy } from '@carreta/domain/rules/collections';
 import { sql, type RawBuilder } from 'kysely';
+import type { RowFilters } from './callerScope';
 import type { Cursor } from './cursor';
 import { buildHistoryFilters } from './historyFilters';
-import { buildSellerFilters, SELLER_HIDDEN_COLUMNS } from './sellerFilters';
+import { SELLER_HIDDEN_COLUMNS } from './sellerFilters';
 import type { Caller } from '../auth/authentication';
 import { createCompanyReader } from '../database/companyScope';
 import type { Connection } from '../database/serverDatabase';
@@ -18,6 +19,16 @@ interface ChangePage {
   lastVersion: number | null;
 }
 
+interface PageTable {
+  tableName: SyncedTableName;
+  rowCount: number;
+  firstVersion: number;
+  lastVersion: number;
+}
+
+/** A table's name and a WHERE clause. */
+type RowSourceBuilder = (table: SyncedTableName) => RawBuilder<unknown>;
+
 export function encodeRows(
   caller: Caller,
   table: SyncedTableName,
@@ -29,39 +40,57 @@ export function encodeRows(
   return { table, columns, rows: JSON.stringify(rows.map((row) => columns.map((column) => row[column]))) };
 }
 
-/** Reads the caller's next ROWS_PER_PAGE rows after the cursor, in version order across all tables. */
-export async function readChangePage(
+/** Finds the ROWS_PER_PAGE rows with the lowest versions across all tables. */
+async function listPageTables(
   connection: Connection,
-  caller: Caller,
-  cursor: Cursor,
-): Promise<ChangePage> {
-  const reader = createCompanyReader(connection, caller.companyId);
-  const sellerFilters = caller.role === 'seller' ? buildSellerFilters(reader, caller.userId) : null;
-  const historyFilters = cursor.window && buildHistoryFilters(reader, cursor.window);
-
-  function buildRowSource(table: SyncedTableName): RawBuilder<unknown> {
-    return sql`${sql.table(table)}
-      where company_id = ${caller.companyId} and version > ${cursor.version}
-      and ${sellerFilters?.[table] ?? sql`true`} and ${historyFilters?.[table] ?? sql`true`}`;
-  }
-
+  buildRowSource: RowSourceBuilder,
+): Promise<PageTable[]> {
   const versionQueries = SYNCED_TABLE_NAMES.map(
     (table) => sql`select ${sql.lit(table)} as table_name, version
       from (select version from ${buildRowSource(table)} order by version limit ${sql.lit(ROWS_PER_PAGE)}) as versions`,
   );
-  const { rows: tables } = await sql<{ tableName: SyncedTableName; rowCount: number; lastVersion: number }>`
-    select table_name, count(*) as row_count, max(version) as last_version
+  const { rows } = await sql<PageTable>`
+    select table_name, count(*) as row_count, min(version) as first_version, max(version) as last_version
     from (${sql.join(versionQueries, sql` union all `)} order by version limit ${sql.lit(ROWS_PER_PAGE)}) as page
     group by table_name`.execute(connection);
+  return rows;
+}
+
+function isFullPage(tables: readonly PageTable[]): boolean {
+  return sumBy(tables, (table) => table.rowCount) === ROWS_PER_PAGE;
+}
+
+/** Reads the caller's next ROWS_PER_PAGE rows after the cursor, in version order across all tables. */
+export async function readChangePage(
+  connection: Connection,
+  caller: Caller,
+  scopeFilters: RowFilters,
+  cursor: Cursor,
+): Promise<ChangePage> {
+  const reader = createCompanyReader(connection, caller.companyId);
+  const historyFilters = cursor.window ? buildHistoryFilters(reader, cursor.window) : {};
+  const buildCompanyRows: RowSourceBuilder = (table) =>
+    sql`${sql.table(table)} where company_id = ${caller.companyId} and version > ${cursor.version}`;
+  const buildCallerRows: RowSourceBuilder = (table) =>
+    sql`${buildCompanyRows(table)} and ${scopeFilters[table] ?? sql`true`} and ${historyFilters[table] ?? sql`true`}`;
+
+  // Usually all of the company's changes fit in one page, and only their few tables need filtering.
+  const companyTables = cursor.window ? null : await listPageTables(connection, buildCompanyRows);
+  const tables =
+    companyTables && !isFullPage(companyTables)
+      ? companyTables
+      : await listPageTables(connection, buildCallerRows);
 
   const changes: TableChanges[] = [];
-  for (const { tableName, lastVersion } of tables) {
-    const query = sql<
-      Record<string, SqlValue>
-    >`select * from ${buildRowSource(tableName)} and version <= ${lastVersion}`;
-    changes.push(encodeRows(caller, tableName, (await query.execute(connection)).rows));
+  for (const { tableName, firstVersion, lastVersion } of tables) {
+    const { rows } = await sql<Record<string, SqlValue>>`select * from ${buildCallerRows(tableName)}
+      and version between ${firstVersion} and ${lastVersion}`.execute(connection);
+    if (rows.length > 0) {
+      changes.push(encodeRows(caller, tableName, rows));
+    }
   }
-
-  const isFull = sumBy(tables, (table) => table.rowCount) === ROWS_PER_PAGE;
-  return { changes, lastVersion: isFull ? Math.max(...tables.map((table) => table.lastVersion)) : null };
+  return {
+    changes,
+    lastVersion: isFullPage(tables) ? Math.max(...tables.map((table) => table.lastVersion)) : null,
+  };
 }

@@ -1,13 +1,12 @@
 import type { Reader } from '@carreta/domain/database/store';
 import type { SyncedTableName } from '@carreta/domain/database/tables';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { RowFilters } from './callerScope';
 import type { SnapshotWindow } from './cursor';
+import { buildParentCondition } from './rowConditions';
 
 /** The rows that a snapshot takes from the tables that grow with time. It takes other tables whole. */
-export function buildHistoryFilters(
-  reader: Reader,
-  window: SnapshotWindow,
-): Partial<Record<SyncedTableName, RawBuilder<SqlBool>>> {
+export function buildHistoryFilters(reader: Reader, window: SnapshotWindow): RowFilters {
   // A row that changes between pages is always sent, because an earlier page may hold its old state.
   const isChanged = sql`version > ${window.startVersion}`;
   const isRecent = sql<SqlBool>`(business_date >= ${window.historyStartDate} or ${isChanged})`;
@@ -30,19 +29,19 @@ export function buildHistoryFilters(
         .where('resolvedAt', 'is', null),
     );
   const isRecentOrOpen = sql<SqlBool>`(${isRecentOrUnapproved} or status = 'open' or id in ${unresolvedSourceIds})`;
-  const orderIds = reader.selectFrom('orders').select('id').where(isRecentOrOpen);
-  const creditNoteIds = reader.selectFrom('creditNotes').select('id').where(isRecentOrOpen);
+  const buildOrderCondition = (table: SyncedTableName): RawBuilder<SqlBool> =>
+    buildParentCondition(table, 'orderId', 'orders', isRecentOrOpen);
   const creditedOrderIds = reader.selectFrom('creditNotes').select('orderId').where(isRecentOrOpen);
 
   return {
-    allocations: sql`(${isRecent} or order_id in ${orderIds})`,
+    allocations: sql`(${isRecent} or ${buildOrderCondition('allocations')})`,
     costChanges: isRecent,
-    creditNoteLines: sql`credit_note_id in ${creditNoteIds}`,
+    creditNoteLines: buildParentCondition('creditNoteLines', 'creditNoteId', 'creditNotes', isRecentOrOpen),
     creditNotes: isRecentOrOpen,
     creditOverrides: sql`(${isRecent} or status in ('requested', 'granted'))`,
     expenses: isRecentOrUnapproved,
-    fiscalDocuments: sql`(${isChanged} or order_id in ${orderIds} or order_id in ${creditedOrderIds})`,
-    orderLines: sql`(${isChanged} or order_id in ${orderIds})`,
+    fiscalDocuments: sql`(${isChanged} or ${buildOrderCondition('fiscalDocuments')} or order_id in ${creditedOrderIds})`,
+    orderLines: sql`(${isChanged} or ${buildOrderCondition('orderLines')})`,
     orders: isRecentOrOpen,
     payments: sql`(${isRecentOrUnapproved} or unallocated_cents > 0 or reversal_date >= ${window.historyStartDate})`,
     reviewItems: sql`(${isRecent} or resolved_at is null)`,

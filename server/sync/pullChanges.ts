@@ -2,11 +2,11 @@ import type { PullRequest, PullResponse } from '@carreta/domain/api/sync';
 import type { Reader } from '@carreta/domain/database/store';
 import { getCompany } from '@carreta/domain/queries/company';
 import { addDays, getBusinessDate } from '@carreta/domain/rules/dates';
+import { getCallerScope } from './callerScope';
 import { readChangePage } from './changePage';
 import { formatCursor, parseCursor, type Cursor, type SnapshotWindow } from './cursor';
 import { bindSessionToDevice, findDevice } from './devices';
 import { getCompanyHistory, verifyHistoryToken } from './history';
-import { calculateScopeToken } from './scopeToken';
 import { createAccessRevokedError, type Caller } from '../auth/authentication';
 import { createCompanyReader } from '../database/companyScope';
 import type { Connection } from '../database/serverDatabase';
@@ -41,13 +41,13 @@ async function readPage(
   }
 
   const reader = createCompanyReader(connection, caller.companyId);
-  const scopeToken = await calculateScopeToken(reader, caller);
+  const { token: scopeToken, filters } = await getCallerScope(reader, caller);
   const isSameScope = requestCursor?.scopeToken === scopeToken;
   const cursor: Cursor = isSameScope
     ? requestCursor
     : { version: 0, scopeToken, window: await createSnapshotWindow(reader, now, companyVersion) };
 
-  const { changes, lastVersion } = await readChangePage(connection, caller, cursor);
+  const { changes, lastVersion } = await readChangePage(connection, caller, filters, cursor);
   const hasMore = lastVersion !== null;
   const nextCursor = hasMore
     ? { ...cursor, version: lastVersion }

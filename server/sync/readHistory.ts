@@ -1,9 +1,9 @@
 import type { TableChanges } from '@carreta/domain/api/sync';
 import type { Reader } from '@carreta/domain/database/store';
 import { SYNCED_TABLE_NAMES, type SqlValue, type SyncedTableName } from '@carreta/domain/database/tables';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
+import { getCallerScope, type RowFilters } from './callerScope';
 import { encodeRows } from './changePage';
-import { buildSellerFilters } from './sellerFilters';
 import type { Caller } from '../auth/authentication';
 import { createCompanyReader } from '../database/companyScope';
 import type { Connection } from '../database/serverDatabase';
@@ -17,10 +17,7 @@ async function resolveSubjectId(reader: Reader, id: string): Promise<string> {
   return payment?.customerId ?? order?.customerId ?? order?.id ?? id;
 }
 
-function buildSubjectFilters(
-  reader: Reader,
-  subjectId: string,
-): Partial<Record<SyncedTableName, RawBuilder<SqlBool>>> {
+function buildSubjectFilters(reader: Reader, subjectId: string): RowFilters {
   const isSubject = sql<SqlBool>`id = ${subjectId}`;
   const isOfRun = sql<SqlBool>`route_run_id = ${subjectId}`;
   const isOfSubject = sql<SqlBool>`(${isSubject} or ${isOfRun} or customer_id = ${subjectId})`;
@@ -53,12 +50,12 @@ export async function readHistory(
 ): Promise<TableChanges[]> {
   const reader = createCompanyReader(connection, caller.companyId);
   const subjectFilters = buildSubjectFilters(reader, await resolveSubjectId(reader, id));
-  const sellerFilters = caller.role === 'seller' ? buildSellerFilters(reader, caller.userId) : null;
+  const { filters: scopeFilters } = await getCallerScope(reader, caller);
 
   const changes: TableChanges[] = [];
   for (const table of SYNCED_TABLE_NAMES.filter((name) => name in subjectFilters)) {
     const { rows } = await sql<Record<string, SqlValue>>`select * from ${sql.table(table)}
-      where company_id = ${caller.companyId} and ${subjectFilters[table]} and ${sellerFilters?.[table] ?? sql`true`}`.execute(
+      where company_id = ${caller.companyId} and ${subjectFilters[table]} and ${scopeFilters[table] ?? sql`true`}`.execute(
       connection,
     );
     if (rows.length > 0) {

@@ -1,11 +1,13 @@
-import type { Reader } from '@carreta/domain/database/store';
 import type { SyncedTableName } from '@carreta/domain/database/tables';
-import {
-  selectSellerCustomerIds,
-  selectSellerRouteIds,
-  selectSellerTruckIds,
-} from '@carreta/domain/queries/sellerScope';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { buildIdList, buildParentCondition } from './rowConditions';
+
+interface SellerAssignments {
+  sellerId: string;
+  routeIds: string[];
+  truckIds: string[];
+  customerIds: string[];
+}
 
 /** Columns that are left out of the rows sent to a seller. */
 export const SELLER_HIDDEN_COLUMNS: Partial<Record<SyncedTableName, string[]>> = {
@@ -15,33 +17,32 @@ export const SELLER_HIDDEN_COLUMNS: Partial<Record<SyncedTableName, string[]>> =
 
 /** The rows of each table that a seller's phone receives. */
 export function buildSellerFilters(
-  reader: Reader,
-  sellerId: string,
+  assignments: SellerAssignments,
 ): Record<SyncedTableName, RawBuilder<SqlBool>> {
+  const { sellerId } = assignments;
   const allRows = sql<SqlBool>`true`;
   const noRows = sql<SqlBool>`false`;
-  const routeIds = selectSellerRouteIds(reader, sellerId);
-  const truckIds = selectSellerTruckIds(reader, sellerId);
-  const customerIds = selectSellerCustomerIds(reader, sellerId);
+  const routeIds = buildIdList(assignments.routeIds);
+  const truckIds = buildIdList(assignments.truckIds);
+  const customerIds = buildIdList(assignments.customerIds);
   const ownRows = sql<SqlBool>`seller_id = ${sellerId}`;
   const documents = sql<SqlBool>`(${ownRows} or customer_id in ${customerIds})`;
-  const orderIds = reader.selectFrom('orders').select('id').where(documents);
-  const paymentIds = reader.selectFrom('payments').select('id').where(ownRows);
-  const creditNoteIds = reader.selectFrom('creditNotes').select('id').where(documents);
+  const isOfVisibleOrder = buildParentCondition('allocations', 'orderId', 'orders', documents);
+  const isOfOwnPayment = buildParentCondition('allocations', 'sourceId', 'payments', ownRows);
 
   return {
-    allocations: sql`(order_id in ${orderIds} or source_id in ${paymentIds})`,
+    allocations: sql`(${isOfVisibleOrder} or ${isOfOwnPayment})`,
     categories: allRows,
     companies: allRows,
     costChanges: noRows,
-    creditNoteLines: sql`credit_note_id in ${creditNoteIds}`,
+    creditNoteLines: buildParentCondition('creditNoteLines', 'creditNoteId', 'creditNotes', documents),
     creditNotes: documents,
     creditOverrides: sql`customer_id in ${customerIds}`,
     customers: sql`id in ${customerIds}`,
     expenses: ownRows,
     fiscalDocuments: documents,
     fiscalSettings: allRows,
-    orderLines: sql`order_id in ${orderIds}`,
+    orderLines: buildParentCondition('orderLines', 'orderId', 'orders', documents),
     orders: documents,
     payments: documents,
     priceListItems: allRows,
