@@ -35,9 +35,9 @@ export async function runTransaction<Value>(
   run: (transaction: Transaction) => Promise<Value>,
 ): Promise<Value> {
   const value = await session.database.transaction().execute(async (database) => {
-    const { deviceNumber, clockOffsetMs } = await getSyncState(database);
-    if (deviceNumber === null) {
-      throw new Error('syncState.deviceNumber is null: commands need a completed first sync');
+    const { deviceNumber, historyStartDate, clockOffsetMs } = await getSyncState(database);
+    if (deviceNumber === null || historyStartDate === null) {
+      throw new Error('syncState.historyStartDate is null: commands need a completed first sync');
     }
     const reader = createLocalStore(database);
     const company = await getCompany(reader);

@@ -9,6 +9,13 @@ import {
   type Driver,
 } from 'kysely';
 
+// cache_size is in KiB when negative. journal_size_limit shrinks the WAL again after a snapshot.
+const CONNECTION_PRAGMAS = `
+  pragma journal_mode = wal;
+  pragma synchronous = full;
+  pragma cache_size = -16000;
+  pragma journal_size_limit = 32000000`;
+
 /** One SQLite connection. Its methods are named after those of expo-sqlite. */
 export interface SqliteConnection {
   getAllAsync<Row>(source: string, parameters: SqlValue[]): Promise<Row[]>;
@@ -35,7 +42,7 @@ function createDriver(sqlite: SqliteConnection): Driver {
     },
   };
   return {
-    init: () => sqlite.execAsync('pragma journal_mode = wal; pragma synchronous = full'),
+    init: () => sqlite.execAsync(CONNECTION_PRAGMAS),
     acquireConnection: () => Promise.resolve(connection),
     releaseConnection: () => Promise.resolve(),
     beginTransaction: () => sqlite.execAsync('begin immediate'),

@@ -1,4 +1,4 @@
-import { syncedTableNameSchema, type TableChanges } from '@carreta/domain/api/sync';
+import { syncedTableNameSchema, type PullResponse, type TableChanges } from '@carreta/domain/api/sync';
 import { SYNCED_TABLE_NAMES } from '@carreta/domain/database/tables';
 import { sql, type Expression } from 'kysely';
 import { getSyncState, updateSyncState } from '../database/syncState';
@@ -59,13 +59,37 @@ async function overwriteRows(database: LocalDatabase, encodedRows: EncodedRows):
     .execute();
 }
 
+async function overwritePage(database: LocalDatabase, changes: readonly TableChanges[]): Promise<void> {
+  for (const { table, columns, rows } of changes) {
+    await overwriteRows(database, { table, columns, rowsJson: sql.val(rows) });
+  }
+}
+
 /** Empties the synced tables for a snapshot. The outbox, drafts and counters stay. */
-async function replaceLocalData(database: LocalDatabase, historyStartDate: string): Promise<void> {
+async function deleteSyncedRows(database: LocalDatabase): Promise<void> {
   for (const table of SYNCED_TABLE_NAMES) {
     await sql`delete from ${sql.table(table)}`.execute(database);
   }
   await database.deleteFrom('unconfirmedRows').execute();
+}
+
+async function completeSnapshot(database: LocalDatabase): Promise<void> {
+  const { stagedHistoryStartDate: historyStartDate } = await getSyncState(database);
   await updateSyncState(database, { historyStartDate, stagedHistoryStartDate: null });
+}
+
+/**
+ * No screen or command uses the tables until the first sync has set historyStartDate. Its pages thus
+ * skip staging, which would write every row twice.
+ */
+export async function importFirstSyncPage(database: LocalDatabase, page: PullResponse): Promise<void> {
+  if (page.snapshot) {
+    await deleteSyncedRows(database);
+  }
+  await overwritePage(database, page.changes);
+  if (!page.hasMore) {
+    await completeSnapshot(database);
+  }
 }
 
 /** Overwrites the local rows with the staged pages and then the last page. No command may be pending. */
@@ -73,9 +97,9 @@ export async function publishChanges(
   database: LocalDatabase,
   lastPage: readonly TableChanges[],
 ): Promise<void> {
-  const { stagedHistoryStartDate } = await getSyncState(database);
-  if (stagedHistoryStartDate !== null) {
-    await replaceLocalData(database, stagedHistoryStartDate);
+  if ((await getSyncState(database)).stagedHistoryStartDate !== null) {
+    await deleteSyncedRows(database);
+    await completeSnapshot(database);
   }
 
   const staged = await database
@@ -88,10 +112,7 @@ export async function publishChanges(
     await overwriteRows(database, { table: tableName, columns: columns.split(','), rowsJson });
   }
   await database.deleteFrom('stagedChanges').execute();
-
-  for (const { table, columns, rows } of lastPage) {
-    await overwriteRows(database, { table, columns, rowsJson: sql.val(rows) });
-  }
+  await overwritePage(database, lastPage);
 }
 
 /** Safe while commands are pending, because they cannot have written a row that the phone lacks. */

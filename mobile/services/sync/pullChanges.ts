@@ -1,9 +1,14 @@
 import { pullEndpoint, type PullResponse } from '@carreta/domain/api/sync';
 import { countCommands, deleteExpiredCommands } from './outbox';
-import { publishChanges, stageChanges } from './publishChanges';
+import { importFirstSyncPage, publishChanges, stageChanges } from './publishChanges';
 import { getSyncState, updateSyncState } from '../database/syncState';
-import type { LocalDatabase } from '../database/tables';
+import type { LocalDatabase, SyncState } from '../database/tables';
 import type { Session } from '../session/session';
+
+type PullState = Pick<SyncState, 'cursor' | 'historyToken' | 'deviceNumber' | 'clockOffsetMs'>;
+
+/** A page, and the state from which to request the next one. */
+type ReceivedPage = PullResponse & PullState;
 
 /** Returns true when the page completed the pull and the local data now equals the server's. */
 async function storePage(database: LocalDatabase, page: PullResponse): Promise<boolean> {
@@ -13,6 +18,10 @@ async function storePage(database: LocalDatabase, page: PullResponse): Promise<b
   }
   await updateSyncState(database, { cursor: page.cursor, historyToken: page.historyToken });
 
+  if ((await getSyncState(database)).historyStartDate === null) {
+    await importFirstSyncPage(database, page);
+    return !page.hasMore;
+  }
   // Server rows would overwrite the effects of a command that the server has not seen.
   if (page.hasMore || (await countCommands(database, 'pending')) > 0) {
     await stageChanges(database, page.changes);
@@ -24,8 +33,6 @@ async function storePage(database: LocalDatabase, page: PullResponse): Promise<b
     await updateSyncState(database, { cursor: null });
     return false;
   }
-  await deleteExpiredCommands(database, page.serverTime);
-  await updateSyncState(database, { lastSyncedAt: page.serverTime });
   return true;
 }
 
@@ -42,35 +49,47 @@ function correctClockOffset(
   return Math.min(Math.max(offsetMs, serverTime - endTime), serverTime - startTime);
 }
 
+async function requestPage({ api, runtime }: Session, state: PullState): Promise<ReceivedPage> {
+  const startTime = runtime.getTime().getTime();
+  const page = await api.sendRequest(pullEndpoint, {
+    since: state.cursor ?? undefined,
+    historyToken: state.historyToken ?? undefined,
+    deviceNumber: state.deviceNumber ?? undefined,
+  });
+  const clockOffsetMs = correctClockOffset(
+    state.clockOffsetMs,
+    Date.parse(page.serverTime),
+    startTime,
+    runtime.getTime().getTime(),
+  );
+  return { ...page, deviceNumber: state.deviceNumber, clockOffsetMs };
+}
+
+function commitPage({ database }: Session, page: ReceivedPage): Promise<boolean> {
+  return database.transaction().execute(async (transaction) => {
+    await updateSyncState(transaction, { clockOffsetMs: page.clockOffsetMs });
+    const isComplete = await storePage(transaction, page);
+    if (isComplete) {
+      await deleteExpiredCommands(transaction, page.serverTime);
+      await updateSyncState(transaction, { lastSyncedAt: page.serverTime });
+    }
+    return isComplete;
+  });
+}
+
 /** Returns false when another push and pull are needed: a command was made meanwhile, or a snapshot is due. */
 export async function pullChanges(
   session: Session,
   onProgress: (fraction: number) => void,
 ): Promise<boolean> {
-  const { database, api, runtime } = session;
-  let page: PullResponse;
-  let isComplete: boolean;
-  do {
-    const state = await getSyncState(database);
-    const startTime = runtime.getTime().getTime();
-    page = await api.sendRequest(pullEndpoint, {
-      since: state.cursor ?? undefined,
-      historyToken: state.historyToken ?? undefined,
-      deviceNumber: state.deviceNumber ?? undefined,
-    });
-    const clockOffsetMs = correctClockOffset(
-      state.clockOffsetMs,
-      Date.parse(page.serverTime),
-      startTime,
-      runtime.getTime().getTime(),
-    );
+  let page = await requestPage(session, await getSyncState(session.database));
+  onProgress(page.progress);
+  while (page.hasMore) {
+    // The next page downloads while SQLite stores this one.
+    [page] = await Promise.all([requestPage(session, page), commitPage(session, page)]);
     onProgress(page.progress);
-    isComplete = await database.transaction().execute(async (transaction) => {
-      await updateSyncState(transaction, { clockOffsetMs });
-      return storePage(transaction, page);
-    });
-  } while (page.hasMore);
-
+  }
+  const isComplete = await commitPage(session, page);
   session.dataChanges.emit('sync');
   return isComplete;
 }
