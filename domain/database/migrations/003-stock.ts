@@ -18,7 +18,7 @@ export async function createStockTables(schema: SyncedSchemaBuilder): Promise<vo
 
   await schema.createTable('stockLevels', { locationId: text, productId: text, quantity: integer });
   await schema.createIndex('stockLevels', ['locationId']);
-  await schema.createIndex('stockLevels', ['productId']);
+  await schema.createIndex('stockLevels', ['productId', 'quantity']);
 
   await schema.createTable('stockMoves', {
     kind: text,
@@ -33,7 +33,7 @@ export async function createStockTables(schema: SyncedSchemaBuilder): Promise<vo
     occurredAt: text,
     businessDate: text,
   });
-  await schema.createIndex('stockMoves', ['businessDate', 'occurredAt']);
+  await schema.createIndex('stockMoves', ['businessDate', 'occurredAt', 'productId']);
   await schema.createIndex('stockMoves', [
     'businessDate',
     'fromLocationId',

@@ -120,9 +120,12 @@ export async function createSalesTables(schema: SyncedSchemaBuilder): Promise<vo
   await schema.createIndex('creditNoteLines', ['creditNoteId']);
 
   for (const table of ['orders', 'payments', 'creditNotes']) {
-    await schema.createIndex(table, ['businessDate', 'occurredAt']);
     await schema.createIndex(table, ['customerId', 'occurredAt']);
   }
+  // The trailing columns let the daily totals and the payment search skip the tables' wide rows.
+  await schema.createIndex('orders', ['businessDate', 'occurredAt', 'kind', 'status', 'totalCents']);
+  await schema.createIndex('payments', ['businessDate', 'occurredAt', 'kind']);
+  await schema.createIndex('creditNotes', ['businessDate', 'occurredAt']);
   await schema.createIndex('orders', ['routeRunId', 'customerId', 'kind', 'status']);
   await schema.createIndex('payments', ['routeRunId']);
   await schema.createIndex('creditNotes', ['routeRunId']);

@@ -22,7 +22,8 @@ export interface DocumentFilter<Status extends string> {
 }
 
 export type InvoiceStatusFilter = 'today' | 'unpaid' | 'overdue' | 'voided';
-export type PreorderStatusFilter = 'open' | 'converted' | 'voided';
+const PREORDER_STATUSES = ['open', 'converted', 'voided'] as const;
+export type PreorderStatusFilter = (typeof PREORDER_STATUSES)[number];
 export type PaymentStatusFilter = 'today' | 'refund' | 'reversed';
 
 export function selectOrders({ reader }: Session): TableQuery<'orders', ListedOrder> {
@@ -80,10 +81,11 @@ export function listPreorders(
   filter: DocumentFilter<PreorderStatusFilter>,
   limit: number,
 ): Promise<ListedOrder[]> {
-  const preorders = selectOrders(session)
+  // Naming the statuses lets an index skip the paid invoices.
+  return selectOrders(session)
     .where('kind', '=', 'preorder')
-    .where(buildDocumentFilter(session, filter));
-  return (filter.status === 'all' ? preorders : preorders.where('status', '=', filter.status))
+    .where(buildDocumentFilter(session, filter))
+    .where('status', 'in', filter.status === 'all' ? PREORDER_STATUSES : [filter.status])
     .orderBy(sql`case when status = 'open' then delivery_date end nulls last`)
     .orderBy('occurredAt', 'desc')
     .limit(limit)
