@@ -6,10 +6,12 @@ import { ReadingOptions } from './ReadingOptions';
 import { RowReview } from './RowReview';
 import type { ButtonAction } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
+import { Banner } from '../../components/cards/Banner';
 import { QueryView } from '../../components/layout/QueryView';
 import { Screen } from '../../components/layout/Screen';
 import type { HeaderProps } from '../../components/layout/ScreenHeader';
 import { EmptyState } from '../../components/lists/EmptyState';
+import { ListControls } from '../../components/lists/VirtualList';
 import type { ImportBatch } from '../../hooks/imports/useImportRun';
 import { useImportPreview, type ImportSource } from '../../hooks/imports/useImports';
 import { useImportText } from '../../hooks/imports/useImportText';
@@ -84,6 +86,15 @@ export function PreviewStep(props: PreviewStepProps): ReactElement {
   }
   return (
     <Screen {...header}>
+      {query.isPending && (
+        <ListControls>
+          <Banner
+            icon="file-search-outline"
+            title={t('imports.loadingTitle')}
+            message={t('imports.loadingMessage')}
+          />
+        </ListControls>
+      )}
       <QueryView query={query} skeleton="cards">
         {(result) =>
           !result.ok && (

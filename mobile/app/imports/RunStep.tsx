@@ -1,5 +1,5 @@
 import { sumImportValueCents } from '@carreta/domain/rules/importTotals';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
@@ -17,6 +17,7 @@ import { FittedText } from '../../components/text/FittedText';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import type { ImportRun } from '../../hooks/imports/useImportRun';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { spacing } from '../../styles/tokens';
 
 const ILLUSTRATIONS = {
@@ -48,6 +49,11 @@ function RunActions({ run, onResume, onRestart }: RunStepProps): ReactElement {
       <Button variant="text" label={t('imports.run.restart')} onPress={onRestart} />
     </>
   );
+}
+
+/** The cached status is from before the import, so it would read "Synced" until it is loaded again. */
+function CurrentSyncBadge(): ReactNode {
+  return useSyncStatus().isFetchedAfterMount && <SyncBadge />;
 }
 
 function RunSummary({ run: { kind, rows, faultyRowCount } }: { run: ImportRun }): ReactElement {
@@ -104,7 +110,7 @@ export function RunStep(props: RunStepProps): ReactElement {
                   total: formatNumber(rows.length),
                 })}
           </FittedText>
-          {status === 'finished' && <SyncBadge />}
+          {status === 'finished' && <CurrentSyncBadge />}
         </Column>
         {status === 'finished' ? (
           <RunSummary run={run} />

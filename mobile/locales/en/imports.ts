@@ -5,6 +5,8 @@ export const imports = {
     'Your own file works too: Excel (.xlsx) or CSV, up to {{maxRows}} rows and {{maxMegabytes}} MB. You review it before anything is saved, and an empty cell never erases what you have.',
   pickFile: 'Choose a file',
   pickOtherFile: 'Choose another file',
+  loadingTitle: 'Checking the file…',
+  loadingMessage: 'The phone syncs first, which takes a few minutes after a large import.',
   kinds: {
     customers: {
       name: 'Customers',

@@ -5,6 +5,8 @@ export const imports = {
     'También sirve su propio archivo: Excel (.xlsx) o CSV, de hasta {{maxRows}} filas y {{maxMegabytes}} MB. Usted lo revisa antes de guardar, y una celda vacía nunca borra lo que ya tiene.',
   pickFile: 'Elegir un archivo',
   pickOtherFile: 'Elegir otro archivo',
+  loadingTitle: 'Revisando el archivo…',
+  loadingMessage: 'Primero se sincroniza el teléfono. Tras una importación grande, tarda unos minutos.',
   kinds: {
     customers: {
       name: 'Clientes',
