@@ -7,7 +7,7 @@ import {
 } from '@carreta/domain/database/migrations/schemaBuilder';
 import { createStore, type Store } from '@carreta/domain/database/store';
 import type { SyncedTableName } from '@carreta/domain/database/tables';
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { createLocalSyncTables } from './migrations/001-local-sync';
 import { createLocalPhotoTable } from './migrations/002-local-photos';
 import { runMigrations } from './runMigrations';
@@ -25,12 +25,18 @@ function createSchemaBuilder({ schema }: Kysely<unknown>): SyncedSchemaBuilder {
   };
 }
 
+/** The previous release ignored the tables and columns that it lacked, so the next pull must be a snapshot. */
+async function resetPullCursor(database: Kysely<unknown>): Promise<void> {
+  await sql`update sync_state set cursor = null`.execute(database);
+}
+
 export async function openLocalDatabase(sqlite: SqliteConnection): Promise<LocalDatabase> {
-  await runMigrations(sqlite, {
+  const migrations = {
     ...bindSyncedMigrations(createSchemaBuilder),
     '001-local-sync': createLocalSyncTables,
     '002-local-photos': createLocalPhotoTable,
-  });
+  };
+  await runMigrations(sqlite, migrations, resetPullCursor);
   return createSqliteDatabase<LocalTables>(sqlite);
 }
 

@@ -1,0 +1,36 @@
+import { requestCredentials } from '@carreta/dev/testing/accounts';
+import { test } from '@carreta/dev/testing/fixtures';
+import { createPromotionScenario } from '@carreta/dev/testing/promotions';
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+import { createCategory } from '../entities/categoryService';
+import { openSession } from '../session/session';
+import { countCommands } from '../sync/outbox';
+import { synchronizeSession } from '../sync/synchronizeSession';
+
+/** Reverts the promotions migration, then opens the database again. */
+async function upgradeFromOlderSchema(server, session) {
+  await sql`drop table promotions`.execute(session.database);
+  await sql`delete from migrations where name = '008-promotions'`.execute(session.database);
+  return openSession(session.runtime, await requestCredentials(server, session.email));
+}
+
+test('pulls the existing rows of a table that an upgrade adds', async ({ server }) => {
+  const { seller, promotionId } = await createPromotionScenario(server);
+  const upgradedSession = await upgradeFromOlderSchema(server, seller);
+
+  await synchronizeSession(upgradedSession);
+
+  expect(await upgradedSession.database.selectFrom('promotions').select('id').execute()).toEqual([
+    { id: promotionId },
+  ]);
+});
+
+test('keeps pending commands through an upgrade', async ({ server }) => {
+  const { admin } = await createPromotionScenario(server);
+  await createCategory(admin, 'Snacks');
+
+  const upgradedSession = await upgradeFromOlderSchema(server, admin);
+
+  expect(await countCommands(upgradedSession.database, 'pending')).toBe(1);
+});
