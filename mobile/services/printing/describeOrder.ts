@@ -61,7 +61,9 @@ export async function describeOrder(context: DocumentContext, orderId: string): 
     tables: [describeLines(context, lines)],
     totals: [
       ...describeTotals(context, order, lines),
-      ...payments.flatMap((payment) => describeTender(context, payment)),
+      ...payments
+        .filter((payment) => payment.reversedAt === null)
+        .flatMap((payment) => describeTender(context, payment)),
       ...describeAmounts(context, [[t('printing.columns.balanceDue'), order.balanceDueCents]]),
     ],
     notes: notes.filter((note) => note !== null),

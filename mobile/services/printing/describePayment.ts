@@ -17,15 +17,21 @@ export async function describePayment(context: DocumentContext, paymentId: strin
   const allocations = await reader
     .selectFrom('allocations')
     .innerJoin('orders', 'orders.id', 'allocations.orderId')
-    .select(['orders.number', 'orders.businessDate', 'allocations.amountCents'])
+    .select(({ fn }) => [
+      'orders.number',
+      'orders.businessDate',
+      fn.sum<number>('allocations.amountCents').as('amountCents'),
+    ])
     .where('sourceId', '=', paymentId)
-    .where('allocations.amountCents', '>', 0)
+    .groupBy('orders.id')
     .orderBy('orders.occurredAt')
     .execute();
-  const rows = allocations.map(({ number, businessDate, amountCents }) => ({
-    cells: [number, formatFullDate(businessDate), formatAmount(amountCents)],
-    compactDetail: formatFullDate(businessDate),
-  }));
+  const rows = allocations
+    .filter(({ amountCents }) => amountCents > 0)
+    .map(({ number, businessDate, amountCents }) => ({
+      cells: [number, formatFullDate(businessDate), formatAmount(amountCents)],
+      compactDetail: formatFullDate(businessDate),
+    }));
   return {
     title: payment.kind === 'refund' ? t('printing.titles.refund') : t('printing.titles.payment'),
     number: payment.number,

@@ -1,6 +1,7 @@
 import { listRunStockCounts } from '@carreta/domain/queries/routeRuns';
 import { getRequiredValue } from '@carreta/domain/rules/collections';
 import { buildIssuer } from '@carreta/domain/rules/parties';
+import { calculateCashDifference } from '@carreta/domain/rules/routeCash';
 import { sumCountDifferences } from '@carreta/domain/rules/stockCounts';
 import { describePayments } from './describeStatement';
 import {
@@ -45,7 +46,7 @@ export async function describeSettlement(
     .where('reversedAt', 'is', null)
     .orderBy('occurredAt')
     .execute();
-  const differenceCents = settlement.countedCashCents - settlement.expectedCashCents;
+  const differenceCents = calculateCashDifference(settlement);
   return {
     title: t('printing.titles.settlement'),
     number: settlement.number,
