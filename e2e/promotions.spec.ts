@@ -41,6 +41,17 @@ test('a promotion created offline gives free goods on the next invoice', async (
   await expect(phone.getText('₡50.00')).toBeVisible();
 });
 
+test('the last units on the truck sell with fewer free goods', async ({ phone, server }) => {
+  const { seller } = await createPromotionScenario(server, {}, { truckUnits: 6 });
+  await openInvoiceEditor(phone, seller.email);
+  await enterQuantity(phone, '5');
+  await expect(phone.getText('No stock for 1 of the free goods')).toBeVisible();
+
+  await phone.pressButton('Continue');
+
+  await expect(phone.getText('1 free · Verano')).toBeVisible();
+});
+
 test("the editor's total follows the quantity tiers", async ({ phone, server }) => {
   const { seller } = await createPromotionScenario(server, { offer: VOLUME_OFFER });
   await openInvoiceEditor(phone, seller.email);

@@ -1,5 +1,6 @@
 import { getPriceOverrides } from './prices';
 import { listRunningPromotions } from './promotions';
+import { getStockByProductId } from './stockLevels';
 import type { Reader } from '../database/store';
 import type { CreditNote, CreditNoteLine } from '../models/creditNote';
 import type { Customer } from '../models/customer';
@@ -54,12 +55,14 @@ interface PricingSource {
   products: OrderPricing['products'];
   customer: Customer | null;
   preorderId: string | null;
+  /** Null when stock does not limit the order. */
+  truckId: string | null;
   businessDate: BusinessDate;
 }
 
 export async function getOrderPricing(
   reader: Reader,
-  { products, customer, preorderId, businessDate }: PricingSource,
+  { products, customer, preorderId, truckId, businessDate }: PricingSource,
 ): Promise<OrderPricing> {
   const quotedLines = preorderId === null ? [] : await listOrderLines(reader, preorderId);
   return {
@@ -67,5 +70,6 @@ export async function getOrderPricing(
     priceOverrides: await getPriceOverrides(reader, customer?.priceListId ?? null),
     quotedLines: indexQuotedLines(quotedLines),
     promotions: await listRunningPromotions(reader, businessDate),
+    stock: truckId === null ? null : await getStockByProductId(reader, truckId),
   };
 }

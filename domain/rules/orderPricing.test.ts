@@ -13,6 +13,7 @@ function buildPricing({ price = '10', priceOverrides = new Map(), quotedLines = 
     priceOverrides,
     quotedLines,
     promotions: [],
+    stock: null,
   };
 }
 

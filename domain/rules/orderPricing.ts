@@ -10,7 +10,7 @@ import {
 } from './orderLines';
 import { selectPromotion } from './promotions';
 import { orderLineFieldsSchema, type OrderLineFields } from '../models/order';
-import { MAX_CENTS, MAX_LINES_PER_DOCUMENT, type Decimal } from '../models/primitives';
+import { MAX_CENTS, MAX_LINES_PER_DOCUMENT, type Decimal, type Quantity } from '../models/primitives';
 import type { Product } from '../models/product';
 import { parseLinePromotion, type Promotion, type PromotionTerms } from '../models/promotion';
 import type { User } from '../models/user';
@@ -56,6 +56,13 @@ export interface OrderPricing {
   quotedLines: ReadonlyMap<string, QuotedLine>;
   /** Those that run on the order's business date. */
   promotions: readonly Promotion[];
+  /** The truck's stock, which limits free goods. Null for a pre-order, which stock does not limit. */
+  stock: ReadonlyMap<string, Quantity> | null;
+}
+
+/** Infinity when stock does not limit the order. */
+export function getAvailableQuantity({ stock }: OrderPricing, productId: string): Quantity {
+  return stock ? Math.max(0, stock.get(productId) ?? 0) : Infinity;
 }
 
 export function getUnitPrice({ quotedLines, priceOverrides }: OrderPricing, product: Product): Decimal {
@@ -81,7 +88,11 @@ export function priceOrderLines(pricing: OrderPricing, lines: readonly DraftLine
     return buildProductLines(
       product,
       terms,
-      selectPromotion(listProductPromotions(pricing, product), quantity),
+      selectPromotion(
+        listProductPromotions(pricing, product),
+        quantity,
+        getAvailableQuantity(pricing, productId),
+      ),
     );
   });
 }

@@ -16,6 +16,7 @@ function buildPricing(products, promotion) {
     priceOverrides: new Map(),
     quotedLines: new Map(),
     promotions: [{ id: 'promotion', ...promotion }],
+    stock: null,
   };
 }
 

@@ -57,13 +57,26 @@ function compareText(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
 }
 
-/** Promotions never add up: the one that is worth most at paidQuantity wins, and on a tie the first by name. */
+/**
+ * Promotions never add up: the one that is worth most at paidQuantity wins, and on a tie the first by name.
+ * Free goods are limited to the part of stockQuantity that paidQuantity leaves.
+ */
 export function selectPromotion(
   promotions: readonly PromotionTerms[],
   paidQuantity: Quantity,
+  stockQuantity: Quantity = Infinity,
 ): AppliedPromotion | null {
+  const maxFreeQuantity = Math.max(0, stockQuantity - paidQuantity);
   const candidates = promotions
-    .map((promotion) => ({ promotion, paidQuantity, ...calculateBenefit(promotion.offer, paidQuantity) }))
+    .map((promotion) => {
+      const { freeQuantity, discountPercent } = calculateBenefit(promotion.offer, paidQuantity);
+      return {
+        promotion,
+        paidQuantity,
+        discountPercent,
+        freeQuantity: Math.min(freeQuantity, maxFreeQuantity),
+      };
+    })
     .filter((candidate) => calculateSavedQuantity(candidate).gt(0))
     .sort(
       (first, second) =>

@@ -14,8 +14,8 @@ function suggestUnits(unitCounts, { stockUnits = 100, promotions = [], archivedA
       priceOverrides: new Map(),
       quotedLines: new Map(),
       promotions,
+      stock: stockUnits === null ? null : new Map([['water', stockUnits * 1000]]),
     },
-    stock: stockUnits === null ? null : new Map([['water', stockUnits * 1000]]),
   });
   return lines.map((line) => line.quantity / 1000);
 }

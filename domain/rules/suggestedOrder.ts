@@ -1,5 +1,10 @@
 import { getItemAt, groupBy } from './collections';
-import { listProductPromotions, type DraftLine, type OrderPricing } from './orderPricing';
+import {
+  getAvailableQuantity,
+  listProductPromotions,
+  type DraftLine,
+  type OrderPricing,
+} from './orderPricing';
 import { selectPromotion } from './promotions';
 import type { ProductQuantity } from './stockCheck';
 import { QUANTITY_SCALE, type Quantity } from '../models/primitives';
@@ -12,8 +17,6 @@ interface OrderHistory {
   /** The paid quantities of the customer's latest invoices, newest first, with each product once per invoice. */
   invoices: readonly (readonly ProductQuantity[])[];
   pricing: OrderPricing;
-  /** By product id. Null when stock does not limit the order. */
-  stock: ReadonlyMap<string, Quantity> | null;
 }
 
 export interface SuggestedLine {
@@ -49,15 +52,17 @@ function limitToStock(
 }
 
 /** The products on sale that are on at least half of the invoices, each at its median quantity. */
-export function buildSuggestedOrder({ invoices, pricing, stock }: OrderHistory): SuggestedLine[] {
+export function buildSuggestedOrder({ invoices, pricing }: OrderHistory): SuggestedLine[] {
   const lines: SuggestedLine[] = [];
   for (const [productId, purchases] of groupBy(invoices.flat(), (purchase) => purchase.productId)) {
     const product = pricing.products.get(productId);
     if (product?.archivedAt === null && purchases.length * 2 >= invoices.length) {
       const medianQuantity = calculateMedian(purchases.map((purchase) => purchase.quantity));
-      const quantity = stock
-        ? limitToStock(medianQuantity, stock.get(productId) ?? 0, listProductPromotions(pricing, product))
-        : medianQuantity;
+      const quantity = limitToStock(
+        medianQuantity,
+        getAvailableQuantity(pricing, productId),
+        listProductPromotions(pricing, product),
+      );
       lines.push({ product, medianQuantity, quantity });
     }
   }

@@ -90,7 +90,13 @@ export async function verifyOrderLines(
     lines.map((line) => line.productId),
   );
   const customer = customerId === null ? null : await store.getRow('customers', customerId);
-  const pricing = await getOrderPricing(store, { products, customer, preorderId, businessDate });
+  const pricing = await getOrderPricing(store, {
+    products,
+    customer,
+    preorderId,
+    truckId: null,
+    businessDate,
+  });
   const reference = { referenceId: id, referenceNumber: number, customerId };
 
   const miscalculatedLine = lines.find((line) => !hasCorrectAmounts(line));

@@ -3,6 +3,7 @@ import type { Product } from '@carreta/domain/models/product';
 import { findProductByBarcode } from '@carreta/domain/rules/barcode';
 import { filterBySearch } from '@carreta/domain/rules/search';
 import { convertSuggestionToDraft } from '@carreta/domain/rules/suggestedOrder';
+import { getAvailableQuantity } from '@carreta/domain/rules/orderPricing';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LineSheet } from './LineSheet';
@@ -28,7 +29,7 @@ function createAddedFilter(store: DraftStore): ProductFilter {
   return { type: 'added', productIds: new Set(store.getValue().map((line) => line.productId)) };
 }
 
-function filterProducts({ products, stock }: OrderEditorData, filter: ProductFilter): Product[] {
+function filterProducts({ products, pricing: { stock } }: OrderEditorData, filter: ProductFilter): Product[] {
   if (filter.type === 'added') {
     return products.filter((product) => filter.productIds.has(product.id));
   }
@@ -94,7 +95,7 @@ export function ProductPicker({ store, data }: { store: DraftStore; data: OrderE
     selectFilter(createAddedFilter(store));
 
     const message = t('orders.editor.inOrder', { quantity: formatQuantity(quantity) });
-    const availableQuantity = data.stock ? Math.max(0, data.stock.get(id) ?? 0) : Infinity;
+    const availableQuantity = getAvailableQuantity(data.pricing, id);
     return quantity <= availableQuantity
       ? { tone: 'success', title: name, message }
       : {
@@ -115,7 +116,7 @@ export function ProductPicker({ store, data }: { store: DraftStore; data: OrderE
         />
         <ChipRow>
           <Chip
-            label={data.stock ? t('orders.editor.onTruck') : t('common.all')}
+            label={data.pricing.stock ? t('orders.editor.onTruck') : t('common.all')}
             isSelected={activeFilter?.type === 'available'}
             onPress={() => selectFilter({ type: 'available' })}
           />

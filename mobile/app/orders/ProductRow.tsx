@@ -1,6 +1,5 @@
 import type { Product } from '@carreta/domain/models/product';
-import { listProductPromotions, priceOrderLines } from '@carreta/domain/rules/orderPricing';
-import { checkStock } from '@carreta/domain/rules/stockCheck';
+import { getAvailableQuantity, listProductPromotions } from '@carreta/domain/rules/orderPricing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -36,8 +35,8 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
   const { width, fontScale } = useWindowDimensions();
   const line = useDraftLine(store, product.id);
   const caption = useProductCaption(data, product);
-  const shortage =
-    line && data.stock && checkStock(priceOrderLines(data.pricing, [line]), data.stock)?.shortages[0];
+  const availableQuantity = getAvailableQuantity(data.pricing, product.id);
+  const hasShortage = line !== undefined && line.quantity > availableQuantity;
   const promotions = listProductPromotions(data.pricing, product);
   const suggestedLine = data.suggestedLines.find((suggestion) => suggestion.product.id === product.id);
   const remarks = [
@@ -58,11 +57,11 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
           <AppText variant="bodyStrong" numberOfLines={3}>
             {product.name}
           </AppText>
-          {shortage ? (
+          {hasShortage ? (
             <Row gap="xs" role="alert">
               <Icon name="alert-circle-outline" size={16} color="error" />
               <AppText variant="label" color="error" isFlexible>
-                {t('orders.editor.available', { quantity: formatQuantity(shortage.availableQuantity) })}
+                {t('orders.editor.available', { quantity: formatQuantity(availableQuantity) })}
               </AppText>
             </Row>
           ) : (
@@ -79,7 +78,7 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
         <Stepper
           name={product.name}
           quantity={line?.quantity ?? 0}
-          isInvalid={Boolean(shortage)}
+          isInvalid={hasShortage}
           onChange={(quantity) => store.updateLine(product.id, { quantity })}
           onEdit={() => onEdit(product)}
         />
@@ -87,7 +86,7 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
       {promotions.length > 0 && (
         <PromotionNote
           promotions={promotions}
-          hasShortage={Boolean(shortage)}
+          availableQuantity={availableQuantity}
           quantity={line?.quantity ?? 0}
         />
       )}

@@ -14,23 +14,25 @@ import { OFFER_ICONS } from '../promotions/PromotionSummary';
 interface PromotionNoteProps {
   promotions: readonly PromotionTerms[];
   quantity: Quantity;
-  hasShortage: boolean;
+  availableQuantity: Quantity;
 }
 
 /** The offer that a row's quantity earns, or else the nearest one, and how many more reach the next step. */
-export function PromotionNote({ promotions, quantity, hasShortage }: PromotionNoteProps): ReactNode {
+export function PromotionNote({ promotions, quantity, availableQuantity }: PromotionNoteProps): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const { formatOffer, formatBenefit } = usePromotionFormatters();
-  const applied = selectPromotion(promotions, quantity);
+  const earned = selectPromotion(promotions, quantity);
+  const applied = selectPromotion(promotions, quantity, availableQuantity);
   const nextStep = findNextPromotionStep(promotions, quantity);
-  const displayed = applied ?? nextStep;
+  const displayed = applied ?? earned ?? nextStep;
   if (!displayed) {
     return null;
   }
   const { offer } = displayed.promotion;
   const offerText = formatOffer(offer, displayed.paidQuantity);
   const freeQuantity = applied?.freeQuantity ?? 0;
+  const missingFreeQuantity = (earned?.freeQuantity ?? 0) - freeQuantity;
   const color = applied ? 'success' : 'onPrimaryContainer';
   return (
     <Row gap="xs" align="flex-start" style={styles.note}>
@@ -39,12 +41,12 @@ export function PromotionNote({ promotions, quantity, hasShortage }: PromotionNo
         <AppText variant="smallStrong" color={color}>
           {freeQuantity > 0 ? `+${formatBenefit(displayed)} · ${offerText}` : offerText}
         </AppText>
-        {hasShortage && freeQuantity > 0 && (
-          <AppText variant="small" color="error">
-            {t('promotions.quantityWithBonus', { quantity: formatQuantity(quantity + freeQuantity) })}
+        {quantity <= availableQuantity && missingFreeQuantity > 0 && (
+          <AppText variant="small" color="warning">
+            {t('promotions.missingBonus', { quantity: formatQuantity(missingFreeQuantity) })}
           </AppText>
         )}
-        {!hasShortage && quantity > 0 && nextStep && (
+        {quantity > 0 && nextStep && nextStep.paidQuantity + nextStep.freeQuantity <= availableQuantity && (
           <AppText variant="small" color="onSurfaceVariant">
             {t('promotions.nextStep', {
               quantity: formatQuantity(nextStep.paidQuantity - quantity),

@@ -75,12 +75,12 @@ interface DraftSummary {
   sizeError: OrderSizeError | null;
 }
 
-export function useDraftSummary(store: DraftStore, { pricing, stock }: OrderEditorData): DraftSummary {
+export function useDraftSummary(store: DraftStore, { pricing }: OrderEditorData): DraftSummary {
   // A sync may archive a product while the editor is open.
   const lines = useObservable(store).filter((line) => pricing.products.has(line.productId));
   const priceLines = useMemo(() => createOrderPricer(pricing), [pricing]);
   const pricedLines = priceLines(lines);
-  const stockError = stock && checkStock(pricedLines, stock);
+  const stockError = pricing.stock && checkStock(pricedLines, pricing.stock);
   return {
     lines,
     totals: calculateTotals(pricedLines),

@@ -12,6 +12,7 @@ import {
   getOrderCatalog,
   getOrderEditorData,
   type OrderCatalog,
+  type OrderCatalogSource,
   type OrderEditorData,
 } from '../../services/entities/orderEditorQueries';
 import { cancelPreorder, savePreorder } from '../../services/entities/preorderService';
@@ -31,9 +32,10 @@ export function useOrderEditorData(
 export function useOrderCatalog({
   customerId,
   preorderId,
-}: Omit<OrderTarget, 'kind'>): UseQueryResult<OrderCatalog> {
-  return useLocalQuery(['orderCatalog', customerId, preorderId], (session) =>
-    getOrderCatalog(session, { customerId, preorderId }),
+  truckId,
+}: OrderCatalogSource): UseQueryResult<OrderCatalog> {
+  return useLocalQuery(['orderCatalog', customerId, preorderId, truckId], (session) =>
+    getOrderCatalog(session, { customerId, preorderId, truckId }),
   );
 }
 

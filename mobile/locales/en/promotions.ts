@@ -15,7 +15,7 @@ export const promotions = {
   tiersOffer: 'Up to {{percent}} off',
   freeQuantity: '{{quantity}} free',
   freeProduct: '{{name}} (free)',
-  quantityWithBonus: '{{quantity}} needed with the free ones',
+  missingBonus: 'No stock for {{quantity}} of the free goods',
   nextStep: '{{quantity}} more for {{benefit}}',
   extraDiscount: 'plus {{percent}} off',
   addedToTier: 'Added to the promotion’s discount',

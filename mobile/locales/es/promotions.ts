@@ -16,7 +16,7 @@ export const promotions = {
   tiersOffer: 'Hasta {{percent}} de descuento',
   freeQuantity: '{{quantity}} gratis',
   freeProduct: '{{name}} (bonificación)',
-  quantityWithBonus: 'Se necesitan {{quantity}} con la bonificación',
+  missingBonus: 'Sin existencias para {{quantity}} de bonificación',
   nextStep: '{{quantity}} más para {{benefit}}',
   extraDiscount: 'más {{percent}} de descuento',
   addedToTier: 'Se suma al descuento de la promoción',

@@ -85,7 +85,7 @@ export function issueInvoice(session: Session, input: InvoiceInput): Promise<Res
     const { reader, user, company } = transaction;
     const { customerId, truckId, terms, preorderId = null, note = null } = input;
     const customer = customerId === null ? null : await reader.getRow('customers', customerId);
-    const lines = await priceOrderDraft(transaction, { customer, preorderId, lines: input.lines });
+    const lines = await priceOrderDraft(transaction, { customer, preorderId, truckId, lines: input.lines });
     if (!lines.ok) {
       return lines;
     }

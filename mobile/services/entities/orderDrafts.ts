@@ -61,13 +61,15 @@ export type OrderDraftError =
 interface OrderDraft {
   customer: Customer | null;
   preorderId: string | null;
+  /** Null for a pre-order, which stock does not limit. */
+  truckId: string | null;
   lines: readonly DraftLine[];
 }
 
 /** Prices a draft for saving, with the checks that invoices and pre-orders share. */
 export async function priceOrderDraft(
   { reader, user, businessDate }: Transaction,
-  { customer, preorderId, lines }: OrderDraft,
+  { customer, preorderId, truckId, lines }: OrderDraft,
 ): Promise<Result<OrderLineFields[], OrderDraftError>> {
   if (preorderId !== null && (await reader.getRow('orders', preorderId)).status !== 'open') {
     return createFailure({ code: 'preorder_closed' });
@@ -80,7 +82,7 @@ export async function priceOrderDraft(
   if (archivedProduct) {
     return createFailure({ code: 'product_archived', productName: archivedProduct.name });
   }
-  const pricing = await getOrderPricing(reader, { products, customer, preorderId, businessDate });
+  const pricing = await getOrderPricing(reader, { products, customer, preorderId, truckId, businessDate });
   const pricedLines = priceOrderLines(pricing, lines);
   const discountError = lines.map((line) => checkLineDiscount(pricing, user, line)).find(Boolean);
   const error = checkOrderSize(pricedLines) ?? discountError;

@@ -1,10 +1,8 @@
 import type { Customer } from '@carreta/domain/models/customer';
 import type { Order } from '@carreta/domain/models/order';
-import type { Quantity } from '@carreta/domain/models/primitives';
 import type { Product } from '@carreta/domain/models/product';
 import { getCompany } from '@carreta/domain/queries/company';
 import { getOrderPricing } from '@carreta/domain/queries/orders';
-import { getStockByProductId } from '@carreta/domain/queries/stockLevels';
 import { indexById } from '@carreta/domain/rules/collections';
 import { getBusinessDate } from '@carreta/domain/rules/dates';
 import type { DraftLine, OrderPricing } from '@carreta/domain/rules/orderPricing';
@@ -22,9 +20,13 @@ export interface OrderCatalog {
   pricing: OrderPricing;
 }
 
+export interface OrderCatalogSource extends Omit<OrderTarget, 'kind'> {
+  truckId: string | null;
+}
+
 export async function getOrderCatalog(
   { reader, runtime }: Session,
-  { customerId, preorderId }: Omit<OrderTarget, 'kind'>,
+  { customerId, preorderId, truckId }: OrderCatalogSource,
 ): Promise<OrderCatalog> {
   const customer = customerId === null ? null : await reader.getRow('customers', customerId);
   const products = await reader
@@ -38,6 +40,7 @@ export async function getOrderCatalog(
     products: indexById(products),
     customer,
     preorderId: preorderId ?? null,
+    truckId,
     businessDate: getBusinessDate(runtime.getTime(), timeZone),
   });
   return { customer, products, pricing };
@@ -65,8 +68,6 @@ export async function resolveTruck(session: Session, pickedTruckId: string | nul
 export interface OrderEditorData extends OrderCatalog, TruckChoice {
   target: OrderTarget;
   preorder: Order | null;
-  /** The truck's stock by product id. Null for a pre-order, which stock does not limit. */
-  stock: ReadonlyMap<string, Quantity> | null;
   /** The pre-order's lines, or none: what discarding the draft returns to. */
   originalLines: DraftLine[];
   /** The stored draft, or else originalLines. */
@@ -81,17 +82,16 @@ export async function getOrderEditorData(
   pickedTruckId: string | null,
 ): Promise<OrderEditorData> {
   const { reader } = session;
-  const catalog = await getOrderCatalog(session, target);
   const truck =
     target.kind === 'invoice'
       ? await resolveTruck(session, pickedTruckId)
       : { truckId: null, selectableTrucks: [] };
+  const catalog = await getOrderCatalog(session, { ...target, truckId: truck.truckId });
   const preorder = target.preorderId ? await reader.getRow('orders', target.preorderId) : null;
   const isOnSale = (line: DraftLine): boolean => catalog.pricing.products.has(line.productId);
   const originalLines = [...catalog.pricing.quotedLines.values()]
     .map(({ productId, quantity, discountPercent }) => ({ productId, quantity, discountPercent }))
     .filter(isOnSale);
-  const stock = truck.truckId === null ? null : await getStockByProductId(reader, truck.truckId);
   const invoices =
     target.customerId === null || preorder ? [] : await listRecentPurchases(session, target.customerId);
   return {
@@ -99,9 +99,8 @@ export async function getOrderEditorData(
     ...truck,
     target,
     preorder,
-    stock,
     originalLines,
     initialLines: (await findOrderDraft(session, target))?.filter(isOnSale) ?? originalLines,
-    suggestedLines: buildSuggestedOrder({ invoices, pricing: catalog.pricing, stock }),
+    suggestedLines: buildSuggestedOrder({ invoices, pricing: catalog.pricing }),
   };
 }

@@ -32,7 +32,12 @@ export function savePreorder(
     const { reader, user, company } = transaction;
     const { customerId, preorderId = null, deliveryDate, note = null } = input;
     const customer = await reader.getRow('customers', customerId);
-    const lines = await priceOrderDraft(transaction, { customer, preorderId, lines: input.lines });
+    const lines = await priceOrderDraft(transaction, {
+      customer,
+      preorderId,
+      truckId: null,
+      lines: input.lines,
+    });
     if (!lines.ok) {
       return lines;
     }

@@ -30,10 +30,31 @@ test('takes free goods from the truck', async ({ server }) => {
   expect(await getStockUnits(scenario.seller, scenario.truckId, scenario.productId)).toBe(13);
 });
 
-test('counts free goods in the stock check', async ({ server }) => {
+test.for([
+  { truckUnits: 6, expectedQuantities: [5000, 1000] },
+  { truckUnits: 5, expectedQuantities: [5000] },
+])('limits free goods to a stock of $truckUnits', async ({ truckUnits, expectedQuantities }, { server }) => {
+  const scenario = await createPromotionScenario(server, {}, { truckUnits });
+
+  const orderId = await sellUnits(scenario.seller, scenario, 5);
+
+  const lines = await listOrderLines(scenario.seller.reader, orderId);
+  expect(lines.map((line) => line.quantity)).toEqual(expectedQuantities);
+});
+
+test('does not flag free goods that the stock limited', async ({ server }) => {
+  const scenario = await createPromotionScenario(server, {}, { truckUnits: 6 });
+  await sellUnits(scenario.seller, scenario, 5);
+
+  await synchronizeSessions(scenario.seller, scenario.admin);
+
+  expect(await listReviewKinds(scenario.admin)).toEqual([]);
+});
+
+test('refuses a promoted quantity above the stock', async ({ server }) => {
   const scenario = await createPromotionScenario(server, {}, { truckUnits: 6 });
 
-  const result = await issueInvoice(scenario.seller, buildInvoiceInput(scenario, 5));
+  const result = await issueInvoice(scenario.seller, buildInvoiceInput(scenario, 7));
 
   expect(result.error).toMatchObject({
     code: 'insufficient_stock',

@@ -1,7 +1,6 @@
 import type { OrderLineFields } from '@carreta/domain/models/order';
 import type { BusinessDate } from '@carreta/domain/models/primitives';
 import { getOrderPricing } from '@carreta/domain/queries/orders';
-import { getStockByProductId } from '@carreta/domain/queries/stockLevels';
 import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
 import { priceOrderLines } from '@carreta/domain/rules/orderPricing';
 import {
@@ -37,9 +36,10 @@ export async function findSuggestedInvoice(
     products: await reader.getRows('products', productIds),
     customer: await reader.getRow('customers', customerId),
     preorderId: null,
+    truckId,
     businessDate: today,
   });
-  const lines = buildSuggestedOrder({ invoices, pricing, stock: await getStockByProductId(reader, truckId) });
+  const lines = buildSuggestedOrder({ invoices, pricing });
   if (lines.length === 0) {
     return null;
   }
