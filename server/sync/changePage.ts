@@ -29,15 +29,28 @@ interface PageTable {
 /** A table's name and a WHERE clause. */
 type RowSourceBuilder = (table: SyncedTableName) => RawBuilder<unknown>;
 
-export function encodeRows(
+function convertToCamelCase(sqlName: string): string {
+  return sqlName.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase());
+}
+
+/** Encodes the rows that query selects from table. The result is empty when there are none. */
+export async function readTableChanges(
+  connection: Connection,
   caller: Caller,
   table: SyncedTableName,
-  rows: Record<string, SqlValue>[],
-): TableChanges {
+  query: RawBuilder<Record<string, SqlValue>>,
+): Promise<TableChanges[]> {
+  // Without the plugin the columns are renamed once, not in every row.
+  const { rows } = await connection.withoutPlugins().executeQuery(query.compile(connection));
+  const [firstRow] = rows;
+  if (!firstRow) {
+    return [];
+  }
   const roleColumns = caller.role === 'seller' ? SELLER_HIDDEN_COLUMNS[table] : undefined;
   const hiddenColumns = [...SERVER_ONLY_COLUMNS, ...(roleColumns ?? [])];
-  const columns = Object.keys(rows[0] ?? {}).filter((column) => !hiddenColumns.includes(column));
-  return { table, columns, rows: JSON.stringify(rows.map((row) => columns.map((column) => row[column]))) };
+  const sqlNames = Object.keys(firstRow).filter((name) => !hiddenColumns.includes(convertToCamelCase(name)));
+  const values = rows.map((row) => sqlNames.map((name) => row[name]));
+  return [{ table, columns: sqlNames.map(convertToCamelCase), rows: JSON.stringify(values) }];
 }
 
 /** Finds the ROWS_PER_PAGE rows with the lowest versions across all tables. */
@@ -83,11 +96,9 @@ export async function readChangePage(
 
   const changes: TableChanges[] = [];
   for (const { tableName, firstVersion, lastVersion } of tables) {
-    const { rows } = await sql<Record<string, SqlValue>>`select * from ${buildCallerRows(tableName)}
-      and version between ${firstVersion} and ${lastVersion}`.execute(connection);
-    if (rows.length > 0) {
-      changes.push(encodeRows(caller, tableName, rows));
-    }
+    const query = sql<Record<string, SqlValue>>`select * from ${buildCallerRows(tableName)}
+      and version between ${firstVersion} and ${lastVersion}`;
+    changes.push(...(await readTableChanges(connection, caller, tableName, query)));
   }
   return {
     changes,

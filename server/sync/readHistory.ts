@@ -3,7 +3,7 @@ import type { Reader } from '@carreta/domain/database/store';
 import { SYNCED_TABLE_NAMES, type SqlValue, type SyncedTableName } from '@carreta/domain/database/tables';
 import { sql, type SqlBool } from 'kysely';
 import { getCallerScope, type RowFilters } from './callerScope';
-import { encodeRows } from './changePage';
+import { readTableChanges } from './changePage';
 import type { Caller } from '../auth/authentication';
 import { createCompanyReader } from '../database/companyScope';
 import type { Connection } from '../database/serverDatabase';
@@ -54,13 +54,9 @@ export async function readHistory(
 
   const changes: TableChanges[] = [];
   for (const table of SYNCED_TABLE_NAMES.filter((name) => name in subjectFilters)) {
-    const { rows } = await sql<Record<string, SqlValue>>`select * from ${sql.table(table)}
-      where company_id = ${caller.companyId} and ${subjectFilters[table]} and ${scopeFilters[table] ?? sql`true`}`.execute(
-      connection,
-    );
-    if (rows.length > 0) {
-      changes.push(encodeRows(caller, table, rows));
-    }
+    const query = sql<Record<string, SqlValue>>`select * from ${sql.table(table)}
+      where company_id = ${caller.companyId} and ${subjectFilters[table]} and ${scopeFilters[table] ?? sql`true`}`;
+    changes.push(...(await readTableChanges(connection, caller, table, query)));
   }
   return changes;
 }

@@ -41,8 +41,10 @@ async function importRows(
   const knownColumns = columns.filter((column) => localNames.has(normalizeColumnName(column)));
   const names = knownColumns.map((column) => sql.ref(column));
   const values = knownColumns.map((column) => sql`value ->> ${sql.lit(columns.indexOf(column))}`);
-  await sql`insert or ${sql.raw(onConflict)} into ${sql.table(table)} (${sql.join(names)})
-    select ${sql.join(values)} from json_each(${rowsJson})`.execute(database);
+  // Read straight from json_each, a row would be rendered as text again for each of its columns.
+  await sql`with parsed_rows as materialized (select jsonb(value) as value from json_each(${rowsJson}))
+    insert or ${sql.raw(onConflict)} into ${sql.table(table)} (${sql.join(names)})
+    select ${sql.join(values)} from parsed_rows`.execute(database);
 }
 
 async function overwriteRows(database: LocalDatabase, encodedRows: EncodedRows): Promise<void> {
