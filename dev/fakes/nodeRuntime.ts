@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import type { SqliteConnection } from '@carreta/mobile/services/database/sqliteDialect';
 import type { ApiConfiguration } from '@carreta/mobile/services/http/apiClient';
 import type { Runtime } from '@carreta/mobile/services/session/session';
@@ -19,6 +19,7 @@ export function createNodeRuntime({ api, clock }: ServerHandle): Runtime {
     deviceName: 'Test phone',
     getTime: () => clock.getTime(),
     createId: randomUUID,
+    calculateSha256: async (text) => createHash('sha256').update(text).digest('hex'),
     async openDatabase(name) {
       const connection = databases.get(name) ?? openNodeSqlite(':memory:');
       databases.set(name, connection);

@@ -12,6 +12,11 @@ import { drawSamplePhoto } from './drawSamplePhoto';
 // The browser's SQLite has room for six files, journals included, so the track queues stay in memory.
 const isTrackDatabase = (name: string): boolean => name.startsWith('carreta-tracks-');
 
+async function calculateSha256(text: string): Promise<string> {
+  const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
+  return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
 const { services, controls } = createFakeDevice({
   runtime: {
     // The end-to-end tests serve the exported preview from the API's own origin.
@@ -22,6 +27,7 @@ const { services, controls } = createFakeDevice({
     deviceName: 'Browser preview',
     getTime: () => new Date(),
     createId: () => crypto.randomUUID(),
+    calculateSha256,
     openDatabase: async (name) =>
       cacheStatements(
         isTrackDatabase(name)

@@ -81,9 +81,13 @@ export const pullEndpoint = defineEndpoint({
     since: z.string().max(400).optional(),
     historyToken: historyTokenSchema.optional(),
     deviceNumber: z.coerce.number<number>().pipe(deviceNumberSchema).optional(),
+    /** Comma-separated SHA-256 digests, each of one table's rows that the phone wrote itself. */
+    knownDigests: z.string().max(4000).optional(),
   }),
   output: z.object({
     changes: z.array(tableChangesSchema),
+    /** Those of knownDigests whose rows belong to this page and are left out of changes. */
+    omittedDigests: z.array(z.string()).optional(),
     cursor: z.string(),
     hasMore: z.boolean(),
     /** The fraction of the company's versions that the cursor has passed. */

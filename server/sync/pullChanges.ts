@@ -7,6 +7,7 @@ import { readChangePage } from './changePage';
 import { formatCursor, parseCursor, type Cursor, type SnapshotWindow } from './cursor';
 import { bindSessionToDevice, findDevice } from './devices';
 import { getCompanyHistory, verifyHistoryToken } from './history';
+import { omitKnownChanges } from './omitKnownChanges';
 import { createAccessRevokedError, type Caller } from '../auth/authentication';
 import { createCompanyReader } from '../database/companyScope';
 import type { Connection } from '../database/serverDatabase';
@@ -87,5 +88,8 @@ export async function pullChanges(
   request: PullRequest,
 ): Promise<PullResponse> {
   await verifyDevice(database.connection, caller, request.deviceNumber);
-  return database.readSnapshot((connection) => readPage(connection, caller, request, clock.getTime()));
+  const page = await database.readSnapshot((connection) =>
+    readPage(connection, caller, request, clock.getTime()),
+  );
+  return request.knownDigests ? omitKnownChanges(page, request.knownDigests.split(',')) : page;
 }

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
 import * as SecureStore from 'expo-secure-store';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
@@ -18,6 +18,7 @@ export const nativeRuntime: Runtime = {
   deviceName: modelName ?? Platform.OS,
   getTime: () => new Date(),
   createId: randomUUID,
+  calculateSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
   openDatabase: async (name) => cacheStatements(await openDatabaseAsync(name)),
   deleteDatabase: deleteDatabaseAsync,
 };

@@ -14,6 +14,8 @@ export interface Runtime {
   deviceName: string;
   getTime(): Date;
   createId(): string;
+  /** In hexadecimal, of the UTF-8 bytes of text. */
+  calculateSha256(text: string): Promise<string>;
   openDatabase(name: string): Promise<SqliteConnection>;
   deleteDatabase(name: string): Promise<void>;
 }

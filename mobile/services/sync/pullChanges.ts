@@ -1,4 +1,6 @@
-import { pullEndpoint, type PullResponse } from '@carreta/domain/api/sync';
+import { pullEndpoint, type PullResponse, type TableChanges } from '@carreta/domain/api/sync';
+import { getRequiredValue } from '@carreta/domain/rules/collections';
+import { readLocalWrites } from './localWrites';
 import { countCommands, deleteExpiredCommands } from './outbox';
 import { importFirstSyncPage, publishChanges, stageChanges } from './publishChanges';
 import { getSyncState, updateSyncState } from '../database/syncState';
@@ -49,12 +51,17 @@ function correctClockOffset(
   return Math.min(Math.max(offsetMs, serverTime - endTime), serverTime - startTime);
 }
 
-async function requestPage({ api, runtime }: Session, state: PullState): Promise<ReceivedPage> {
+async function requestPage(
+  { api, runtime }: Session,
+  state: PullState,
+  localWrites: ReadonlyMap<string, TableChanges> = new Map(),
+): Promise<ReceivedPage> {
   const startTime = runtime.getTime().getTime();
   const page = await api.sendRequest(pullEndpoint, {
     since: state.cursor ?? undefined,
     historyToken: state.historyToken ?? undefined,
     deviceNumber: state.deviceNumber ?? undefined,
+    knownDigests: localWrites.size === 0 ? undefined : [...localWrites.keys()].join(),
   });
   const clockOffsetMs = correctClockOffset(
     state.clockOffsetMs,
@@ -62,7 +69,13 @@ async function requestPage({ api, runtime }: Session, state: PullState): Promise
     startTime,
     runtime.getTime().getTime(),
   );
-  return { ...page, deviceNumber: state.deviceNumber, clockOffsetMs };
+  const omittedChanges = (page.omittedDigests ?? []).map((digest) => getRequiredValue(localWrites, digest));
+  return {
+    ...page,
+    changes: [...page.changes, ...omittedChanges],
+    deviceNumber: state.deviceNumber,
+    clockOffsetMs,
+  };
 }
 
 function commitPage({ database }: Session, page: ReceivedPage): Promise<boolean> {
@@ -82,7 +95,7 @@ export async function pullChanges(
   session: Session,
   onProgress: (fraction: number) => void,
 ): Promise<boolean> {
-  let page = await requestPage(session, await getSyncState(session.database));
+  let page = await requestPage(session, await getSyncState(session.database), await readLocalWrites(session));
   onProgress(page.progress);
   while (page.hasMore) {
     // The next page downloads while SQLite stores this one.
