@@ -3,7 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx', 'e2e/**'];
-const SOURCE_FILES = ['{domain,server,mobile,dev}/**/*.{ts,tsx}'];
+const SOURCE_FILES = ['{domain,server,mobile,dev,bench}/**/*.{ts,tsx}'];
 
 const NO_DEV = { group: ['@carreta/dev/*'], message: 'Only tests import dev/.' };
 const NO_SERVER = { group: ['@carreta/server/*', 'node:*'], message: 'This code runs on the phone.' };

@@ -42,7 +42,7 @@ export function buildFiscalLine(overrides: Partial<OrderLineFields> = {}): Order
 }
 
 /** A credit factura of 6,894.18 with a discount, a bonus, a reduced rate and an exempt line. */
-function buildFiscalContent(overrides: Partial<FiscalContent>): FiscalContent {
+export function buildFiscalContent(overrides: Partial<FiscalContent>): FiscalContent {
   return {
     type: 'invoice',
     environment: 'production',

@@ -22,6 +22,7 @@ const reportKindSchema = z.enum([
   'visits',
 ]);
 export type ReportKind = z.infer<typeof reportKindSchema>;
+export const REPORT_KINDS = reportKindSchema.options;
 
 const dimensionSchema = z.enum([
   'seller',
