@@ -109,7 +109,7 @@ test(
     await addCustomer(phone);
     await stockWarehouse(phone);
     await loadTruck(phone);
-    await expect(phone.getText('4 of 5')).toBeVisible();
+    await expect(phone.getText('4 of 6')).toBeVisible();
     await expect(phone.getText('Synced')).toBeVisible();
 
     await phone.setConnected(false);

@@ -46,6 +46,12 @@ const { services, controls } = createFakeDevice({
   languageCode: navigator.language.slice(0, 2),
 });
 
+// A browser scrolls an overflow-hidden sheet container to an autofocused field while the sheet slides in.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>[role="dialog"] > div { overflow: clip !important }</style>',
+);
+
 addEventListener('online', () => controls.setConnected(true));
 addEventListener('offline', () => controls.setConnected(false));
 Object.assign(window, { device: controls, screens: screenControls });

@@ -11,13 +11,13 @@ export async function createDocumentContext(
   language: Language,
 ): Promise<DocumentContext> {
   const company = await getCompany(reader);
-  const { currency, timeZone } = company;
+  const { country, currency, timeZone } = company;
   const today = getBusinessDate(runtime.getTime(), timeZone);
   return {
     reader,
     company,
     today,
     t: createTranslator(language).t,
-    formatters: getFormatters({ language, currency, timeZone, today }),
+    formatters: getFormatters({ language, country, currency, timeZone, today }),
   };
 }

@@ -20,3 +20,7 @@ test('does not round a card payment', () => {
 test('suggests the next round amounts above the cash due', () => {
   expect(suggestTenderedAmounts(37_570_00)).toEqual([38_000_00, 40_000_00, 50_000_00]);
 });
+
+test('suggests a larger bill for an amount that is already round', () => {
+  expect(suggestTenderedAmounts(5_000_00)).toEqual([10_000_00]);
+});

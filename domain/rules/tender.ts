@@ -39,7 +39,13 @@ export function buildTender(
 /** Up to three round amounts above cashDueCents that a customer is likely to hand over. */
 export function suggestTenderedAmounts(cashDueCents: number): number[] {
   const magnitudeCents = Math.max(10_00, 10 ** (String(cashDueCents).length - 1));
-  const stepsCents = [magnitudeCents / 10, magnitudeCents / 2, magnitudeCents, magnitudeCents * 5];
+  const stepsCents = [
+    magnitudeCents / 10,
+    magnitudeCents / 2,
+    magnitudeCents,
+    magnitudeCents * 5,
+    magnitudeCents * 10,
+  ];
   const amountsCents = stepsCents.map((stepCents) => Math.ceil(cashDueCents / stepCents) * stepCents);
   return [...new Set(amountsCents)].filter((amountCents) => amountCents > cashDueCents).slice(0, 3);
 }

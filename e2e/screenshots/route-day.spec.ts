@@ -22,6 +22,13 @@ test('starting the route', async ({ phone, server }) => {
 
 test('a seller without a route or truck', async ({ phone, server }) => {
   await phone.signIn((await addTestUser(server, await createTestCompany(server))).email);
+  await expect(phone.getText(phone.t('routeRuns.unassignedTitle'))).toBeVisible();
+  await captureScreen(phone, 'today-unassigned');
+});
+
+test('an administrator without a route or truck', async ({ phone, server }) => {
+  await phone.signIn((await createTestCompany(server)).email);
+  await phone.openMenuEntry('TodayRoute');
   await captureScreen(phone, 'today-no-route');
   await phone.pressButton(phone.t('routeRuns.workWithoutRoute'));
   await captureScreen(phone, 'today-start-no-truck');
@@ -116,6 +123,7 @@ test('closing the day', async ({ phone, server }) => {
   await phone.pressButton(t('settlements.form.title'));
   await expect(phone.getText(t('settlements.awaitingApproval'))).toBeVisible();
   await phone.goBack();
+  await expect(phone.getButton(t('routeRuns.viewClosing'))).toBeVisible();
   await captureScreen(phone, 'today-closed');
 });
 

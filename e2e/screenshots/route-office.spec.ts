@@ -46,6 +46,7 @@ test('editing a route', async ({ phone, server }) => {
   await phone.pressButton(t('common.archive.archive'));
   await phone.pressButton(t('common.archive.restore'));
   await phone.pressButton(t('common.edit'));
+  await expect(phone.getButton(t('routes.form.submit'))).toBeVisible();
   await captureScreen(phone, 'route-form');
   await phone.pressButton('2. Minisúper San Josecito');
   await captureScreen(phone, 'route-form-stop-actions');

@@ -28,6 +28,8 @@ const MESSAGE_STYLES = {
 interface Feedback {
   showSuccess(text: string): void;
   showError(text: string): void;
+  /** Removes a confirmation that would cover a sheet. An error stays. */
+  dismissSuccess(): void;
   /** Shows messages this far above the bottom safe area until the returned function is called. */
   raiseMessages(offset: number): () => void;
 }
@@ -88,6 +90,7 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
     return {
       showSuccess: (text) => showMessage('success', text),
       showError: (text) => showMessage('error', text),
+      dismissSuccess: () => setMessage((current) => (current?.kind === 'success' ? null : current)),
       raiseMessages(offset) {
         setBottomOffset(offset);
         return () => setBottomOffset(DEFAULT_BOTTOM_OFFSET);

@@ -1,5 +1,5 @@
 import type { Language } from '@carreta/domain/api/auth';
-import { CURRENCY_SYMBOLS, type CurrencyCode } from '@carreta/domain/countries/countries';
+import { CURRENCY_SYMBOLS, type CountryCode, type CurrencyCode } from '@carreta/domain/countries/countries';
 import {
   QUANTITY_SCALE,
   type BusinessDate,
@@ -13,7 +13,6 @@ import { convertCentsToDecimal, roundToCents } from '@carreta/domain/rules/money
 import dayjs from 'dayjs';
 import 'dayjs/locale/es';
 
-const LOCALES: Record<Language, string> = { es: 'es-CR', en: 'en-US' };
 const LONG_DATE_PATTERNS: Record<Language, string> = { es: 'dddd D [de] MMMM', en: 'dddd, D MMMM' };
 const COMPACT_SCALES = [
   { size: 1_000_000, suffix: 'M' },
@@ -22,6 +21,7 @@ const COMPACT_SCALES = [
 
 interface FormatSettings {
   language: Language;
+  country: CountryCode;
   currency: CurrencyCode;
   timeZone: string;
   today: BusinessDate;
@@ -66,12 +66,14 @@ function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-function createFormatters({ language, currency, timeZone, today }: FormatSettings): Formatters {
-  const locale = LOCALES[language];
+function createFormatters({ language, country, currency, timeZone, today }: FormatSettings): Formatters {
+  // Spanish-speaking countries differ in their separators: 1 250,50 in Costa Rica is 1,250.50 in Mexico.
+  const locale = language === 'es' ? `es-${country}` : 'en-US';
   const currencySymbol = CURRENCY_SYMBOLS[currency];
   const moneyFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 2, maximumFractionDigits: 2 });
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
   const timeFormat = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', timeZone });
+  const decimalMark = numberFormat.format(0.5).charAt(1);
 
   function formatCents(cents: number, format: Intl.NumberFormat): string {
     return `${cents < 0 ? '−' : ''}${currencySymbol}${format.format(Math.abs(cents) / 100)}`;
@@ -93,7 +95,7 @@ function createFormatters({ language, currency, timeZone, today }: FormatSetting
   function formatInput(value: Decimal): string {
     // A trailing zero completes the cents, and keeps three decimals from reading as a thousands group.
     const text = value.replace(/\.0+$/, '').replace(/\.(\d|\d{3})$/, '$&0');
-    return language === 'es' ? text.replace('.', ',') : text;
+    return text.replace('.', decimalMark);
   }
 
   function formatTime(instant: Instant): string {

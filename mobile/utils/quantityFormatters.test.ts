@@ -5,7 +5,13 @@ import { createTranslator } from '../locales/createTranslator';
 
 const { formatProductQuantity, formatTotalQuantity } = createQuantityFormatters(
   createTranslator('en').t,
-  getFormatters({ language: 'en', currency: 'CRC', timeZone: 'America/Costa_Rica', today: '2027-01-12' }),
+  getFormatters({
+    language: 'en',
+    country: 'CR',
+    currency: 'CRC',
+    timeZone: 'America/Costa_Rica',
+    today: '2027-01-12',
+  }),
 );
 
 test.each([

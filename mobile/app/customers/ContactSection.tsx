@@ -1,6 +1,6 @@
 import type { Customer } from '@carreta/domain/models/customer';
 import { hasCoordinates } from '@carreta/domain/rules/coordinates';
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../components/layout/Section';
 import { ListRow } from '../../components/lists/ListRow';
@@ -8,18 +8,25 @@ import { RowGroup } from '../../components/lists/RowGroup';
 import { useOpenUrl } from '../../hooks/core/useOpenUrl';
 import { useOpenDirections } from '../../hooks/maps/useMaps';
 import { buildPhoneUrl } from '../../utils/phoneUrl';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 
-export function ContactSection({ customer }: { customer: Customer }): ReactNode {
+export function ContactSection({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const openUrl = useOpenUrl();
   const openDirections = useOpenDirections();
   const { phone, email, address, taxIdType, taxIdNumber, legalName } = customer;
-  if (!phone && !email && !address && !taxIdNumber && !hasCoordinates(customer)) {
-    return null;
-  }
+  const isEmpty = !phone && !email && !address && !hasCoordinates(customer);
   return (
     <Section title={t('customers.contact')}>
       <RowGroup>
+        {isEmpty && (
+          <ListRow
+            icon="card-plus-outline"
+            title={t('customers.addContact')}
+            onPress={() => navigation.navigate('CustomerForm', { customerId: customer.id })}
+          />
+        )}
         {phone !== null && (
           <ListRow icon="phone-outline" title={phone} onPress={() => openUrl(buildPhoneUrl(phone))} />
         )}

@@ -13,6 +13,7 @@ import { RefreshableContent } from '../../components/layout/ScrollContent';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useDashboard } from '../../hooks/dashboard/useDashboard';
 import { useRouteDay } from '../../hooks/routeRuns/useRouteRuns';
+import { Banner } from '../../components/cards/Banner';
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
@@ -27,6 +28,14 @@ export function DashboardScreen(): ReactElement {
           <RefreshableContent isBelowHero>
             {routeDay && <OwnRouteCard day={routeDay} />}
             {!dashboard.setup.invoice && <SetupChecklist progress={dashboard.setup} />}
+            {dashboard.setup.invoice && !dashboard.setup.route && !routeDay?.run && (
+              <Banner
+                icon="map-marker-path"
+                title={t('dashboard.setup.route.title')}
+                message={t('dashboard.setup.route.hint')}
+                onPress={() => navigation.navigate('RouteForm', {})}
+              />
+            )}
             <DashboardTiles dashboard={dashboard} />
             <SalesChartCard />
             <AttentionSection receivables={dashboard.receivables} />

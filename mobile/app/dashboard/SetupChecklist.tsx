@@ -20,6 +20,7 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
     { name: 'customer', icon: 'storefront-outline', onPress: () => navigate('CustomerForm', {}) },
     { name: 'receipt', icon: 'warehouse', onPress: () => navigate('StockReceipt', {}) },
     { name: 'load', icon: 'truck-outline', onPress: () => navigate('StockTransfer', {}) },
+    { name: 'route', icon: 'map-marker-path', onPress: () => navigate('RouteForm', {}) },
     {
       name: 'invoice',
       icon: 'receipt-text-outline',

@@ -4,9 +4,8 @@ import { idSchema } from '@carreta/domain/models/primitives';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { EXPENSE_ICONS } from './ExpenseRow';
-import { Chip } from '../../components/buttons/Chip';
+import { Chip, ChipGroup } from '../../components/buttons/Chip';
 import { AmountField } from '../../components/forms/AmountField';
 import { FieldRow } from '../../components/forms/FieldFrame';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -23,7 +22,6 @@ import { useNamedRowOptions } from '../../hooks/core/useNamedRows';
 import { useZodForm } from '../../hooks/core/useZodForm';
 import { useExpenseOrigin, useRecordExpense } from '../../hooks/expenses/useExpenses';
 import type { ExpenseInput } from '../../services/entities/expenseService';
-import { spacing } from '../../styles/tokens';
 import { allowEmpty, centsInput } from '../../utils/formSchemas';
 
 const expenseFormSchema = expenseFieldsSchema.extend({
@@ -78,7 +76,7 @@ function ExpenseForm({ origin }: { origin: DocumentOrigin }): ReactElement {
       onSubmit={saveExpense}
     >
       <AmountField control={control} name="amountCents" label={t('expenses.form.amount')} autoFocus />
-      <Row role="radiogroup" aria-label={t('expenses.category')} isWrapping style={styles.categories}>
+      <ChipGroup role="radiogroup" aria-label={t('expenses.category')}>
         {expenseCategorySchema.options.map((value) => (
           <Chip
             key={value}
@@ -88,7 +86,7 @@ function ExpenseForm({ origin }: { origin: DocumentOrigin }): ReactElement {
             onPress={() => category.onChange(value)}
           />
         ))}
-      </Row>
+      </ChipGroup>
       {origin.routeRunId !== null && (
         <RowGroup>
           <SwitchRow
@@ -135,7 +133,3 @@ export function ExpenseFormScreen(): ReactElement {
     </QueryScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  categories: { rowGap: 0, marginVertical: -spacing.xs },
-});

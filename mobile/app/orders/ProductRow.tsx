@@ -2,7 +2,7 @@ import type { Product } from '@carreta/domain/models/product';
 import { getAvailableQuantity, listProductPromotions } from '@carreta/domain/rules/orderPricing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PromotionNote } from './PromotionNote';
 import { Touchable } from '../../components/buttons/Touchable';
 import { Stepper } from '../../components/forms/Stepper';
@@ -16,9 +16,7 @@ import { useDraftLine, type DraftStore } from '../../hooks/orders/useDraftStore'
 import { useProductCaption } from '../../hooks/orders/useProductCaption';
 import type { OrderEditorData } from '../../services/entities/orderEditorQueries';
 import { spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens';
-
-/** On a narrower screen, the photo would leave too little room for the name beside the stepper. */
-const MIN_PHOTO_SCREEN_WIDTH = 375;
+import { useIsNarrowLayout } from '../../hooks/core/useIsNarrowLayout';
 
 interface ProductRowProps {
   store: DraftStore;
@@ -32,7 +30,7 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
   const { t } = useTranslation();
   const { formatQuantity, formatPercent } = useFormatters();
   const { formatCases } = useQuantityFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const line = useDraftLine(store, product.id);
   const caption = useProductCaption(data, product);
   const availableQuantity = getAvailableQuantity(data.pricing, product.id);
@@ -50,9 +48,7 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
   return (
     <Column gap="none" style={styles.row}>
       <Row>
-        {hasPhoto && width / fontScale >= MIN_PHOTO_SCREEN_WIDTH && (
-          <Photo photoId={product.photoId} size={40} />
-        )}
+        {hasPhoto && !isNarrow && <Photo photoId={product.photoId} size={40} />}
         <Touchable onPress={() => onEdit(product)} style={styles.description}>
           <AppText variant="bodyStrong" numberOfLines={3}>
             {product.name}

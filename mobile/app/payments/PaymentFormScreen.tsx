@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AllocationSection } from './AllocationSection';
-import { Chip } from '../../components/buttons/Chip';
+import { Chip, ChipGroup } from '../../components/buttons/Chip';
 import { DetailRow } from '../../components/cards/DetailRow';
 import { AmountField } from '../../components/forms/AmountField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/Select';
 import { TextField } from '../../components/forms/TextField';
 import { QueryScreen } from '../../components/layout/QueryView';
-import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/lists/EmptyState';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
@@ -29,7 +27,7 @@ function CollectionForm({ account }: { account: CustomerAccount }): ReactElement
   const describeError = useSalesErrorText();
   const recordPayment = useRecordPayment();
   const paymentForm = usePaymentForm(account);
-  const { form, amountCents, roundedCashCents, balanceAfterCents, setAmount } = paymentForm;
+  const { form, amountCents, roundedCashCents, balanceAfterCents, showsReference, setAmount } = paymentForm;
   const { customer, overdueCents } = account;
 
   async function savePayment(input: PaymentInput): Promise<void> {
@@ -55,7 +53,7 @@ function CollectionForm({ account }: { account: CustomerAccount }): ReactElement
       onSubmit={savePayment}
     >
       <AmountField control={form.control} name="amountCents" label={t('payments.amount')} autoFocus>
-        <Row isWrapping style={styles.shortcuts}>
+        <ChipGroup>
           {overdueCents > 0 && (
             <Chip
               label={t('payments.overdueShortcut', { amount: formatShortMoney(overdueCents) })}
@@ -66,7 +64,7 @@ function CollectionForm({ account }: { account: CustomerAccount }): ReactElement
             label={t('payments.allShortcut', { amount: formatShortMoney(customer.balanceCents) })}
             onPress={() => setAmount(customer.balanceCents)}
           />
-        </Row>
+        </ChipGroup>
       </AmountField>
       <SelectField
         control={form.control}
@@ -79,12 +77,14 @@ function CollectionForm({ account }: { account: CustomerAccount }): ReactElement
             : t('payments.cashRounding', { amount: formatShortMoney(roundedCashCents) })
         }
       />
-      <TextField
-        control={form.control}
-        name="reference"
-        label={t('payments.reference')}
-        autoCorrect={false}
-      />
+      {showsReference && (
+        <TextField
+          control={form.control}
+          name="reference"
+          label={t('payments.reference')}
+          autoCorrect={false}
+        />
+      )}
       <AllocationSection paymentForm={paymentForm} />
     </FormScreen>
   );
@@ -111,7 +111,3 @@ export function PaymentFormScreen({ route }: ScreenProps<'PaymentForm'>): ReactE
     </QueryScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  shortcuts: { rowGap: 0 },
-});

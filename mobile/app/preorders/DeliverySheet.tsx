@@ -7,12 +7,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../components/buttons/Button';
-import { Chip } from '../../components/buttons/Chip';
+import { Chip, ChipGroup } from '../../components/buttons/Chip';
 import { DetailRow } from '../../components/cards/DetailRow';
 import { Sheet } from '../../components/dialogs/Sheet';
 import { DateInput } from '../../components/forms/DateInput';
 import { TextField } from '../../components/forms/TextField';
-import { Row } from '../../components/layout/Row';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
@@ -84,7 +83,7 @@ export function DeliverySheet({
         minimumDate={today}
         onChange={setDeliveryDate}
       />
-      <Row isWrapping>
+      <ChipGroup>
         {DATE_SHORTCUTS.map(({ name, dayCount }) => (
           <Chip
             key={name}
@@ -93,7 +92,7 @@ export function DeliverySheet({
             onPress={() => setDeliveryDate(addDays(today, dayCount))}
           />
         ))}
-      </Row>
+      </ChipGroup>
       <TextField control={control} name="note" label={t('common.fields.note')} />
       <DetailRow label={t('orders.total')} value={formatMoney(totalCents)} isTotal />
       <Button label={t('orders.preorders.submit')} onPress={submitForm} />

@@ -60,7 +60,10 @@ function ProductForm({
   const unitOptions = unitSchema.options.map((value) => ({ value, label: t(`common.units.${value}`) }));
 
   async function submitProduct(input: ProductInput): Promise<void> {
-    const result = await saveProduct(input, original);
+    // The field shows the average cost rounded to cents, which must not be saved as a manual edit.
+    const isCostUnchanged = original !== null && form.getValues('unitCost') === defaultValues.unitCost;
+    const unitCost = isCostUnchanged ? original.unitCost : input.unitCost;
+    const result = await saveProduct({ ...input, unitCost }, original);
     if (!result.ok) {
       const { field, productName: name } = result.error;
       const message =
@@ -108,6 +111,7 @@ function ProductForm({
           control={control}
           name="caseSize"
           label={t('catalog.fields.caseSize')}
+          placeholder={t('common.optional')}
           inputMode="numeric"
           isFlexible
         />

@@ -7,6 +7,7 @@ import { Photo } from '../../components/photos/Photo';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useQuantityFormatters } from '../../hooks/core/useQuantityFormatters';
 import type { StockedProduct } from '../../services/entities/stockQueries';
+import { useIsNarrowLayout } from '../../hooks/core/useIsNarrowLayout';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -20,11 +21,12 @@ export function ProductRow({ product, showsLowStockBadge, onPress }: ProductRowP
   const { t } = useTranslation();
   const { formatUnitPrice, formatQuantity } = useFormatters();
   const { formatCases, formatUnits } = useQuantityFormatters();
+  const isNarrow = useIsNarrowLayout();
   const { name, photoId, price, quantity, unit, caseSize, sku } = product;
   const casesText = formatCases(quantity, caseSize)?.replaceAll(' ', NO_BREAK_SPACE);
   return (
     <ListRow
-      leading={<Photo photoId={photoId} />}
+      leading={!isNarrow && <Photo photoId={photoId} />}
       title={name}
       subtitle={`${formatUnitPrice(price)} · ${casesText ?? sku}`}
       value={isFractionalUnit(unit) ? formatUnits(quantity, unit) : formatQuantity(quantity)}

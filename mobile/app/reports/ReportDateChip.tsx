@@ -3,12 +3,11 @@ import { isValidReportRange, type DateRange } from '@carreta/domain/reports/repo
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
-import { Chip } from '../../components/buttons/Chip';
+import { Chip, ChipGroup } from '../../components/buttons/Chip';
 import { Banner } from '../../components/cards/Banner';
 import { Sheet } from '../../components/dialogs/Sheet';
 import { DateInput } from '../../components/forms/DateInput';
 import { DateRangeFields } from '../../components/forms/DateRangeFields';
-import { Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { useProfile } from '../../context/SessionContext';
 import { useFormatters } from '../../hooks/core/useFormatters';
@@ -58,7 +57,7 @@ function ReportDateSheet({ onClose, ...props }: ReportDateProps & { onClose(): v
 
   return (
     <Sheet title={t('reports.dates.title')} onClose={onClose}>
-      <Row isWrapping>
+      <ChipGroup>
         {presets.map((preset) => (
           <Chip
             key={preset.label}
@@ -67,7 +66,7 @@ function ReportDateSheet({ onClose, ...props }: ReportDateProps & { onClose(): v
             onPress={() => applyRange(preset.range)}
           />
         ))}
-      </Row>
+      </ChipGroup>
       <Section title={t('reports.dates.custom')}>
         {props.isSingleDay ? (
           <DateInput

@@ -54,9 +54,9 @@ function ProductSources({ search, emptyState }: SourceListProps): ReactElement {
         <ListRow
           title={formatLineName(line)}
           subtitle={[
-            t('returns.returnable', { quantity: formatQuantity(getReturnableQuantity(line)) }),
-            formatDate(line.businessDate),
             line.number,
+            formatDate(line.businessDate),
+            t('returns.returnable', { quantity: formatQuantity(getReturnableQuantity(line)) }),
           ].join(' · ')}
           onPress={() =>
             navigation.push('ReturnForm', {

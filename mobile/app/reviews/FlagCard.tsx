@@ -1,16 +1,15 @@
 import { getSellerDiscountPercent } from '@carreta/domain/rules/orderLines';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ReviewCardHeader } from './ReviewCardHeader';
 import { REVIEW_KINDS } from './reviewKinds';
 import { useFlagActions } from './useFlagActions';
 import { Button } from '../../components/buttons/Button';
-import { Chip } from '../../components/buttons/Chip';
+import { Chip, ChipGroup } from '../../components/buttons/Chip';
 import { Card } from '../../components/cards/Card';
 import { DetailRow } from '../../components/cards/DetailRow';
 import { Divider } from '../../components/layout/Divider';
-import { Column, Row } from '../../components/layout/Row';
+import { Column } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
 import { IconText } from '../../components/text/IconText';
 import { useFeedback } from '../../context/FeedbackContext';
@@ -99,11 +98,11 @@ export function FlagCard({ entry }: { entry: FlagEntry }): ReactElement {
         <FlagFigures entry={entry} />
       </Column>
       {actions.length > 0 && (
-        <Row isWrapping style={styles.actions}>
+        <ChipGroup>
           {actions.map((action) => (
             <Chip key={action.label} {...action} />
           ))}
-        </Row>
+        </ChipGroup>
       )}
       {needsReceipt && (
         <IssueButton
@@ -125,7 +124,3 @@ export function FlagCard({ entry }: { entry: FlagEntry }): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { rowGap: 0 },
-});

@@ -20,7 +20,7 @@ import type { Stop } from '../../services/entities/stopQueries';
 import { TrackingBanner } from '../tracking/TrackingNotices';
 import { VisitReasonSheet } from '../visits/VisitReasonSheet';
 
-function RunActions({ run, onCloseDay }: { run: RouteRun; onCloseDay(): void }): ReactElement {
+function RunActions({ run, onCloseDay }: { run: RouteRun; onCloseDay?(): void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -40,7 +40,9 @@ function RunActions({ run, onCloseDay }: { run: RouteRun; onCloseDay(): void }):
         label={t('routeRuns.actions.expense')}
         onPress={() => navigation.navigate('ExpenseForm')}
       />
-      <ActionTile icon="scale-balance" label={t('routeRuns.actions.closeDay')} onPress={onCloseDay} />
+      {onCloseDay && (
+        <ActionTile icon="scale-balance" label={t('routeRuns.actions.closeDay')} onPress={onCloseDay} />
+      )}
     </Row>
   );
 }
@@ -57,7 +59,6 @@ export function OpenRunView({ day, run }: { day: RouteDay; run: RouteRun }): Rea
   const isComplete = !isFromEarlierDay && !nextStop && stops.some((stop) => !stop.isUnplanned);
   const openClosing = (): void => navigation.navigate('SettlementForm', { routeRunId: run.id });
 
-  const closeButton = <Button label={t('settlements.form.title')} onPress={openClosing} />;
   const header = (
     <>
       {isFromEarlierDay && (
@@ -76,15 +77,20 @@ export function OpenRunView({ day, run }: { day: RouteDay; run: RouteRun }): Rea
           message={t('routeRuns.completeMessage')}
         />
       )}
-      {isComplete && closeButton}
       {nextStop && <NextStopCard stop={nextStop} onSkip={() => setStopToSkip(nextStop)} />}
       <TrackingBanner hiddenStatus="background" onPress={() => navigation.navigate('TrackingDisclosure')} />
-      {!isFromEarlierDay && <RunActions run={run} onCloseDay={openClosing} />}
+      {!isFromEarlierDay && <RunActions run={run} onCloseDay={isComplete ? undefined : openClosing} />}
       {stops.length > 0 && <StopListHeader title={t('routeRuns.allStops')} />}
     </>
   );
   return (
-    <ScreenFrame footer={isFromEarlierDay && closeButton}>
+    <ScreenFrame
+      footer={
+        (isFromEarlierDay || isComplete) && (
+          <Button label={t('settlements.form.title')} onPress={openClosing} />
+        )
+      }
+    >
       <RouteHeader day={day} />
       <VirtualList
         isBelowHero

@@ -14,39 +14,14 @@ import { EmptyState } from '../../components/lists/EmptyState';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { VirtualList } from '../../components/lists/VirtualList';
-import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useRouteDay } from '../../hooks/routeRuns/useRouteRuns';
 import type { RouteDay } from '../../services/entities/routeDayQueries';
+import { NoRouteView } from './NoRouteView';
 
 interface DayViewProps {
   day: RouteDay;
   onChooseRoute(): void;
-}
-
-function NoRouteView({ day, onChooseRoute }: DayViewProps): ReactElement {
-  const { t } = useTranslation();
-  const { isAdmin } = useProfile();
-  const navigation = useAppNavigation();
-  const hasRoutes = day.availableRoutes.length > 0;
-  const addRouteAction = isAdmin
-    ? { label: t('routes.add'), onPress: (): void => navigation.navigate('RouteForm', {}) }
-    : undefined;
-  return (
-    <ScreenFrame>
-      <RouteHeader day={day} />
-      <EmptyState
-        icon="calendar-blank-outline"
-        title={t('routeRuns.noRouteTitle')}
-        message={hasRoutes ? t('routeRuns.noRouteTodayMessage') : t('routeRuns.noRoutesMessage')}
-        action={hasRoutes ? { label: t('routeRuns.chooseRoute'), onPress: onChooseRoute } : addRouteAction}
-        secondaryAction={{
-          label: t('routeRuns.workWithoutRoute'),
-          onPress: () => navigation.navigate('RouteStart', { routeId: null }),
-        }}
-      />
-    </ScreenFrame>
-  );
 }
 
 function PlannedDayView({ day, routeId, onChooseRoute }: DayViewProps & { routeId: string }): ReactElement {

@@ -15,6 +15,7 @@ import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useRouteWithStops, useUpdateRoute } from '../../hooks/routes/useRoutes';
 import type { RouteWithStops } from '../../services/entities/routeQueries';
 import type { ScreenProps } from '../navigation/types';
+import { Banner } from '../../components/cards/Banner';
 
 function RouteDetail({ route }: { route: RouteWithStops }): ReactElement {
   const { t } = useTranslation();
@@ -35,12 +36,30 @@ function RouteDetail({ route }: { route: RouteWithStops }): ReactElement {
   );
   const header = (
     <>
+      {route.sellerId === null && route.archivedAt === null && (
+        <Banner
+          tone="warning"
+          icon="account-alert-outline"
+          title={t('routes.assignSeller')}
+          message={t('routes.assignSellerMessage')}
+          onPress={openForm}
+        />
+      )}
       <RowGroup>
-        <ListRow icon="calendar-outline" title={formatWeekdays(t, route.weekdays)} />
-        <ListRow icon="account-outline" title={route.sellerName ?? t('routes.noSeller')} />
+        <ListRow
+          icon="calendar-outline"
+          title={formatWeekdays(t, route.weekdays)}
+          subtitle={t('routes.form.weekdays')}
+        />
+        <ListRow
+          icon="account-outline"
+          title={route.sellerName ?? t('common.none')}
+          subtitle={t('common.fields.seller')}
+        />
         <ListRow
           icon="truck-outline"
-          title={route.truckName ?? t('routes.noTruck')}
+          title={route.truckName ?? t('common.none')}
+          subtitle={t('common.fields.truck')}
           onPress={truckId === null ? undefined : () => navigation.navigate('TruckDetail', { truckId })}
         />
       </RowGroup>

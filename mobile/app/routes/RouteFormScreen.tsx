@@ -9,7 +9,7 @@ import { StopOrderControl } from './StopOrderControl';
 import { WeekdayPicker } from './WeekdayPicker';
 import { Button } from '../../components/buttons/Button';
 import { DiscardGuard } from '../../components/dialogs/DiscardGuard';
-import { FieldRow } from '../../components/forms/FieldFrame';
+import { FieldMessage, FieldRow } from '../../components/forms/FieldFrame';
 import { SelectField } from '../../components/forms/Select';
 import { TextField } from '../../components/forms/TextField';
 import { QueryScreen } from '../../components/layout/QueryView';
@@ -25,17 +25,22 @@ import {
   routeFormSchema,
   type RouteFormOutput,
 } from '../../hooks/routes/routeFormSchema';
-import { useCreateRoute, useOptionalRoute, useUpdateRoute } from '../../hooks/routes/useRoutes';
-import type { RouteWithStops, StopCustomer } from '../../services/entities/routeQueries';
+import {
+  useCreateRoute,
+  useRouteFormData,
+  useUpdateRoute,
+  type RouteFormData,
+} from '../../hooks/routes/useRoutes';
+import type { StopCustomer } from '../../services/entities/routeQueries';
 import type { ScreenProps } from '../navigation/types';
 
 interface RouteFormProps {
-  route: RouteWithStops | null;
+  data: RouteFormData;
   /** The latest selection that RouteCustomerPicker returned. */
   addedCustomers: StopCustomer[] | undefined;
 }
 
-function RouteForm({ route, addedCustomers }: RouteFormProps): ReactElement {
+function RouteForm({ data, addedCustomers }: RouteFormProps): ReactElement {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   const navigation = useAppNavigation();
@@ -44,10 +49,10 @@ function RouteForm({ route, addedCustomers }: RouteFormProps): ReactElement {
   const truckOptions = useNamedRowOptions('trucks');
   const sellerOptions = useUserOptions();
   // Changes are measured against the route that the form opened with, not one that a sync delivers meanwhile.
-  const [original] = useState(route);
+  const [original] = useState(data.route);
   const { control, handleSubmit, formState, getValues, setValue } = useZodForm(
     routeFormSchema,
-    buildRouteFormValues(original),
+    buildRouteFormValues(data),
   );
   const [weekdays, customers] = useWatch({ control, name: ['weekdays', 'customers'] });
 
@@ -109,6 +114,7 @@ function RouteForm({ route, addedCustomers }: RouteFormProps): ReactElement {
           value={weekdays}
           onChange={(value) => setValue('weekdays', value, { shouldDirty: true })}
         />
+        <FieldMessage hint={t('routes.form.weekdaysHint')} />
       </Section>
       <SectionHeader
         title={t('routes.stopCount', { count: customers.length })}
@@ -131,8 +137,8 @@ function RouteForm({ route, addedCustomers }: RouteFormProps): ReactElement {
 export function RouteFormScreen({ route: { params } }: ScreenProps<'RouteForm'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('common.fields.route')} query={useOptionalRoute(params.routeId)}>
-      {(route) => <RouteForm route={route} addedCustomers={params.addedCustomers} />}
+    <QueryScreen title={t('common.fields.route')} query={useRouteFormData(params.routeId)}>
+      {(data) => <RouteForm data={data} addedCustomers={params.addedCustomers} />}
     </QueryScreen>
   );
 }

@@ -72,7 +72,7 @@ function ReceiptForm({ warehouse, products, warehouseField }: ReceiptFormProps):
       {warehouseField}
       <Input
         label={t('stock.receipt.supplierReference')}
-        placeholder={t('stock.receipt.optional')}
+        placeholder={t('common.optional')}
         value={supplierReference}
         maxLength={MAX_SUPPLIER_REFERENCE_LENGTH}
         autoCorrect={false}
@@ -88,6 +88,7 @@ function ReceiptForm({ warehouse, products, warehouseField }: ReceiptFormProps):
       isListed={(product) => product.archivedAt === null}
       lines={lines}
       header={header}
+      hasHeaderInput={supplierReference.trim() !== ''}
       totalText={formatMoney(summarizeStock(lines).valueCents)}
       submitLabel={t('stock.receipt.submit', { name: warehouse.name })}
       emptyState={<ProductEmptyState />}
@@ -98,13 +99,7 @@ function ReceiptForm({ warehouse, products, warehouseField }: ReceiptFormProps):
       {editedProduct && (
         <ReceiptLineSheet
           product={editedProduct}
-          line={
-            findLine(editedProduct.id) ?? {
-              productId: editedProduct.id,
-              quantity: 0,
-              unitCost: editedProduct.unitCost,
-            }
-          }
+          line={findLine(editedProduct.id)}
           onSubmit={setLine}
           onClose={() => setEditedProduct(null)}
         />

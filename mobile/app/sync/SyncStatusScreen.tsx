@@ -44,7 +44,7 @@ function SummaryCard({ status }: { status: SyncStatus }): ReactElement {
         <Column gap="none" isFlexible>
           <AppText variant="headline">{t('sync.pending', { count: status.pending.length })}</AppText>
           <AppText variant="caption" color="onSurfaceVariant">
-            {details.filter(Boolean).join(' · ')}
+            {details.filter(Boolean).join('\n')}
           </AppText>
         </Column>
       </Row>

@@ -22,6 +22,7 @@ import { useFormatters } from '../../hooks/core/useFormatters';
 import { useTeamActions, useTeamMember } from '../../hooks/team/useTeam';
 import type { TeamMember } from '../../services/entities/teamService';
 import type { ScreenProps } from '../navigation/types';
+import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 
 const ACCESS_CHANGES = {
   admin: { role: 'admin' },
@@ -90,6 +91,7 @@ function MemberHeading({ user }: { user: User }): ReactElement {
 function MemberDetail({ member: { user, routeNames, truckNames } }: { member: TeamMember }): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
+  const navigation = useAppNavigation();
   const isSelf = useProfile().user.id === user.id;
   const [action, setAction] = useState<AccessAction | null>(null);
   const [isEditingDiscount, setIsEditingDiscount] = useState(false);
@@ -106,11 +108,13 @@ function MemberDetail({ member: { user, routeNames, truckNames } }: { member: Te
             icon="map-marker-path"
             title={t('team.routes')}
             subtitle={routeNames.join(', ') || t('common.none')}
+            onPress={() => navigation.navigate('RouteList')}
           />
           <ListRow
             icon="truck-outline"
             title={t('common.fields.truck')}
             subtitle={truckNames.join(', ') || t('common.none')}
+            onPress={() => navigation.navigate('TruckList')}
           />
           {user.role === 'seller' && (
             <ListRow

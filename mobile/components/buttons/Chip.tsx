@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
 import type { ButtonAction } from './Button';
 import { Touchable } from './Touchable';
 import { useColors } from '../../styles/theme';
@@ -57,6 +57,11 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+/** Wraps its chips onto further lines. Their touch targets space the lines. */
+export function ChipGroup(props: Omit<ViewProps, 'style'>): ReactElement {
+  return <Row gap="none" isWrapping style={styles.group} {...props} />;
+}
+
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   chip: {
@@ -74,5 +79,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -SCREEN_MARGIN,
     marginVertical: (CHIP_HEIGHT - TOUCH_TARGET_SIZE) / 2,
   },
+  group: { columnGap: spacing.sm, marginVertical: -spacing.xs },
   rowContent: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN },
 });

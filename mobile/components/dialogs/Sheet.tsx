@@ -15,6 +15,7 @@ import { radius, SCREEN_MARGIN, spacing } from '../../styles/tokens';
 import { IconButton } from '../buttons/IconButton';
 import { Column, Row } from '../layout/Row';
 import { AppText } from '../text/AppText';
+import { useFeedback } from '../../context/FeedbackContext';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -51,7 +52,9 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const { backButton } = useServices();
+  const { dismissSuccess } = useFeedback();
 
+  useEffect(() => dismissSuccess(), [dismissSuccess]);
   useEffect(() => backButton.intercept(onClose), [backButton, onClose]);
 
   return (
@@ -113,5 +116,5 @@ const styles = StyleSheet.create({
   },
   background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   content: { paddingHorizontal: SCREEN_MARGIN },
-  header: { marginRight: -spacing.md },
+  header: { marginTop: spacing.xs, marginRight: -spacing.md },
 });

@@ -1,11 +1,10 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { BareInput } from './BareInput';
-import { FieldMessage } from './FieldFrame';
+import { FieldMessage, FieldOutline } from './FieldFrame';
 import type { FormBinding } from './TextField';
 import { useFormatters } from '../../hooks/core/useFormatters';
-import { useColors } from '../../styles/theme';
 import { TOUCH_TARGET_SIZE } from '../../styles/tokens';
 import { groupDigits } from '../../utils/groupDigits';
 import type { ButtonAction } from '../buttons/Button';
@@ -31,7 +30,7 @@ export function AmountField<Values extends FieldValues, Output>({
   autoFocus,
   children,
 }: FormBinding<Values, Output> & AmountFieldProps): ReactElement {
-  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
   const { currencySymbol } = useFormatters();
   const {
     field: { ref, value, onChange, onBlur },
@@ -40,7 +39,8 @@ export function AmountField<Values extends FieldValues, Output>({
   const variant = String(value).length > MAX_DISPLAY_LENGTH ? 'headline' : 'display';
   return (
     <Column gap="xs">
-      <Card isEmphasized style={[styles.card, error && { borderColor: colors.error }]}>
+      <Card style={styles.card}>
+        <FieldOutline error={error?.message} isFocused={isFocused} />
         <Row>
           <AppText variant="caption" color="onSurfaceVariant" isFlexible aria-hidden>
             {label}
@@ -50,7 +50,12 @@ export function AmountField<Values extends FieldValues, Output>({
         <Row gap="none">
           <AppText variant={variant}>{currencySymbol}</AppText>
           <BareInput
-            {...{ ref, label, variant, autoFocus, onBlur }}
+            {...{ ref, label, variant, autoFocus }}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => {
+              setIsFocused(false);
+              onBlur();
+            }}
             value={groupDigits(value)}
             onChangeText={(text) => onChange(text.replace(/\s/g, ''))}
             placeholder="0"
@@ -68,6 +73,6 @@ export function AmountField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0 },
+  card: { gap: 0, borderWidth: 0 },
   input: { minHeight: TOUCH_TARGET_SIZE },
 });

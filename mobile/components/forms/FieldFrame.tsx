@@ -1,11 +1,14 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ColorName } from '../../styles/colors';
 import { useColors } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { Column, Row } from '../layout/Row';
 import { AppText } from '../text/AppText';
 import { Icon, type IconName } from '../text/Icon';
+
+/** At a font scale of 1. Fields that would get less are stacked. */
+const MIN_FIELD_WIDTH = 150;
 
 export interface FieldProps {
   label: string;
@@ -30,6 +33,15 @@ function getOutlineColor(error: string | undefined, isFocused: boolean): ColorNa
     return 'error';
   }
   return isFocused ? 'primary' : 'outline';
+}
+
+/** Drawn over its parent, so that the thicker line of a focused or invalid field moves no content. */
+export function FieldOutline({ error, isFocused }: { error?: string; isFocused: boolean }): ReactElement {
+  const border = {
+    borderColor: useColors()[getOutlineColor(error, isFocused)],
+    borderWidth: error || isFocused ? 2 : 1,
+  };
+  return <View style={[StyleSheet.absoluteFill, styles.outline, border]} />;
 }
 
 export function FieldMessage({ error, hint }: Pick<FieldProps, 'error' | 'hint'>): ReactNode {
@@ -62,14 +74,11 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactElement {
   const colors = useColors();
-  const outline = {
-    borderColor: colors[getOutlineColor(error, isFocused)],
-    borderWidth: error || isFocused ? 2 : 1,
-  };
+  const { fontScale } = useWindowDimensions();
   return (
-    <Column gap="xs" style={isFlexible && styles.flexible}>
+    <Column gap="xs" style={isFlexible && [styles.flexible, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
       <Row gap="md" style={[styles.field, { backgroundColor: colors.surface }]}>
-        <View style={[StyleSheet.absoluteFill, styles.outline, outline]} />
+        <FieldOutline error={error} isFocused={isFocused} />
         {icon && <Icon name={icon} size={22} />}
         <Column gap="none" isFlexible>
           <View style={isEmpty && [StyleSheet.absoluteFill, styles.centeredLabel]}>
@@ -105,7 +114,7 @@ const styles = StyleSheet.create({
   field: { minHeight: 56, paddingHorizontal: 14, paddingVertical: spacing.xs, borderRadius: radius.control },
   outline: { borderRadius: radius.control, pointerEvents: 'none' },
   centeredLabel: { justifyContent: 'center' },
-  flexible: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  trailing: { minWidth: 40, alignItems: 'center', marginLeft: -spacing.md, marginRight: -10 },
+  flexible: { flexGrow: 1, flexShrink: 1 },
+  trailing: { minWidth: 32, alignItems: 'center', marginLeft: -spacing.md, marginRight: -10 },
   message: { paddingHorizontal: spacing.xs },
 });

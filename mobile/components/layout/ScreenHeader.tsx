@@ -22,7 +22,7 @@ function Heading({
 }: HeaderProps & { variant: 'title' | 'headline' }): ReactElement {
   return (
     <Column gap="none" isFlexible>
-      <AppText variant={variant} role="heading" numberOfLines={1}>
+      <AppText variant={variant} role="heading" numberOfLines={variant === 'title' && !subtitle ? 2 : 1}>
         {title}
       </AppText>
       {subtitle ? (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { tones, type Tone } from '../../styles/colors';
 import { useColors } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
@@ -8,6 +8,9 @@ import { Button, type ButtonAction } from '../buttons/Button';
 import { Column } from '../layout/Row';
 import { AppText } from '../text/AppText';
 import { Icon, type IconName } from '../text/Icon';
+
+/** Below this window height a full-size illustration pushes the action under the floating button. */
+const SHORT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -21,11 +24,12 @@ interface EmptyStateProps {
 export function Illustration({ icon, tone = 'info' }: Pick<EmptyStateProps, 'icon' | 'tone'>): ReactElement {
   const colors = useColors();
   const foreground = tone === 'info' ? 'primary' : tones[tone].foreground;
+  const size = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 96 : 148;
   return (
-    <View style={styles.illustration}>
+    <View style={[styles.illustration, { width: size, height: size }]}>
       <View style={[styles.outerCircle, { backgroundColor: colors[foreground] }]} />
       <View style={[styles.innerCircle, { backgroundColor: colors[foreground] }]} />
-      <Icon name={icon} size={52} color={foreground} />
+      <Icon name={icon} size={size * 0.35} color={foreground} />
     </View>
   );
 }
@@ -81,11 +85,21 @@ const styles = StyleSheet.create({
   },
   illustration: {
     alignSelf: 'center',
-    width: 148,
-    height: 148,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  outerCircle: { position: 'absolute', width: 148, height: 148, borderRadius: radius.full, opacity: 0.06 },
-  innerCircle: { position: 'absolute', width: 104, height: 104, borderRadius: radius.full, opacity: 0.12 },
+  outerCircle: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    borderRadius: radius.full,
+    opacity: 0.06,
+  },
+  innerCircle: {
+    position: 'absolute',
+    width: '70%',
+    height: '70%',
+    borderRadius: radius.full,
+    opacity: 0.12,
+  },
 });

@@ -1,15 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PressHandler } from '../../hooks/core/usePressHandler';
 import type { ColorName } from '../../styles/colors';
 import { spacing } from '../../styles/tokens';
 import { Touchable } from '../buttons/Touchable';
-import { Column } from '../layout/Row';
+import { Column, Row } from '../layout/Row';
 import { AppText } from '../text/AppText';
 import { Icon, type IconName } from '../text/Icon';
 
 /** A longer value is set smaller, to leave room for the title. */
 const MAX_VALUE_LENGTH = 12;
+/** The average width of a title's characters at a font scale of 1. */
+const CHARACTER_WIDTH = 9.6;
+const MIN_TITLE_LENGTH = 9;
 
 interface ListRowProps {
   title: string;
@@ -28,6 +31,12 @@ interface ListRowProps {
   hasChevron?: boolean;
 }
 
+/** With less room than this, the value moves below the title so that no word of the title is split. */
+function estimateMinTitleWidth(title: string, fontScale: number): number {
+  const wordLengths = title.split(' ').map((word) => word.length);
+  return Math.max(MIN_TITLE_LENGTH, ...wordLengths) * CHARACTER_WIDTH * fontScale;
+}
+
 export function ListRow(props: ListRowProps): ReactElement {
   const {
     title,
@@ -41,30 +50,33 @@ export function ListRow(props: ListRowProps): ReactElement {
     onPress,
   } = props;
   const { hasChevron = onPress !== undefined && value === undefined } = props;
+  const { fontScale } = useWindowDimensions();
   const isValueLong = value !== undefined && value.length > MAX_VALUE_LENGTH;
   const content = (
     <>
       {icon ? <Icon name={icon} size={22} color="primary" /> : leading}
-      <Column gap="none" isFlexible>
-        <AppText variant={icon ? 'bodyMedium' : 'bodyStrong'} numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color={subtitleColor} numberOfLines={2}>
-            {subtitle}
+      <Row gap="none" justify="flex-end" isFlexible isWrapping style={styles.body}>
+        <Column gap="none" style={[styles.texts, { flexBasis: estimateMinTitleWidth(title, fontScale) }]}>
+          <AppText variant={icon ? 'bodyMedium' : 'bodyStrong'} numberOfLines={2}>
+            {title}
           </AppText>
-        ) : null}
-      </Column>
-      {(value !== undefined || trailing) && (
-        <Column gap="xs" align="flex-end">
-          {value !== undefined && (
-            <AppText variant={isValueLong ? 'label' : 'bodyStrong'} color={valueColor} isNumeric>
-              {value}
+          {subtitle ? (
+            <AppText variant="caption" color={subtitleColor} numberOfLines={2}>
+              {subtitle}
             </AppText>
-          )}
-          {trailing}
+          ) : null}
         </Column>
-      )}
+        {(value !== undefined || trailing) && (
+          <Column gap="xs" align="flex-end">
+            {value !== undefined && (
+              <AppText variant={isValueLong ? 'label' : 'bodyStrong'} color={valueColor} isNumeric>
+                {value}
+              </AppText>
+            )}
+            {trailing}
+          </Column>
+        )}
+      </Row>
       {hasChevron && !isValueLong && <Icon name="chevron-right" size={20} />}
     </>
   );
@@ -87,4 +99,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  body: { columnGap: spacing.sm, rowGap: spacing.xs },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

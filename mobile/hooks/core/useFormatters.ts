@@ -5,5 +5,6 @@ import { getFormatters, type Formatters } from '../../utils/formatters';
 export function useFormatters(): Formatters {
   const { company, today } = useProfile();
   const { language } = usePreferences();
-  return getFormatters({ language, currency: company.currency, timeZone: company.timeZone, today });
+  const { country, currency, timeZone } = company;
+  return getFormatters({ language, country, currency, timeZone, today });
 }

@@ -72,6 +72,8 @@ export interface PaymentForm {
   /** The cash to take, where rounding to the smallest coin makes it differ from the amount. */
   roundedCashCents: number | null;
   balanceAfterCents: number;
+  /** Cash has no reference, but one that was already typed stays in view. */
+  showsReference: boolean;
   isManual: boolean;
   previews: AllocationPreview[];
   setAmount(amountCents: number): void;
@@ -89,9 +91,9 @@ export function usePaymentForm(account: CustomerAccount): PaymentForm {
     reference: '',
     manualAllocations: [],
   });
-  const [amountText, method, manualAllocations] = useWatch({
+  const [amountText, method, reference, manualAllocations] = useWatch({
     control: form.control,
-    name: ['amountCents', 'method', 'manualAllocations'],
+    name: ['amountCents', 'method', 'reference', 'manualAllocations'],
   });
   const amountCents = parseCentsOrZero(amountText);
   const cashCents = roundCash(amountCents, company.cashRoundingCents);
@@ -138,6 +140,7 @@ export function usePaymentForm(account: CustomerAccount): PaymentForm {
     amountCents,
     roundedCashCents: method === 'cash' && cashCents !== amountCents ? cashCents : null,
     balanceAfterCents: Math.max(0, customer.balanceCents - amountCents),
+    showsReference: method !== 'cash' || reference !== '',
     isManual,
     previews,
     setAmount(cents) {

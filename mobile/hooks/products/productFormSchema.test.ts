@@ -4,6 +4,7 @@ import { getFormatters } from '../../utils/formatters';
 
 const formatters = getFormatters({
   language: 'es',
+  country: 'CR',
   currency: 'CRC',
   timeZone: 'America/Costa_Rica',
   today: '2027-01-12',

@@ -2,7 +2,7 @@ import { getIvaRateId, IVA_RATES, ivaRateIdSchema } from '@carreta/domain/countr
 import type { Company } from '@carreta/domain/models/company';
 import { idSchema, unitAmountSchema } from '@carreta/domain/models/primitives';
 import { productFieldsSchema, type Unit } from '@carreta/domain/models/product';
-import { addTax, convertQuantityToDecimal } from '@carreta/domain/rules/money';
+import { addTax, convertQuantityToDecimal, roundToCents } from '@carreta/domain/rules/money';
 import { isSameBarcode } from '@carreta/domain/rules/productCodes';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
@@ -87,7 +87,7 @@ export function buildProductFormValues(
   product: ProductWithCost | null,
   scannedBarcode: string | undefined,
   company: Company,
-  { formatInput }: Formatters,
+  { formatInput, formatCentsInput }: Formatters,
 ): ProductFormValues {
   const { ivaRateId, taxPercent } = buildTaxValues(product, company);
   return {
@@ -98,7 +98,7 @@ export function buildProductFormValues(
     unit: product?.unit ?? 'unit',
     price: product ? formatInput(product.price) : '',
     priceWithTax: product ? formatInput(addTax(product.price, taxPercent)) : '',
-    unitCost: product ? formatInput(product.unitCost) : '',
+    unitCost: product ? formatCentsInput(roundToCents(product.unitCost)) : '',
     taxPercent: formatInput(taxPercent),
     ivaRateId,
     cabys: product?.cabys ?? '',

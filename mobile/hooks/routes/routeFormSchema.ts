@@ -1,7 +1,8 @@
 import { idSchema } from '@carreta/domain/models/primitives';
 import { routeFieldsSchema } from '@carreta/domain/models/route';
 import { z } from 'zod';
-import type { RouteWithStops } from '../../services/entities/routeQueries';
+import type { RouteFormData } from './useRoutes';
+import type { NamedRow } from '../../services/entities/namedRows';
 import { allowEmpty } from '../../utils/formSchemas';
 
 export const routeFormSchema = routeFieldsSchema.extend({
@@ -12,13 +13,22 @@ export const routeFormSchema = routeFieldsSchema.extend({
 export type RouteFormValues = z.input<typeof routeFormSchema>;
 export type RouteFormOutput = z.output<typeof routeFormSchema>;
 
-export function buildRouteFormValues(route: RouteWithStops | null): RouteFormValues {
-  return {
-    name: route?.name ?? '',
-    weekdays: route?.weekdays ?? '',
-    sellerId: route?.sellerId ?? '',
-    truckId: route?.truckId ?? '',
-    archivedAt: route?.archivedAt ?? null,
-    customers: route?.customers ?? [],
-  };
+function getOnlyId([firstRow, ...otherRows]: readonly NamedRow[]): string {
+  return firstRow && otherRows.length === 0 ? firstRow.id : '';
+}
+
+/** A new route is assigned to the company's only user and only truck. */
+export function buildRouteFormValues({ route, sellers, trucks }: RouteFormData): RouteFormValues {
+  if (!route) {
+    return {
+      name: '',
+      weekdays: '',
+      sellerId: getOnlyId(sellers),
+      truckId: getOnlyId(trucks),
+      archivedAt: null,
+      customers: [],
+    };
+  }
+  const { name, weekdays, sellerId, truckId, archivedAt, customers } = route;
+  return { name, weekdays, sellerId: sellerId ?? '', truckId: truckId ?? '', archivedAt, customers };
 }

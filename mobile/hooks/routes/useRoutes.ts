@@ -9,6 +9,7 @@ import {
 import { createRoute, updateRoute } from '../../services/entities/routeService';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
+import { listActiveUsers, listNamedRows, type NamedRow } from '../../services/entities/namedRows';
 
 export function useRouteList(): UseQueryResult<RouteListItem[]> {
   return useLocalQuery(['routes'], listRoutes);
@@ -18,11 +19,19 @@ export function useRouteWithStops(routeId: string): UseQueryResult<RouteWithStop
   return useLocalQuery(['route', routeId], (session) => getRouteWithStops(session, routeId));
 }
 
-/** The route that a form edits, or null without an id. */
-export function useOptionalRoute(routeId: string | undefined): UseQueryResult<RouteWithStops | null> {
-  return useLocalQuery(['optionalRoute', routeId], async (session) =>
-    routeId === undefined ? null : getRouteWithStops(session, routeId),
-  );
+export interface RouteFormData {
+  /** Null for a new route. */
+  route: RouteWithStops | null;
+  sellers: NamedRow[];
+  trucks: NamedRow[];
+}
+
+export function useRouteFormData(routeId: string | undefined): UseQueryResult<RouteFormData> {
+  return useLocalQuery(['routeForm', routeId], async (session) => ({
+    route: routeId === undefined ? null : await getRouteWithStops(session, routeId),
+    sellers: await listActiveUsers(session),
+    trucks: await listNamedRows(session, 'trucks'),
+  }));
 }
 
 export function useCreateRoute(): SessionAction<typeof createRoute> {

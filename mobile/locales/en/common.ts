@@ -18,6 +18,7 @@ export const common = {
   noResults: 'No results',
   noResultsMessage: 'Check the spelling, or try fewer words or another filter.',
   openSettings: 'Open phone settings',
+  optional: 'Optional',
   retry: 'Try again',
   search: 'Search',
   showPassword: 'Show password',

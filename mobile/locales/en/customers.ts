@@ -27,6 +27,7 @@ export const customers = {
   daysOverdue_other: '{{count}} days overdue',
   dueToday: 'Due today',
   contact: 'Contact',
+  addContact: 'Add phone or address',
   archiveConsequence:
     'They leave your lists and routes. Their documents and balance stay, and you can restore them at any time.',
   form: {

@@ -71,6 +71,10 @@ export const dashboard = {
       title: 'Load a truck',
       hint: 'Add it and choose what it carries',
     },
+    route: {
+      title: 'Plan a route',
+      hint: 'Whom you visit, and on which days',
+    },
     invoice: {
       title: 'Make your first invoice',
       hint: 'It works without signal too',

@@ -133,6 +133,7 @@ export const orders = {
   },
   invoices: {
     filters: { today: 'Today', unpaid: 'Unpaid', overdue: 'Overdue', voided: 'Voided' },
+    invoicedToday_zero: 'No invoices yet today',
     invoicedToday_one: 'Sold today in {{count}} invoice',
     invoicedToday_other: 'Sold today in {{count}} invoices',
     payments: 'Payments',

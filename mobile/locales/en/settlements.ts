@@ -23,6 +23,7 @@ export const settlements = {
   },
   stock: {
     destination: 'Remaining stock',
+    count: 'Count what is left on the truck',
     keep: 'Keep on truck',
     unload: 'Unload',
     warehouse: 'Warehouse',

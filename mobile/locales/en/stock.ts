@@ -47,7 +47,6 @@ export const stock = {
   receipt: {
     title: 'Receive stock',
     supplierReference: 'Supplier reference',
-    optional: 'Optional',
     costHint: 'Per unit, not per case, and before tax.',
     inStock: '{{quantity}} in stock',
     unitCost: '{{amount}} each',

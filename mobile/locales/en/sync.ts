@@ -8,7 +8,7 @@ export const sync = {
   pending_other: '{{count}} pending',
   failed_one: '{{count}} failed',
   failed_other: '{{count}} failed',
-  lastSync: 'last sync {{time}}',
+  lastSync: 'Last sync {{time}}',
   syncNow: 'Sync now',
   retryNow: 'Retry now',
   explanations: {

@@ -1,6 +1,6 @@
 export const common = {
   appName: 'Carreta',
-  all: 'Todos',
+  all: 'Todo',
   back: 'Volver',
   cancel: 'Cancelar',
   choose: 'Elegir',
@@ -18,6 +18,7 @@ export const common = {
   noResults: 'Sin resultados',
   noResultsMessage: 'Revise lo que escribió, o pruebe con menos palabras u otro filtro.',
   openSettings: 'Abrir ajustes del teléfono',
+  optional: 'Opcional',
   retry: 'Intentar de nuevo',
   search: 'Buscar',
   showPassword: 'Mostrar contraseña',

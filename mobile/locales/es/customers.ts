@@ -1,7 +1,7 @@
 export const customers = {
   title: 'Clientes',
   customer: 'Cliente',
-  searchPlaceholder: 'Nombre, teléfono o cédula',
+  searchPlaceholder: 'Nombre, teléfono o ID',
   add: 'Agregar cliente',
   emptyTitle: 'Agregue su primer cliente',
   emptyMessage: 'Los clientes son las paradas de sus rutas, con su crédito y su historial.',
@@ -27,6 +27,7 @@ export const customers = {
   daysOverdue_other: '{{count}} días de atraso',
   dueToday: 'Vence hoy',
   contact: 'Contacto',
+  addContact: 'Agregar teléfono o dirección',
   archiveConsequence:
     'Sale de sus listas y rutas. Sus documentos y su saldo se conservan, y puede restaurarlo cuando quiera.',
   form: {

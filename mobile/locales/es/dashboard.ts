@@ -10,7 +10,7 @@ export const dashboard = {
   trucksOnRoute: 'En ruta',
   stopsDone_one: '{{completed}} de {{count}} parada',
   stopsDone_other: '{{completed}} de {{count}} paradas',
-  noStops: 'Aún sin paradas hoy',
+  noStops: 'Sin paradas hoy',
   lowStock: 'Por agotarse',
   nothingOutOfStock: 'Ninguno agotado',
   allReports: 'Todos los reportes',
@@ -70,6 +70,10 @@ export const dashboard = {
     load: {
       title: 'Cargue un camión',
       hint: 'Agréguelo y elija lo que lleva',
+    },
+    route: {
+      title: 'Planee una ruta',
+      hint: 'A quién visita y qué días',
     },
     invoice: {
       title: 'Haga su primera factura',

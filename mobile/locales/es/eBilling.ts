@@ -107,7 +107,7 @@ export const eBilling = {
     action: 'Anular con nota de crédito',
     title: '¿Anular {{number}}?',
     consequence:
-      'Tiene comprobante electrónico, así que una nota de crédito la anula. Los productos vuelven al camión y lo pagado se puede reintegrar desde la nota.',
+      'Tiene comprobante electrónico, así que una nota de crédito la anula. Los productos vuelven al camión y lo pagado se puede reembolsar desde la nota.',
   },
   validation: {
     title: 'Hacienda rechazaría este comprobante',

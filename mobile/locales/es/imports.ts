@@ -10,7 +10,7 @@ export const imports = {
   kinds: {
     customers: {
       name: 'Clientes',
-      description: 'Cédulas, crédito y rutas',
+      description: 'Contacto, crédito y rutas',
       template: 'Con una fila de ejemplo',
       fileName: 'clientes',
       save_one: 'Importar {{total}} cliente',
@@ -213,7 +213,7 @@ export const imports = {
     duplicate_code: '{{conflict}} ya usa {{value}}.',
     duplicate_name: 'ya lo tiene el producto {{conflict}}. Use ese código para actualizarlo, u otro nombre.',
     not_found: '«{{value}}» no está en Carreta. Revise cómo se escribe, o agréguelo primero.',
-    ambiguous_match: 'hay varios con «{{value}}». Agregue el nombre exacto y la cédula o el código.',
+    ambiguous_match: 'hay varios con «{{value}}». Agregue el nombre exacto y la identificación o el código.',
     conflicting_match: '{{value}} pertenece a {{conflict}}.',
     archived: '«{{value}}» está archivado. Restáurelo primero.',
     route_full: '{{value}} no admite más paradas.',

@@ -24,7 +24,7 @@ export const navigation = {
     SettlementList: 'Liquidaciones',
     ReviewList: 'Por revisar',
     TeamList: 'Equipo',
-    Import: 'Importar una hoja de cálculo',
+    Import: 'Importar de Excel',
     SyncStatus: 'Sincronización',
     Settings: 'Ajustes',
   },

@@ -133,6 +133,7 @@ export const orders = {
   },
   invoices: {
     filters: { today: 'Hoy', unpaid: 'Por cobrar', overdue: 'Vencidas', voided: 'Anuladas' },
+    invoicedToday_zero: 'Aún no hay facturas hoy',
     invoicedToday_one: 'Vendido hoy en {{count}} factura',
     invoicedToday_other: 'Vendido hoy en {{count}} facturas',
     payments: 'Pagos',

@@ -23,7 +23,7 @@ export const printing = {
     transports: { classic: 'Dispositivo Bluetooth vinculado', lowEnergy: 'Dispositivo Bluetooth cercano' },
     search: 'Buscar impresoras',
     searchHint:
-      'Carreta usa el Bluetooth solo para su impresora de tiquetes. En Android, vincúlela primero en los ajustes del teléfono.',
+      'Carreta usa el Bluetooth solo para su impresora térmica. En Android, vincúlela primero en los ajustes del teléfono.',
     noneFound: 'No se encontró ninguna impresora',
     paperWidth: 'Ancho del papel',
     testPrint: 'Imprimir una prueba',

@@ -5,7 +5,7 @@ export const privacy = {
   topics: {
     account: {
       title: 'Su cuenta',
-      text: 'Su nombre, correo y modelo de teléfono se guardan hasta que elimine su cuenta. De su contraseña solo se guarda una huella.',
+      text: 'Su nombre, correo y modelo de teléfono se guardan hasta que elimine su cuenta. Su contraseña se guarda de forma que nadie puede leerla.',
     },
     location: {
       title: 'Su ubicación',

@@ -7,7 +7,7 @@ export const promotions = {
     'Dé una bonificación o un descuento por comprar más. Se aplica sola en cada pedido, aun sin señal.',
   archiveConsequence:
     'Los pedidos nuevos ya no la reciben. Las facturas y las preventas abiertas la conservan.',
-  statuses: { running: 'Vigente', scheduled: 'Programada', ended: 'Finalizada', archived: 'Archivada' },
+  statuses: { running: 'Vigente', scheduled: 'Programada', ended: 'Finalizada', archived: 'En archivo' },
   kinds: { bonus: 'Bonificación', volume: 'Descuento' },
   targetTypes: { product: 'Producto', category: 'Categoría' },
   openPeriod: 'A partir del {{date}}',

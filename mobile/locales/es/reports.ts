@@ -1,7 +1,7 @@
 export const reports = {
   ownFigures: 'Solo sus propias cifras',
   sections: {
-    sales: 'Venta',
+    sales: 'Ventas',
     money: 'Dinero',
     stock: 'Inventario',
   },

@@ -12,7 +12,7 @@ export const returns = {
   returnedQuantity: 'Devolvió {{quantity}}',
   conditions: { resaleable: 'Buen estado', damaged: 'Dañado' },
   conditionEffects: { resaleable: 'Vuelve al camión', damaged: 'Queda como merma' },
-  credit: 'Crédito',
+  credit: 'Total devuelto',
   confirmTitle: 'Confirme la devolución',
   confirmMessage: 'Se acredita con los precios, descuentos e impuestos de la factura.',
   optionalReason: 'Motivo (opcional)',
@@ -24,11 +24,11 @@ export const returns = {
   emptyTitle: 'Agregue su primera devolución',
   emptyMessage:
     'Cada devolución crea una nota de crédito, para aplicarla a una factura o reembolsarla en efectivo.',
-  remaining: 'Crédito disponible',
+  remaining: 'Saldo de la nota',
   uses: 'Usada en',
   source: { return: 'Devolución de', cancellation: 'Anula' },
   apply: {
-    action: 'Aplicar crédito',
+    action: 'Aplicar nota',
     balance: 'Saldo del cliente',
     oldestFirst: 'Primero la factura más antigua',
     done: 'Se aplicaron {{amount}}',

@@ -33,13 +33,13 @@ export const reviews = {
   override: {
     title: 'Solicitud de crédito',
     reason: 'Para una venta sobre el límite de crédito: «{{reason}}»',
-    grant: 'Aprobar',
+    grant: 'Autorizar',
     deny: 'Rechazar',
-    saved: { granted: 'Crédito aprobado para una venta', denied: 'Solicitud rechazada' },
+    saved: { granted: 'Crédito autorizado para una venta', denied: 'Solicitud rechazada' },
     decisions: {
-      granted: 'Aprobada por {{name}}',
+      granted: 'Autorizada por {{name}}',
       denied: 'Rechazada por {{name}}',
-      used: 'Usada · aprobada por {{name}}',
+      used: 'Usada · autorizada por {{name}}',
     },
   },
   kinds: {
@@ -84,7 +84,7 @@ export const reviews = {
     excess_return: {
       title: 'Se acreditó más de lo vendido',
       message:
-        'Esta mercadería ya se había devuelto, reintegrado o anulado en otro teléfono. Abra la nota de crédito y anúlela si está repetida.',
+        'Esta mercadería ya se había devuelto, reembolsado o anulado en otro teléfono. Abra la nota de crédito y anúlela si está repetida.',
     },
     closed_preorder: {
       title: 'La preventa ya estaba cerrada',

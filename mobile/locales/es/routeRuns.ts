@@ -15,7 +15,7 @@ export const routeRuns = {
   visitedAt: 'Visita {{time}}',
   unplannedAt: 'Fuera de ruta · {{time}}',
   lastSaleToday: 'Última venta hoy',
-  lastSale_one: 'Última venta hace {{count}} día',
+  lastSale_one: 'Última venta ayer',
   lastSale_other: 'Última venta hace {{count}} días',
   preordersToDeliver_one: 'Preventa por entregar',
   preordersToDeliver_other: '{{count}} preventas por entregar',
@@ -29,6 +29,9 @@ export const routeRuns = {
   noRouteTitle: 'Hoy no tiene ruta',
   noRouteTodayMessage: 'Haga la ruta de otro día, o venda desde el camión sin ruta.',
   noRoutesMessage: 'Todavía no tiene rutas asignadas. Igual puede vender desde el camión.',
+  unassignedTitle: 'En espera de su ruta',
+  unassignedMessage:
+    'Pida a un administrador que le asigne una ruta y un camión. Aparecerán aquí al sincronizar.',
   noStopsTitle: 'Aún no hay paradas',
   noStopsMessage: 'Agregue una parada por cada cliente que visite, o haga una venta de paso.',
   noPlannedStopsMessage: 'Inicie la ruta y agregue los clientes conforme los visite.',
@@ -42,7 +45,7 @@ export const routeRuns = {
     addStop: 'Otra parada',
     walkInSale: 'Venta de paso',
     expense: 'Anotar gasto',
-    closeDay: 'Cerrar día',
+    closeDay: 'Cerrar el día',
   },
   statuses: { pending: 'Pendiente', visited: 'Visitada', no_sale: 'Sin venta', skipped: 'Omitida' },
   reasons: {

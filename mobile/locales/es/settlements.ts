@@ -23,6 +23,7 @@ export const settlements = {
   },
   stock: {
     destination: 'Inventario restante',
+    count: 'Cuente lo que queda en el camión',
     keep: 'Dejar en camión',
     unload: 'Descargar',
     warehouse: 'Bodega',
@@ -38,7 +39,7 @@ export const settlements = {
     opening: 'Fondo inicial',
     sales: 'Ventas en efectivo',
     collections: 'Abonos en efectivo',
-    refunds: 'Reintegros',
+    refunds: 'Reembolsos',
     expenses: 'Gastos en efectivo',
     expected: 'Efectivo esperado',
     counted: 'Efectivo contado',
@@ -63,7 +64,7 @@ export const settlements = {
   },
   approval: {
     action: 'Aprobar liquidación',
-    title: '¿Aprobar {{number}}?',
+    title: '¿Aprobar la liquidación {{number}}?',
     withoutDifferences: 'Usted acepta el efectivo contado. El inventario no cambia. No se puede deshacer.',
     withDifferences_one:
       'Usted acepta el efectivo contado y se ajusta {{count}} producto en el inventario del camión. No se puede deshacer.',

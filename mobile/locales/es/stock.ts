@@ -54,7 +54,6 @@ export const stock = {
   receipt: {
     title: 'Recibir mercadería',
     supplierReference: 'Factura del proveedor',
-    optional: 'Opcional',
     costHint: 'Por unidad, no por caja, y sin impuesto.',
     inStock: '{{quantity}} en bodega',
     unitCost: '{{amount}} c/u',

@@ -8,7 +8,7 @@ export const sync = {
   pending_other: '{{count}} pendientes',
   failed_one: '{{count}} con error',
   failed_other: '{{count}} con error',
-  lastSync: 'última vez: {{time}}',
+  lastSync: 'Última vez: {{time}}',
   syncNow: 'Sincronizar ahora',
   retryNow: 'Reintentar ahora',
   explanations: {

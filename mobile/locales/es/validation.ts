@@ -14,7 +14,7 @@ export const validation = {
     duplicate_name: 'Este nombre ya está en uso.',
     invalid_activity_code: 'Escriba 4 dígitos, un punto y 1 dígito, como 4630.4.',
     invalid_cabys: 'El código CABYS tiene 13 dígitos.',
-    invalid_number: 'Escriba un número como 1250,50.',
+    invalid_number: 'Escriba solo el número, como 1250.',
     invalid_percent: 'Escriba un porcentaje de 0 a 100.',
     invalid_postal_code: 'Escriba los 5 dígitos de un código postal de Costa Rica.',
     invalid_tax_id: 'El número no corresponde al tipo de identificación. Revise los dígitos.',

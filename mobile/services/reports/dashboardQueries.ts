@@ -2,7 +2,7 @@ import type { BusinessDate } from '@carreta/domain/models/primitives';
 import { addDays } from '@carreta/domain/rules/dates';
 import type { Session } from '../session/session';
 
-export type SetupStep = 'product' | 'customer' | 'receipt' | 'load' | 'invoice';
+export type SetupStep = 'product' | 'customer' | 'receipt' | 'load' | 'route' | 'invoice';
 export type SetupProgress = Record<SetupStep, boolean>;
 
 export interface DuePreorders {
@@ -20,6 +20,7 @@ export async function getSetupProgress({ reader }: Session): Promise<SetupProgre
       exists(reader.selectFrom('customers').select('id')).as('customer'),
       exists(levels.where('locationId', 'in', reader.selectFrom('warehouses').select('id'))).as('receipt'),
       exists(levels.where('locationId', 'in', reader.selectFrom('trucks').select('id'))).as('load'),
+      exists(reader.selectFrom('routes').select('id')).as('route'),
       exists(reader.selectFrom('orders').select('id').where('kind', '=', 'invoice')).as('invoice'),
     ])
     .executeTakeFirstOrThrow();
@@ -28,6 +29,7 @@ export async function getSetupProgress({ reader }: Session): Promise<SetupProgre
     customer: Boolean(steps.customer),
     receipt: Boolean(steps.receipt),
     load: Boolean(steps.load),
+    route: Boolean(steps.route),
     invoice: Boolean(steps.invoice),
   };
 }

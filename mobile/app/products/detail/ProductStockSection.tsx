@@ -45,7 +45,7 @@ function CompanyStockCard({ product }: { product: StockedProduct }): ReactElemen
           </FittedText>
           {details.length > 0 && (
             <AppText variant="caption" color="onSurfaceVariant">
-              {details.join(' · ')}
+              {details.join('\n')}
             </AppText>
           )}
         </Column>

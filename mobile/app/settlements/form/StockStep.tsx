@@ -4,6 +4,7 @@ import { StepScreen, type StepProps } from './StepScreen';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl';
 import { Select } from '../../../components/forms/Select';
 import { StockCountList } from '../../routeRuns/StockCountList';
+import { SectionHeader } from '../../../components/layout/Section';
 
 function UnloadFields({ form: { preview, draft, updateDraft } }: StepProps): ReactNode {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ function UnloadFields({ form: { preview, draft, updateDraft } }: StepProps): Rea
   }
   return (
     <>
+      <SectionHeader title={t('settlements.stock.destination')} />
       <SegmentedControl
         label={t('settlements.stock.destination')}
         options={[
@@ -47,7 +49,12 @@ export function StockStep({ form }: StepProps): ReactElement {
       <StockCountList
         products={preview.products}
         countedQuantities={draft.countedQuantities}
-        header={<UnloadFields form={form} />}
+        header={
+          <>
+            <UnloadFields form={form} />
+            <SectionHeader title={t('settlements.stock.count')} />
+          </>
+        }
         onChange={(countedQuantities) => updateDraft({ countedQuantities })}
       />
     </StepScreen>

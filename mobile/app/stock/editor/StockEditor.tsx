@@ -28,6 +28,8 @@ interface StockEditorProps extends PropsWithChildren, Pick<HeaderProps, 'title' 
   actions?: ReactNode;
   /** Scrolls with the list, above the search field. */
   header: ReactNode;
+  /** Whether the header holds typed text that closing the screen would discard. */
+  hasHeaderInput?: boolean;
   /** Fixed above the total. */
   footerFields?: ReactNode;
   totalText: string;
@@ -50,6 +52,7 @@ export function StockEditor(props: StockEditorProps): ReactElement {
     lines,
     actions,
     header,
+    hasHeaderInput = false,
     footerFields,
     totalText,
     submitLabel,
@@ -136,7 +139,7 @@ export function StockEditor(props: StockEditorProps): ReactElement {
         }
       />
       {children}
-      <DiscardGuard hasUnsavedInput={hasLines} isSavingRef={isSavingRef} />
+      <DiscardGuard hasUnsavedInput={hasLines || hasHeaderInput} isSavingRef={isSavingRef} />
     </Screen>
   );
 }

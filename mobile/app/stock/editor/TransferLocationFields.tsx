@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Select } from '../../../components/forms/Select';
-import { Row } from '../../../components/layout/Row';
+import { Column, Row } from '../../../components/layout/Row';
 import { Icon } from '../../../components/text/Icon';
 import type { TransferLocations, TransferSelection } from '../../../hooks/stock/transferLocations';
 import type { StockLocation } from '../../../services/entities/stockQueries';
+import { useIsNarrowLayout } from '../../../hooks/core/useIsNarrowLayout';
 
 interface TransferLocationFieldsProps extends TransferLocations {
   locations: readonly StockLocation[];
@@ -20,27 +21,42 @@ export function TransferLocationFields({
 }: TransferLocationFieldsProps): ReactElement {
   const { t } = useTranslation();
   const options = locations.map((location) => ({ value: location.id, label: location.name }));
+  const isStacked = useIsNarrowLayout();
+  const sourceField = (
+    <Select
+      label={t('stock.transfer.from')}
+      options={options}
+      value={source.id}
+      isFlexible={!isStacked}
+      onChange={(id) =>
+        onChange({ fromLocationId: id, toLocationId: id === destination.id ? source.id : destination.id })
+      }
+    />
+  );
+  const destinationField = (
+    <Select
+      label={t('stock.transfer.to')}
+      options={options}
+      value={destination.id}
+      isFlexible={!isStacked}
+      onChange={(id) =>
+        onChange({ fromLocationId: id === source.id ? destination.id : source.id, toLocationId: id })
+      }
+    />
+  );
+  if (isStacked) {
+    return (
+      <Column>
+        {sourceField}
+        {destinationField}
+      </Column>
+    );
+  }
   return (
-    <Row isWrapping>
-      <Select
-        label={t('stock.transfer.from')}
-        options={options}
-        value={source.id}
-        isFlexible
-        onChange={(id) =>
-          onChange({ fromLocationId: id, toLocationId: id === destination.id ? source.id : destination.id })
-        }
-      />
+    <Row>
+      {sourceField}
       <Icon name="arrow-right" size={20} />
-      <Select
-        label={t('stock.transfer.to')}
-        options={options}
-        value={destination.id}
-        isFlexible
-        onChange={(id) =>
-          onChange({ fromLocationId: id === source.id ? destination.id : source.id, toLocationId: id })
-        }
-      />
+      {destinationField}
     </Row>
   );
 }
