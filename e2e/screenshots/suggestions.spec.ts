@@ -9,6 +9,7 @@ test('the suggested load and stop order', async ({ phone, server }) => {
   await phone.signIn((await createSuggestionScenario(server)).admin.email);
   await phone.openTab('Inventory');
   await phone.pressButton(t('stock.actions.load'));
+  await phone.getRow(t('suggestions.load.apply', { date: '' })).waitFor();
   await captureScreen(phone, 'load-suggestion');
   await phone.pressRow(t('suggestions.load.apply', { date: '' }));
   await phone.pressButton(t('suggestions.load.pickList'));

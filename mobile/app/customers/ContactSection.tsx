@@ -22,7 +22,7 @@ export function ContactSection({ customer }: { customer: Customer }): ReactEleme
       <RowGroup>
         {isEmpty && (
           <ListRow
-            icon="card-plus-outline"
+            icon="phone-plus-outline"
             title={t('customers.addContact')}
             onPress={() => navigation.navigate('CustomerForm', { customerId: customer.id })}
           />

@@ -18,6 +18,9 @@ import type { OrderEditorData } from '../../services/entities/orderEditorQueries
 import { spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens';
 import { useIsNarrowLayout } from '../../hooks/core/useIsNarrowLayout';
 
+/** On a narrower screen, the photo would leave too little room for the name beside the stepper. */
+const MIN_PHOTO_SCREEN_WIDTH = 375;
+
 interface ProductRowProps {
   store: DraftStore;
   data: OrderEditorData;
@@ -30,7 +33,7 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
   const { t } = useTranslation();
   const { formatQuantity, formatPercent } = useFormatters();
   const { formatCases } = useQuantityFormatters();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout(MIN_PHOTO_SCREEN_WIDTH);
   const line = useDraftLine(store, product.id);
   const caption = useProductCaption(data, product);
   const availableQuantity = getAvailableQuantity(data.pricing, product.id);

@@ -11,6 +11,9 @@ import { useIsNarrowLayout } from '../../hooks/core/useIsNarrowLayout';
 
 const NO_BREAK_SPACE = '\u00a0';
 
+/** On a narrower screen, the photo would leave too little room for the name. */
+const MIN_PHOTO_SCREEN_WIDTH = 350;
+
 interface ProductRowProps {
   product: StockedProduct;
   showsLowStockBadge?: boolean;
@@ -21,7 +24,7 @@ export function ProductRow({ product, showsLowStockBadge, onPress }: ProductRowP
   const { t } = useTranslation();
   const { formatUnitPrice, formatQuantity } = useFormatters();
   const { formatCases, formatUnits } = useQuantityFormatters();
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout(MIN_PHOTO_SCREEN_WIDTH);
   const { name, photoId, price, quantity, unit, caseSize, sku } = product;
   const casesText = formatCases(quantity, caseSize)?.replaceAll(' ', NO_BREAK_SPACE);
   return (

@@ -1,9 +1,11 @@
 import type { BusinessDate } from '@carreta/domain/models/primitives';
+import type { Coordinates } from '@carreta/domain/models/tracking';
 import { calculateDistanceMeters, hasCoordinates } from '@carreta/domain/rules/coordinates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/buttons/Button';
+import { StyleSheet } from 'react-native';
+import { Button, type ButtonAction } from '../../components/buttons/Button';
+import { IconButton } from '../../components/buttons/IconButton';
 import { LinkButton } from '../../components/buttons/LinkButton';
 import { Badge } from '../../components/cards/Badge';
 import { Card } from '../../components/cards/Card';
@@ -12,10 +14,14 @@ import { AppText } from '../../components/text/AppText';
 import { IconText } from '../../components/text/IconText';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
+import { useIsNarrowLayout } from '../../hooks/core/useIsNarrowLayout';
 import { useOpenDirections } from '../../hooks/maps/useMaps';
 import { useLastPoint } from '../../hooks/tracking/useTracking';
 import type { RouteDay, StopSummary } from '../../services/entities/routeDayQueries';
 import { spacing } from '../../styles/tokens';
+
+/** On a narrower screen, two labelled buttons do not fit in one row. */
+const MIN_LABEL_SCREEN_WIDTH = 360;
 
 /** Only today's open run has a next stop. */
 export function findNextStop({ run, stops }: RouteDay, today: BusinessDate): StopSummary | undefined {
@@ -23,11 +29,22 @@ export function findNextStop({ run, stops }: RouteDay, today: BusinessDate): Sto
   return isInProgress ? stops.find((stop) => stop.status === 'pending') : undefined;
 }
 
+function DirectionsButton({ pin }: { pin: Coordinates }): ReactElement {
+  const { t } = useTranslation();
+  const openDirections = useOpenDirections();
+  const isNarrow = useIsNarrowLayout(MIN_LABEL_SCREEN_WIDTH);
+  const action: Required<ButtonAction> = {
+    icon: 'navigation-variant-outline',
+    label: t('tracking.directions'),
+    onPress: () => openDirections(pin),
+  };
+  return isNarrow ? <IconButton isTonal {...action} /> : <Button variant="tonal" {...action} />;
+}
+
 export function NextStopCard({ stop, onSkip }: { stop: StopSummary; onSkip?(): void }): ReactElement {
   const { t } = useTranslation();
   const { formatShortMoney, formatDistance } = useFormatters();
   const navigation = useAppNavigation();
-  const openDirections = useOpenDirections();
   const lastPoint = useLastPoint();
   const pin = hasCoordinates(stop) ? stop : null;
   return (
@@ -63,23 +80,13 @@ export function NextStopCard({ stop, onSkip }: { stop: StopSummary; onSkip?(): v
           text={t('routeRuns.preordersToDeliver', { count: stop.duePreorderCount })}
         />
       )}
-      <Row isWrapping style={styles.buttons}>
-        {pin && (
-          <View style={styles.secondaryButton}>
-            <Button
-              variant="tonal"
-              icon="navigation-variant-outline"
-              label={t('tracking.directions')}
-              onPress={() => openDirections(pin)}
-            />
-          </View>
-        )}
-        <View style={styles.primaryButton}>
-          <Button
-            label={t('routeRuns.startVisit')}
-            onPress={() => navigation.navigate('Visit', { customerId: stop.id })}
-          />
-        </View>
+      <Row style={styles.buttons}>
+        {pin && <DirectionsButton pin={pin} />}
+        <Button
+          label={t('routeRuns.startVisit')}
+          isFlexible
+          onPress={() => navigation.navigate('Visit', { customerId: stop.id })}
+        />
       </Row>
     </Card>
   );
@@ -87,6 +94,4 @@ export function NextStopCard({ stop, onSkip }: { stop: StopSummary; onSkip?(): v
 
 const styles = StyleSheet.create({
   buttons: { marginTop: spacing.xs },
-  secondaryButton: { flexGrow: 1 },
-  primaryButton: { flexGrow: 4 },
 });

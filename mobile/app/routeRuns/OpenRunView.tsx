@@ -78,8 +78,8 @@ export function OpenRunView({ day, run }: { day: RouteDay; run: RouteRun }): Rea
         />
       )}
       {nextStop && <NextStopCard stop={nextStop} onSkip={() => setStopToSkip(nextStop)} />}
-      <TrackingBanner hiddenStatus="background" onPress={() => navigation.navigate('TrackingDisclosure')} />
       {!isFromEarlierDay && <RunActions run={run} onCloseDay={isComplete ? undefined : openClosing} />}
+      <TrackingBanner hiddenStatus="background" onPress={() => navigation.navigate('TrackingDisclosure')} />
       {stops.length > 0 && <StopListHeader title={t('routeRuns.allStops')} />}
     </>
   );

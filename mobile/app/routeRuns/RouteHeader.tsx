@@ -17,13 +17,16 @@ import type { RouteDay, StopSummary } from '../../services/entities/routeDayQuer
 import { spacing } from '../../styles/tokens';
 import { TrackingBadge } from '../tracking/TrackingNotices';
 
+const MIN_FIGURE_LENGTH = 8;
+
+/** Figures share their row in proportion to their lengths, so that they shrink to the same size. */
 function HeaderFigure({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <Column gap="none" isFlexible accessible>
+    <Column gap="none" accessible style={{ flex: Math.max(value.length, MIN_FIGURE_LENGTH) }}>
       <FittedText variant="figure" color="onHero">
         {value}
       </FittedText>
-      <AppText variant="caption" color="onHero" numberOfLines={1}>
+      <AppText variant="caption" color="onHero" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}
       </AppText>
     </Column>
@@ -90,7 +93,13 @@ export function RouteHeader({ day }: { day?: RouteDay }): ReactElement {
           <AppText variant="caption" color="onHero" numberOfLines={1}>
             {formatLongDate(day?.run?.businessDate ?? today)}
           </AppText>
-          <AppText variant="headline" color="onHero" role="heading" numberOfLines={2}>
+          <AppText
+            variant="headline"
+            color="onHero"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.1}
+          >
             {day?.route?.name ?? fallbackTitle}
           </AppText>
         </Column>

@@ -11,7 +11,11 @@ export interface FlexProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', align, justify, isFlexible, style, ...props }: FlexProps): ReactElement {
-  const layout = { gap: gap === 'none' ? 0 : spacing[gap], alignItems: align, justifyContent: justify };
+  const layout = {
+    gap: gap === 'none' ? undefined : spacing[gap],
+    alignItems: align,
+    justifyContent: justify,
+  };
   return <View style={[layout, isFlexible && styles.flexible, style]} {...props} />;
 }
 

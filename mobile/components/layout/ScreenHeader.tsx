@@ -57,6 +57,6 @@ export function TabHeader({ title, subtitle, actions }: HeaderProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, paddingHorizontal: spacing.xs },
+  header: { minHeight: 64, padding: spacing.xs },
   tabHeader: { paddingHorizontal: SCREEN_MARGIN },
 });

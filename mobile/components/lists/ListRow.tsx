@@ -57,7 +57,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       {icon ? <Icon name={icon} size={22} color="primary" /> : leading}
       <Row gap="none" justify="flex-end" isFlexible isWrapping style={styles.body}>
         <Column gap="none" style={[styles.texts, { flexBasis: estimateMinTitleWidth(title, fontScale) }]}>
-          <AppText variant={icon ? 'bodyMedium' : 'bodyStrong'} numberOfLines={2}>
+          <AppText variant={icon ? 'bodyMedium' : 'bodyStrong'} numberOfLines={title.includes(' ') ? 2 : 1}>
             {title}
           </AppText>
           {subtitle ? (

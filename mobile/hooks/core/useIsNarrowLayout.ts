@@ -1,9 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_REGULAR_WIDTH = 375;
-
-/** True on a small screen or with a large font, where decoration gives its room to text. */
-export function useIsNarrowLayout(): boolean {
+/** Whether the window is narrower than minWidth, which grows with the font scale. */
+export function useIsNarrowLayout(minWidth: number): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return width < minWidth * fontScale;
 }

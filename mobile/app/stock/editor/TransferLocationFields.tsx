@@ -7,6 +7,9 @@ import type { TransferLocations, TransferSelection } from '../../../hooks/stock/
 import type { StockLocation } from '../../../services/entities/stockQueries';
 import { useIsNarrowLayout } from '../../../hooks/core/useIsNarrowLayout';
 
+/** On a narrower screen, the two fields and their arrow do not fit in one row. */
+const MIN_ROW_SCREEN_WIDTH = 375;
+
 interface TransferLocationFieldsProps extends TransferLocations {
   locations: readonly StockLocation[];
   onChange(selection: TransferSelection): void;
@@ -21,7 +24,7 @@ export function TransferLocationFields({
 }: TransferLocationFieldsProps): ReactElement {
   const { t } = useTranslation();
   const options = locations.map((location) => ({ value: location.id, label: location.name }));
-  const isStacked = useIsNarrowLayout();
+  const isStacked = useIsNarrowLayout(MIN_ROW_SCREEN_WIDTH);
   const sourceField = (
     <Select
       label={t('stock.transfer.from')}
