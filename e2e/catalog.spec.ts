@@ -113,3 +113,17 @@ test('sets a price list override from a price with tax', async ({ phone }) => {
 
   await expect(phone.getRow(PRODUCT_NAME)).toContainText('₡400.00');
 });
+
+test('logs no cost change for a product saved with its rounded average cost', async ({ phone, server }) => {
+  await phone.signIn((await createRouteScenario(server, { unitCost: '4.12345' })).admin.email);
+  await phone.openTab('Inventory');
+  await phone.pressRow(PRODUCT_NAME);
+  await phone.pressButton('Edit');
+  await expect(phone.getField('Unit cost')).toHaveValue('4.12');
+
+  await phone.fillField('Name', 'Agua Volcán 1 L');
+  await phone.pressButton('Save product');
+
+  await expect(phone.page.getByRole('heading', { name: 'Agua Volcán 1 L' })).toBeVisible();
+  await expect(phone.getText('Edited by hand')).toBeHidden();
+});

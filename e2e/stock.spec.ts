@@ -149,3 +149,14 @@ test('opens the invoice of a sale move', async ({ phone, server }) => {
 
   await expect(phone.getText('₡30.00')).toBeVisible();
 });
+
+test('asks before discarding a supplier reference without lines', async ({ phone, server }) => {
+  await phone.signIn((await createRouteScenario(server)).admin.email);
+  await phone.openTab('Inventory');
+  await phone.pressButton('Receive');
+  await phone.fillField('Supplier reference', 'FE-88340');
+
+  await phone.goBack();
+
+  await expect(phone.getText('Discard your changes?')).toBeVisible();
+});
