@@ -36,15 +36,32 @@ async function runMaintenanceQuery(query: string, parameters: string[] = []): Pr
   }
 }
 
+function formatDatabaseIdentifier(url: URL): string {
+  return escapeIdentifier(url.pathname.slice(1));
+}
+
+export async function hasDatabase(url: URL): Promise<boolean> {
+  return (
+    (await runMaintenanceQuery('select from pg_database where datname = $1', [url.pathname.slice(1)])) > 0
+  );
+}
+
 export async function createDatabaseIfMissing(url: URL): Promise<void> {
-  const name = url.pathname.slice(1);
-  if ((await runMaintenanceQuery('select from pg_database where datname = $1', [name])) === 0) {
-    await runMaintenanceQuery(`create database ${escapeIdentifier(name)} template template0 encoding 'UTF8'`);
+  if (!(await hasDatabase(url))) {
+    await runMaintenanceQuery(
+      `create database ${formatDatabaseIdentifier(url)} template template0 encoding 'UTF8'`,
+    );
   }
 }
 
 export async function dropDatabase(url: URL): Promise<void> {
-  await runMaintenanceQuery(`drop database ${escapeIdentifier(url.pathname.slice(1))}`);
+  await runMaintenanceQuery(`drop database if exists ${formatDatabaseIdentifier(url)}`);
+}
+
+export async function renameDatabase(oldUrl: URL, newUrl: URL): Promise<void> {
+  await runMaintenanceQuery(
+    `alter database ${formatDatabaseIdentifier(oldUrl)} rename to ${formatDatabaseIdentifier(newUrl)}`,
+  );
 }
 
 export interface TemporaryDatabase {
