@@ -11,12 +11,14 @@ import { createCompanyReader } from '../database/companyScope';
 import type { Connection } from '../database/serverDatabase';
 
 export const ROWS_PER_PAGE = 10_000;
+/** Bounds the time that one request spends skipping old rows and those of other sellers. */
+export const VERSIONS_PER_PAGE = 1_000_000;
 const SERVER_ONLY_COLUMNS = ['companyId', 'version'];
 
 interface ChangePage {
   changes: TableChanges[];
-  /** The highest version on a full page, or null on the last page. */
-  lastVersion: number | null;
+  /** The page covers the versions up to this one, which may lie beyond the company's. */
+  lastVersion: number;
 }
 
 interface PageTable {
@@ -82,8 +84,10 @@ export async function readChangePage(
 ): Promise<ChangePage> {
   const reader = createCompanyReader(connection, caller.companyId);
   const historyFilters = cursor.window ? buildHistoryFilters(reader, cursor.window) : {};
+  const maxVersion = cursor.version + VERSIONS_PER_PAGE;
   const buildCompanyRows: RowSourceBuilder = (table) =>
-    sql`${sql.table(table)} where company_id = ${caller.companyId} and version > ${cursor.version}`;
+    sql`${sql.table(table)} where company_id = ${caller.companyId}
+      and version > ${cursor.version} and version <= ${maxVersion}`;
   const buildCallerRows: RowSourceBuilder = (table) =>
     sql`${buildCompanyRows(table)} and ${scopeFilters[table] ?? sql`true`} and ${historyFilters[table] ?? sql`true`}`;
 
@@ -102,6 +106,6 @@ export async function readChangePage(
   }
   return {
     changes,
-    lastVersion: isFullPage(tables) ? Math.max(...tables.map((table) => table.lastVersion)) : null,
+    lastVersion: isFullPage(tables) ? Math.max(...tables.map((table) => table.lastVersion)) : maxVersion,
   };
 }

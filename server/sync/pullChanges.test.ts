@@ -4,7 +4,7 @@ import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenar
 import { pullEndpoint } from '@carreta/domain/api/sync';
 import { getCompany } from '@carreta/domain/queries/company';
 import { expect } from 'vitest';
-import { ROWS_PER_PAGE } from './changePage';
+import { ROWS_PER_PAGE, VERSIONS_PER_PAGE } from './changePage';
 import { writeCompanyData } from '../database/companyTransaction';
 
 async function listSnapshotTables(session) {
@@ -44,6 +44,21 @@ test('delivers every row of a change that spans several pages', async ({ server 
   await synchronizeSessions(admin);
 
   expect(await admin.reader.selectFrom('categories').select('id').execute()).toHaveLength(ROWS_PER_PAGE + 5);
+});
+
+test('delivers the rows on both sides of the last version of a page', async ({ server }) => {
+  const admin = await createTestCompany(server);
+  const categories = ['c1', 'c2'].map((id) => ({ id, name: 'Drinks', fieldTimestamps: '{}' }));
+  await writeCompanyData(server.context, (await getCompany(admin.reader)).id, ({ store, takeVersion }) => {
+    for (let index = 1; index < VERSIONS_PER_PAGE; index++) {
+      takeVersion();
+    }
+    return store.insertRows('categories', categories);
+  });
+
+  await synchronizeSessions(admin);
+
+  expect(await admin.reader.selectFrom('categories').select('id').execute()).toHaveLength(2);
 });
 
 test('refuses a malformed cursor', async ({ server }) => {

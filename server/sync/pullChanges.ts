@@ -49,7 +49,7 @@ async function readPage(
     : { version: 0, scopeToken, window: await createSnapshotWindow(reader, now, companyVersion) };
 
   const { changes, lastVersion } = await readChangePage(connection, caller, filters, cursor);
-  const hasMore = lastVersion !== null;
+  const hasMore = lastVersion < companyVersion;
   const nextCursor = hasMore
     ? { ...cursor, version: lastVersion }
     : { scopeToken, version: companyVersion, window: null };
