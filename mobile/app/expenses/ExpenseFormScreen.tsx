@@ -13,7 +13,6 @@ import { SelectField } from '../../components/forms/Select';
 import { SwitchRow } from '../../components/forms/SwitchRow';
 import { TextField } from '../../components/forms/TextField';
 import { QueryScreen } from '../../components/layout/QueryView';
-import { Row } from '../../components/layout/Row';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { useFeedback } from '../../context/FeedbackContext';
