@@ -1,7 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Portal, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { navigationRef } from './navigationRef';
+import { ModalHost } from '../../context/ModalContext';
 import { darkTheme, lightTheme } from '../../styles/theme';
 
 /** Sheets and dialogs render in its portal host, where they can use the navigation and the session. */
@@ -9,7 +10,7 @@ export function ThemedNavigationContainer({ children }: PropsWithChildren): Reac
   const theme = useTheme().dark ? darkTheme : lightTheme;
   return (
     <NavigationContainer ref={navigationRef} theme={theme.navigation}>
-      <Portal.Host>{children}</Portal.Host>
+      <ModalHost>{children}</ModalHost>
     </NavigationContainer>
   );
 }

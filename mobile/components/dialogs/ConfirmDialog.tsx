@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useModalRegistration } from '../../context/ModalContext';
 import type { PressHandler } from '../../hooks/core/usePressHandler';
 import { useColors } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
@@ -33,6 +34,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  useModalRegistration();
   return (
     <Portal>
       <Modal

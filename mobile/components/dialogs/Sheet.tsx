@@ -9,6 +9,7 @@ import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-nat
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useModalRegistration } from '../../context/ModalContext';
 import { useServices } from '../../context/ServicesContext';
 import { useColors } from '../../styles/theme';
 import { radius, SCREEN_MARGIN, spacing } from '../../styles/tokens';
@@ -56,6 +57,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
 
   useEffect(() => dismissSuccess(), [dismissSuccess]);
   useEffect(() => backButton.intercept(onClose), [backButton, onClose]);
+  useModalRegistration();
 
   return (
     <Portal>

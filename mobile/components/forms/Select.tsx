@@ -112,5 +112,6 @@ export function SelectField<Values extends FieldValues, Output, Value extends st
 }
 
 const styles = StyleSheet.create({
-  transparent: { opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  transparent: { opacity: 0.001 },
 });
