@@ -1,8 +1,7 @@
-import { useContext, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { RefreshControl, StyleSheet, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { Column } from './Row';
-import { FooterHeightContext } from './Screen';
 import { useSyncRefresh } from '../../hooks/sync/useSyncStatus';
 import { SCREEN_MARGIN, spacing } from '../../styles/tokens';
 
@@ -13,15 +12,10 @@ interface ScrollContentProps extends PropsWithChildren, Pick<ScrollViewProps, 'r
 
 /** A screen's scrolling body. It spaces its children and keeps the focused field above the keyboard. */
 export function ScrollContent({ children, isBelowHero, refreshControl }: ScrollContentProps): ReactElement {
-  const footerHeight = useContext(FooterHeightContext);
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={footerHeight + spacing.xxxl}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-    >
+    <KeyboardScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
       <Column style={[styles.content, isBelowHero && styles.belowHero]}>{children}</Column>
-    </KeyboardAwareScrollView>
+    </KeyboardScrollView>
   );
 }
 

@@ -5,6 +5,7 @@ import type { PagedQuery } from '../../hooks/core/useLocalQuery';
 import { useSyncRefresh } from '../../hooks/sync/useSyncStatus';
 import { useColors } from '../../styles/theme';
 import { radius, SCREEN_MARGIN, spacing } from '../../styles/tokens';
+import { KeyboardScrollView } from '../layout/KeyboardScrollView';
 import { QueryView } from '../layout/QueryView';
 import { Column } from '../layout/Row';
 
@@ -54,6 +55,7 @@ export function VirtualList<Item extends { id: string }>(props: VirtualListProps
       ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
       ListEmptyComponent={emptyState}
       contentContainerStyle={styles.content}
+      renderScrollComponent={KeyboardScrollView}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
