@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -12,38 +12,44 @@ function formatDate(date: Date): string {
   return dayjs(date).format('YYYY-MM-DD');
 }
 
-/** Android shows its own dialog. iOS has only an inline calendar, which needs a sheet and a button. */
-export function NativeDatePicker({
-  title,
-  value,
-  minimumDate,
-  maximumDate,
-  onSelect,
-  onCancel,
-}: DatePickerProps): ReactElement {
-  const { t, i18n } = useTranslation();
-  const theme = useTheme();
-  const [date, setDate] = useState(() => dayjs(value).toDate());
-  const range = {
+function parseDateLimits({ minimumDate, maximumDate }: DatePickerProps): {
+  minimumDate?: Date;
+  maximumDate?: Date;
+} {
+  return {
     minimumDate: minimumDate ? dayjs(minimumDate).toDate() : undefined,
     maximumDate: maximumDate ? dayjs(maximumDate).toDate() : undefined,
   };
+}
 
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        value={date}
-        {...range}
-        onValueChange={(_event, selected) => onSelect(formatDate(selected))}
-        onDismiss={onCancel}
-      />
-    );
-  }
+/** Opens the dialog once. The library's component resets the tapped day whenever its handlers change. */
+function AndroidDatePicker(props: DatePickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      value: dayjs(props.value).toDate(),
+      ...parseDateLimits(props),
+      onValueChange: (_event, selected) => props.onSelect(formatDate(selected)),
+      onDismiss: props.onCancel,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
+}
+
+/** iOS has only an inline calendar, which needs a sheet and a button. */
+function IosDatePicker(props: DatePickerProps): ReactElement {
+  const { title, value, onSelect, onCancel } = props;
+  const { t, i18n } = useTranslation();
+  const theme = useTheme();
+  const [date, setDate] = useState(() => dayjs(value).toDate());
   return (
     <Sheet title={title} onClose={onCancel}>
       <DateTimePicker
         value={date}
-        {...range}
+        {...parseDateLimits(props)}
         display="inline"
         locale={i18n.language}
         accentColor={theme.colors.primary}
@@ -54,3 +60,5 @@ export function NativeDatePicker({
     </Sheet>
   );
 }
+
+export const NativeDatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
