@@ -7,7 +7,7 @@ import { PrinterError, type BluetoothPrinter } from './printerService';
 const SCAN_DURATION_MS = 4_000;
 /** iOS never gives up on a connection attempt by itself. */
 const CONNECTION_TIMEOUT_MS = 10_000;
-/** Closing a socket discards the bytes that the printer has not read yet. */
+/** Disconnecting discards the bytes that the printer has not read yet. */
 const DRAIN_DELAY_MS = 1_500;
 const ANDROID_12_API_LEVEL = 31;
 
@@ -95,6 +95,7 @@ async function sendOverLowEnergy(id: string, bytes: Uint8Array): Promise<void> {
       throw new Error(`peripheral "${id}" is not connected or has no writable characteristic`);
     }
     await BleManager[target.writeMethod](id, target.service, target.characteristic, Array.from(bytes));
+    await waitMilliseconds(DRAIN_DELAY_MS);
   } finally {
     await BleManager.disconnect(id);
   }
