@@ -1,4 +1,4 @@
-import type { CustomerFields } from '@carreta/domain/models/customer';
+import { EMPTY_CUSTOMER_FIELDS, type CustomerFields } from '@carreta/domain/models/customer';
 import type { ProductFields } from '@carreta/domain/models/product';
 import type { Result } from '@carreta/domain/models/result';
 
@@ -24,24 +24,7 @@ export function buildProductFields(overrides: Partial<ProductFields> = {}): Prod
 }
 
 export function buildCustomerFields(overrides: Partial<CustomerFields> = {}): CustomerFields {
-  return {
-    name: 'Pulpería La Esquina',
-    legalName: null,
-    taxIdType: null,
-    taxIdNumber: null,
-    phone: null,
-    email: null,
-    address: null,
-    postalCode: null,
-    activityCode: null,
-    latitude: null,
-    longitude: null,
-    creditLimitCents: 0,
-    creditDays: 0,
-    priceListId: null,
-    archivedAt: null,
-    ...overrides,
-  };
+  return { ...EMPTY_CUSTOMER_FIELDS, name: 'Pulpería La Esquina', ...overrides };
 }
 
 export function unwrapResult<Value>(result: Result<Value, unknown>): Value {

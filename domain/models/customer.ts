@@ -19,6 +19,29 @@ export const customerFieldsSchema = z.strictObject({
 });
 export type CustomerFields = z.infer<typeof customerFieldsSchema>;
 
+/** The fields besides the name that identify a person. */
+export const EMPTY_PERSONAL_FIELDS = {
+  legalName: null,
+  taxIdType: null,
+  taxIdNumber: null,
+  phone: null,
+  email: null,
+  address: null,
+  postalCode: null,
+  activityCode: null,
+  latitude: null,
+  longitude: null,
+};
+
+export const EMPTY_CUSTOMER_FIELDS: CustomerFields = {
+  name: '',
+  ...EMPTY_PERSONAL_FIELDS,
+  creditLimitCents: 0,
+  creditDays: 0,
+  priceListId: null,
+  archivedAt: null,
+};
+
 export interface Customer extends CustomerFields, EditableRow {
   /** Amounts due on invoices less unallocated payments. Negative is credit in the customer's favor. */
   balanceCents: number;

@@ -2,7 +2,7 @@ import type { Language } from '@carreta/domain/api/auth';
 import type { CustomerAnonymization } from '@carreta/domain/api/privacy';
 import { mergeFieldChanges } from '@carreta/domain/commands/fieldChanges';
 import type { Store } from '@carreta/domain/database/store';
-import type { Customer } from '@carreta/domain/models/customer';
+import { EMPTY_PERSONAL_FIELDS, type Customer } from '@carreta/domain/models/customer';
 import { buildReceiver } from '@carreta/domain/rules/parties';
 import { normalizeSearchText } from '@carreta/domain/rules/search';
 import { writeCompanyData } from '../database/companyTransaction';
@@ -10,19 +10,6 @@ import { HttpError } from '../http/errors';
 import type { ServerContext } from '../serverContext';
 
 const ANONYMOUS_NAMES: Record<Language, string> = { es: 'Cliente anónimo', en: 'Anonymous customer' };
-
-const CLEARED_FIELDS = {
-  legalName: null,
-  taxIdType: null,
-  taxIdNumber: null,
-  phone: null,
-  email: null,
-  address: null,
-  postalCode: null,
-  activityCode: null,
-  latitude: null,
-  longitude: null,
-};
 
 async function anonymizeDocuments(store: Store, customer: Customer): Promise<void> {
   const customerName = customer.name;
@@ -84,7 +71,11 @@ export function anonymizeCustomer(
       );
     }
 
-    const anonymousCustomer = mergeFieldChanges(customer, { ...CLEARED_FIELDS, name, archivedAt: now }, now);
+    const anonymousCustomer = mergeFieldChanges(
+      customer,
+      { ...EMPTY_PERSONAL_FIELDS, name, archivedAt: now },
+      now,
+    );
     await store.upsertRows('customers', [{ ...anonymousCustomer, searchText: normalizeSearchText(name) }]);
     await anonymizeDocuments(store, anonymousCustomer);
   });

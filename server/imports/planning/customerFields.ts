@@ -1,28 +1,10 @@
 import { getTaxIdTypes, type CountryCode } from '@carreta/domain/countries/countries';
 import { isValidTaxId } from '@carreta/domain/countries/taxId';
-import type { CustomerFields } from '@carreta/domain/models/customer';
+import { EMPTY_CUSTOMER_FIELDS, type CustomerFields } from '@carreta/domain/models/customer';
 import type { ImportIssue, ImportValues } from '@carreta/domain/models/import';
 import { taxIdTypeSchema, type TaxIdType } from '@carreta/domain/models/party';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
 import { roundToCents } from '@carreta/domain/rules/money';
-
-const NEW_CUSTOMER: CustomerFields = {
-  name: '',
-  legalName: null,
-  taxIdType: null,
-  taxIdNumber: null,
-  phone: null,
-  email: null,
-  address: null,
-  postalCode: null,
-  activityCode: null,
-  latitude: null,
-  longitude: null,
-  creditLimitCents: 0,
-  creditDays: 0,
-  priceListId: null,
-  archivedAt: null,
-};
 
 function listCandidateTypes(
   values: ImportValues,
@@ -43,7 +25,7 @@ function listCandidateTypes(
 export function mergeCustomerFields(
   values: ImportValues,
   country: CountryCode,
-  current = NEW_CUSTOMER,
+  current = EMPTY_CUSTOMER_FIELDS,
 ): Result<CustomerFields, ImportIssue> {
   const taxIdNumber = values.taxId ?? current.taxIdNumber;
   const taxIdType =
