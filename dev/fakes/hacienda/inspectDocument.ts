@@ -43,36 +43,37 @@ function hasValidSignature(xml: string, certificate: X509Certificate): boolean {
 }
 
 function hasValidLineAmounts(line: string): boolean {
-  const sum = (...names: string[]): number => sumElements(line, ...names);
-  const taxBase = readElement(line, 'CodigoDescuento') === '03' ? sum('MontoTotal') : sum('BaseImponible');
+  const sumAmounts = (...names: string[]): number => sumElements(line, ...names);
+  const taxBase =
+    readElement(line, 'CodigoDescuento') === '03' ? sumAmounts('MontoTotal') : sumAmounts('BaseImponible');
   const products: [number, number][] = [
-    [sum('MontoTotal'), sum('Cantidad') * sum('PrecioUnitario')],
-    [sum('Monto'), (taxBase * sum('Tarifa')) / 100],
+    [sumAmounts('MontoTotal'), sumAmounts('Cantidad') * sumAmounts('PrecioUnitario')],
+    [sumAmounts('Monto'), (taxBase * sumAmounts('Tarifa')) / 100],
   ];
   const sums: [number, number][] = [
-    [sum('MontoTotal'), sum('SubTotal', 'MontoDescuento')],
-    [sum('Monto'), sum('ImpuestoNeto', 'ImpuestoAsumidoEmisorFabrica')],
-    [sum('MontoTotalLinea'), sum('SubTotal', 'ImpuestoNeto')],
+    [sumAmounts('MontoTotal'), sumAmounts('SubTotal', 'MontoDescuento')],
+    [sumAmounts('Monto'), sumAmounts('ImpuestoNeto', 'ImpuestoAsumidoEmisorFabrica')],
+    [sumAmounts('MontoTotalLinea'), sumAmounts('SubTotal', 'ImpuestoNeto')],
   ];
   return areEqual(products, ROUNDING_MARGIN) && areEqual(sums, SUM_MARGIN);
 }
 
 function hasValidTotals(xml: string): boolean {
-  const sum = (...names: string[]): number => sumElements(xml, ...names);
+  const sumAmounts = (...names: string[]): number => sumElements(xml, ...names);
   const isCash = readElement(xml, 'CondicionVenta') === '01';
   const sums: [number, number][] = [
-    [sum('TotalGravado'), sum('TotalServGravados', 'TotalMercanciasGravadas')],
-    [sum('TotalExento'), sum('TotalServExentos', 'TotalMercanciasExentas')],
-    [sum('TotalNoSujeto'), sum('TotalServNoSujeto', 'TotalMercNoSujeta')],
-    [sum('TotalVenta'), sum('TotalGravado', 'TotalExento', 'TotalNoSujeto')],
-    [sum('TotalVenta'), sum('MontoTotal')],
-    [sum('TotalDescuentos'), sum('MontoDescuento')],
-    [sum('TotalVentaNeta'), sum('SubTotal')],
-    [sum('TotalImpuesto'), sum('ImpuestoNeto')],
-    [sum('TotalImpuesto'), sum('TotalMontoImpuesto')],
-    [sum('TotalImpAsumEmisorFabrica'), sum('ImpuestoAsumidoEmisorFabrica')],
-    [sum('TotalComprobante'), sum('TotalVentaNeta', 'TotalImpuesto')],
-    [sum('TotalMedioPago'), isCash ? sum('TotalComprobante') : 0],
+    [sumAmounts('TotalGravado'), sumAmounts('TotalServGravados', 'TotalMercanciasGravadas')],
+    [sumAmounts('TotalExento'), sumAmounts('TotalServExentos', 'TotalMercanciasExentas')],
+    [sumAmounts('TotalNoSujeto'), sumAmounts('TotalServNoSujeto', 'TotalMercNoSujeta')],
+    [sumAmounts('TotalVenta'), sumAmounts('TotalGravado', 'TotalExento', 'TotalNoSujeto')],
+    [sumAmounts('TotalVenta'), sumAmounts('MontoTotal')],
+    [sumAmounts('TotalDescuentos'), sumAmounts('MontoDescuento')],
+    [sumAmounts('TotalVentaNeta'), sumAmounts('SubTotal')],
+    [sumAmounts('TotalImpuesto'), sumAmounts('ImpuestoNeto')],
+    [sumAmounts('TotalImpuesto'), sumAmounts('TotalMontoImpuesto')],
+    [sumAmounts('TotalImpAsumEmisorFabrica'), sumAmounts('ImpuestoAsumidoEmisorFabrica')],
+    [sumAmounts('TotalComprobante'), sumAmounts('TotalVentaNeta', 'TotalImpuesto')],
+    [sumAmounts('TotalMedioPago'), isCash ? sumAmounts('TotalComprobante') : 0],
   ];
   return areEqual(sums, SUM_MARGIN) && readElements(xml, 'LineaDetalle').every(hasValidLineAmounts);
 }

@@ -37,7 +37,7 @@ export function useSessionLifecycle({ session, syncScheduler, routeTracker }: Ac
         void queryClient.invalidateQueries({ queryKey: ['local'] });
         void syncScheduler.requestSync();
         // The location permission may have changed too, and Android starts its service only in the foreground.
-        void routeTracker.restart();
+        void routeTracker.restartUpdates();
       }
     });
     return () => {

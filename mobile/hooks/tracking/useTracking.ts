@@ -38,7 +38,7 @@ export function useTrackingActions(): TrackingActions {
     async enableTracking() {
       await saveTrackingConsent(session);
       await location.requestAccess('background');
-      await routeTracker.restart();
+      await routeTracker.restartUpdates();
     },
   };
 }

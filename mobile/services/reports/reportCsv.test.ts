@@ -47,7 +47,7 @@ test('keeps a negative amount as a number', () => {
   expect(writeChunks('es', [buildRow('Bodega', -12_50)])[1]).toBe('Bodega;2;-12,50\r\n');
 });
 
-test('writes 1,200 rows as three chunks between the header and the total', () => {
+test('writes 1,200 rows as three chunks of their own', () => {
   const rows = Array.from({ length: 1200 }, (_, index) => buildRow(`Bodega ${index}`));
 
   expect(writeChunks('en', rows)).toHaveLength(5);

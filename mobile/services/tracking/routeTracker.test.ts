@@ -186,7 +186,7 @@ test('counts no tracking data as a pending change', async ({ server }) => {
 
   await phone.deliverFixes(3);
   phone.setLocationAccess('denied');
-  await phone.routeTracker.restart();
+  await phone.routeTracker.restartUpdates();
 
   expect(await countCommands(phone.session.database, 'pending')).toBe(0);
 });
@@ -196,7 +196,7 @@ test('reports a revoked permission to the administrator', async ({ server }) => 
   const routeRunId = await phone.startRun();
   phone.setLocationAccess('denied');
 
-  await phone.routeTracker.restart();
+  await phone.routeTracker.restartUpdates();
   await phone.syncScheduler.requestSync();
   await synchronizeSessions(phone.admin);
 

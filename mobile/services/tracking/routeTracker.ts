@@ -26,7 +26,7 @@ export interface RouteTracker {
   /** Null while nothing is recorded. */
   lastPoint: Observable<TrackPoint | null>;
   /** Reads the run and the permission again, and registers the location updates anew. */
-  restart(): Promise<void>;
+  restartUpdates(): Promise<void>;
   /** Resolves when the fixes are stored and, once a minute, uploaded. */
   recordFixes(fixes: readonly LocationFix[]): Promise<void>;
   stop(): Promise<void>;
@@ -134,7 +134,7 @@ export function createRouteTracker(
   }
 
   const refreshStatus = (): Promise<void> => enqueueTask(() => updateStatus({ isRestart: false }));
-  const restart = (): Promise<void> => enqueueTask(() => updateStatus({ isRestart: true }));
+  const restartUpdates = (): Promise<void> => enqueueTask(() => updateStatus({ isRestart: true }));
 
   const unsubscribeFromData = session.dataChanges.subscribe(() => void refreshStatus());
   // The OS announces neither a revoked permission nor midnight, so each sync attempt checks for them.
@@ -143,12 +143,12 @@ export function createRouteTracker(
       void refreshStatus();
     }
   });
-  void restart();
+  void restartUpdates();
 
   return {
     status,
     lastPoint,
-    restart,
+    restartUpdates,
     recordFixes,
     stop() {
       unsubscribeFromData();
