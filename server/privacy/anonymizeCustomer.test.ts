@@ -7,6 +7,7 @@ import { returnUnits } from '@carreta/dev/testing/salesActions';
 import { listTablesContaining } from '@carreta/dev/testing/searchTables';
 import { anonymizeCustomerEndpoint } from '@carreta/domain/api/privacy';
 import { updateCustomer } from '@carreta/mobile/services/entities/customerService';
+import { voidInvoice } from '@carreta/mobile/services/entities/invoiceService';
 import { expect } from 'vitest';
 
 function anonymizeCustomer({ admin, customerId }) {
@@ -32,6 +33,17 @@ test("leaves the customer's data in no table outside the signed XML", async ({ s
   expect(await listTablesContaining(server.context.database.connection, Object.values(personalData))).toEqual(
     [],
   );
+});
+
+test("removes the reason of the customer's voided invoice", async ({ server }) => {
+  const scenario = await createRouteScenario(server);
+  const reason = 'Ermelinda changed her mind';
+  await voidInvoice(scenario.admin, await sellUnits(scenario.admin, scenario, 2), reason);
+  await synchronizeSessions(scenario.admin);
+
+  await anonymizeCustomer(scenario);
+
+  expect(await listTablesContaining(server.context.database.connection, [reason])).toEqual([]);
 });
 
 test('does not let an earlier offline edit bring the data back', async ({ server }) => {

@@ -14,9 +14,9 @@ const ANONYMOUS_NAMES: Record<Language, string> = { es: 'Cliente anónimo', en: 
 async function anonymizeDocuments(store: Store, customer: Customer): Promise<void> {
   const customerName = customer.name;
   const changesByTable = {
-    orders: { customerName, receiver: JSON.stringify(buildReceiver(customer)), note: null },
-    payments: { customerName, reference: null },
-    creditNotes: { customerName },
+    orders: { customerName, receiver: JSON.stringify(buildReceiver(customer)), note: null, voidReason: null },
+    payments: { customerName, reference: null, reversalReason: null },
+    creditNotes: { customerName, reason: null, voidReason: null },
     fiscalDocuments: { customerName, correction: null, mailedTo: null, haciendaMessage: null },
     visits: { note: null },
   };
@@ -45,6 +45,21 @@ async function anonymizeDocuments(store: Store, customer: Customer): Promise<voi
       .where('creditNoteId', 'in', creditNoteIds)
       .execute(),
   );
+}
+
+/** A void or a return copies its reason to its stock moves. */
+async function clearStockMoveReasons(store: Store, customerId: string): Promise<void> {
+  for (const table of ['orders', 'creditNotes'] as const) {
+    const moves = await store
+      .selectFrom('stockMoves')
+      .select('id')
+      .where('referenceId', 'in', store.selectFrom(table).select('id').where('customerId', '=', customerId))
+      .where('reason', 'is not', null)
+      .execute();
+    for (const { id } of moves) {
+      await store.updateRow('stockMoves', id, { reason: null });
+    }
+  }
 }
 
 export function anonymizeCustomer(
@@ -78,5 +93,6 @@ export function anonymizeCustomer(
     );
     await store.upsertRows('customers', [{ ...anonymousCustomer, searchText: normalizeSearchText(name) }]);
     await anonymizeDocuments(store, anonymousCustomer);
+    await clearStockMoveReasons(store, customerId);
   });
 }
