@@ -58,6 +58,7 @@ test('a route in progress', async ({ phone, server }) => {
   await recordFirstStops(scenario);
   await phone.signIn(scenario.seller.email);
   await phone.setConnected(false);
+  await expect(phone.getButton(t('routeRuns.startVisit'))).toBeVisible();
   await captureScreen(phone, 'today-open');
   await phone.pressButton(t('routeRuns.startVisit'));
   await captureScreen(phone, 'visit');

@@ -19,7 +19,8 @@ export function EditorFooter({ store, data }: { store: DraftStore; data: OrderEd
   const navigation = useAppNavigation();
   const describeError = useSalesErrorText();
   const [isSchedulingDelivery, setIsSchedulingDelivery] = useState(false);
-  const { lines, totals, shortageCount, sizeError } = useDraftSummary(store, data);
+  const { lines, totals, shortProductNames, sizeError } = useDraftSummary(store, data);
+  const shortageCount = shortProductNames.length;
   const { target, truckId, customer, preorder } = data;
 
   function continueOrder(): void {
@@ -52,6 +53,9 @@ export function EditorFooter({ store, data }: { store: DraftStore; data: OrderEd
         </AppText>
       </Row>
       {sizeError && sizeError.code !== 'no_lines' && <FieldMessage error={describeError(sizeError)} />}
+      {shortageCount > 0 && (
+        <FieldMessage error={t('orders.editor.shortage', { name: shortProductNames[0] })} />
+      )}
       <Button
         label={
           shortageCount > 0 ? t('orders.editor.fixLines', { count: shortageCount }) : t('common.continue')

@@ -71,7 +71,8 @@ export function useHasDraftLines(store: DraftStore, lines: readonly DraftLine[])
 interface DraftSummary {
   lines: DraftLine[];
   totals: OrderTotals;
-  shortageCount: number;
+  /** The products of which the order has more than the truck. */
+  shortProductNames: string[];
   sizeError: OrderSizeError | null;
 }
 
@@ -81,10 +82,11 @@ export function useDraftSummary(store: DraftStore, { pricing }: OrderEditorData)
   const priceLines = useMemo(() => createOrderPricer(pricing), [pricing]);
   const pricedLines = priceLines(lines);
   const stockError = pricing.stock && checkStock(pricedLines, pricing.stock);
+  const shortages = stockError?.shortages ?? [];
   return {
     lines,
     totals: calculateTotals(pricedLines),
-    shortageCount: stockError?.shortages.length ?? 0,
+    shortProductNames: shortages.flatMap(({ productId }) => pricing.products.get(productId)?.name ?? []),
     sizeError: checkOrderSize(pricedLines),
   };
 }

@@ -47,6 +47,7 @@ export const orders = {
     unknownBarcode: 'No product on sale has this barcode',
     discount: 'Discount (%)',
     discountHint: 'Up to {{percent}}',
+    shortage: 'Not enough on the truck: {{name}}',
     fixLines_one: 'Fix {{count}} line to continue',
     fixLines_other: 'Fix {{count}} lines to continue',
     nothingAddedTitle: 'Nothing added yet',

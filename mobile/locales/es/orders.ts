@@ -47,6 +47,7 @@ export const orders = {
     unknownBarcode: 'Ningún producto a la venta tiene este código',
     discount: 'Descuento (%)',
     discountHint: 'Hasta {{percent}}',
+    shortage: 'No alcanza en el camión: {{name}}',
     fixLines_one: 'Corrija {{count}} línea para seguir',
     fixLines_other: 'Corrija {{count}} líneas para seguir',
     nothingAddedTitle: 'Aún no ha agregado nada',

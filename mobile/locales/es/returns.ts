@@ -7,7 +7,7 @@ export const returns = {
   nothingTitle: 'Nada por devolver',
   nothingMessage:
     'Una devolución parte de una factura, y este cliente no tiene ninguna con productos por devolver desde el {{date}}.',
-  returnable: 'Hasta {{quantity}}',
+  returnable: 'Hasta\u00a0{{quantity}}',
   sold: 'Compró {{quantity}} a {{price}}',
   returnedQuantity: 'Devolvió {{quantity}}',
   conditions: { resaleable: 'Buen estado', damaged: 'Dañado' },
