@@ -4,7 +4,7 @@ import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { FiscalDocument, FiscalDocumentType } from '@carreta/domain/models/fiscalDocument';
-import { getRequiredValue, groupBy } from '@carreta/domain/rules/collections';
+import { getRequiredValue, groupBy } from '@carreta/domain/utils/collections';
 import { describeCreditNote } from '@carreta/mobile/services/printing/describeCreditNote';
 import { describeOrder } from '@carreta/mobile/services/printing/describeOrder';
 import type { DocumentContext } from '@carreta/mobile/services/printing/documentParts';

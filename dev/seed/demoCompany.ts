@@ -1,5 +1,5 @@
 import type { Session } from '@carreta/mobile/services/session/session';
-import type { Random } from '@carreta/domain/rules/random';
+import type { Random } from '@carreta/domain/utils/random';
 import type { DemoProduct } from './seedCatalog';
 import type { FakeClock } from '../fakes/fakeClock';
 

@@ -1,12 +1,12 @@
 import { IVA_RATES } from '@carreta/domain/countries/ivaRates';
 import { QUANTITY_SCALE, type Decimal } from '@carreta/domain/models/primitives';
-import { normalizeSearchText } from '@carreta/domain/rules/search';
+import { normalizeSearchText } from '@carreta/domain/utils/search';
 import { createCategory } from '@carreta/mobile/services/entities/categoryService';
 import { createPriceList, setPriceOverride } from '@carreta/mobile/services/entities/priceListService';
 import { createProduct } from '@carreta/mobile/services/entities/productService';
 import type { Session } from '@carreta/mobile/services/session/session';
 import { CATALOG } from './catalogData';
-import type { Random } from '@carreta/domain/rules/random';
+import type { Random } from '@carreta/domain/utils/random';
 import { buildProductFields } from '../testing/builders';
 
 const WHOLESALE_PRODUCT_COUNT = 12;

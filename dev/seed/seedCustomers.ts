@@ -2,8 +2,8 @@ import type { CustomerFields } from '@carreta/domain/models/customer';
 import { createCustomer } from '@carreta/mobile/services/entities/customerService';
 import { createRoute } from '@carreta/mobile/services/entities/routeService';
 import type { DemoCompany, DemoCustomer, DemoRoute } from './demoCompany';
-import { getItemAt } from '@carreta/domain/rules/collections';
-import { type Random } from '@carreta/domain/rules/random';
+import { getItemAt } from '@carreta/domain/utils/collections';
+import { type Random } from '@carreta/domain/utils/random';
 import { buildCustomerFields } from '../testing/builders';
 
 /** The sellers take turns, so each has one route for every weekday. */

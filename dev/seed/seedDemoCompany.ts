@@ -1,11 +1,11 @@
 import { COUNTRY_DEFAULTS } from '@carreta/domain/countries/countries';
-import { addDays, getBusinessDate } from '@carreta/domain/rules/dates';
+import { addDays, getBusinessDate } from '@carreta/domain/utils/dates';
 import { updateCompany } from '@carreta/mobile/services/entities/teamService';
 import { createTruck } from '@carreta/mobile/services/entities/truckService';
 import { createWarehouse } from '@carreta/mobile/services/entities/warehouseService';
 import type { DemoCompany, DemoSeller } from './demoCompany';
 import { DEMO_ADMIN, DEMO_SELLERS } from './demoUsers';
-import { createRandom } from '@carreta/domain/rules/random';
+import { createRandom } from '@carreta/domain/utils/random';
 import { seedProducts, seedWholesalePrices } from './seedCatalog';
 import { seedRoutes } from './seedCustomers';
 import { seedFiscalResults } from './seedEBilling';

@@ -1,5 +1,5 @@
 import { getCompany } from '@carreta/domain/queries/company';
-import { getItemAt } from '@carreta/domain/rules/collections';
+import { getItemAt } from '@carreta/domain/utils/collections';
 import { updateCustomer } from '@carreta/mobile/services/entities/customerService';
 import { issueInvoice } from '@carreta/mobile/services/entities/invoiceService';
 import { QUANTITY_SCALE } from '@carreta/domain/models/primitives';

@@ -1,6 +1,6 @@
 import type { BusinessDate } from '@carreta/domain/models/primitives';
-import { getItemAt } from '@carreta/domain/rules/collections';
-import { addDays } from '@carreta/domain/rules/dates';
+import { getItemAt } from '@carreta/domain/utils/collections';
+import { addDays } from '@carreta/domain/utils/dates';
 import { createPromotion } from '@carreta/mobile/services/entities/promotionService';
 import type { DemoCompany } from './demoCompany';
 

@@ -2,9 +2,9 @@ import { uploadTrackPointsEndpoint } from '@carreta/domain/api/tracking';
 import type { BusinessDate } from '@carreta/domain/models/primitives';
 import type { RouteRun } from '@carreta/domain/models/routeRun';
 import type { Coordinates, TrackPoint } from '@carreta/domain/models/tracking';
-import { hasCoordinates } from '@carreta/domain/rules/coordinates';
-import { addDays } from '@carreta/domain/rules/dates';
-import { listRunStops, type Stop } from '@carreta/mobile/services/entities/stopQueries';
+import { hasCoordinates } from '@carreta/domain/utils/coordinates';
+import { addDays } from '@carreta/domain/utils/dates';
+import { listRunStops, type Stop } from '@carreta/mobile/services/queries/stopQueries';
 import type { DemoCompany } from './demoCompany';
 
 const TRACKED_DAY_COUNT = 7;

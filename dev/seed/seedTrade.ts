@@ -1,10 +1,10 @@
 import type { BusinessDate } from '@carreta/domain/models/primitives';
-import { addDays, getWeekday } from '@carreta/domain/rules/dates';
+import { addDays, getWeekday } from '@carreta/domain/utils/dates';
 import { createCreditOverride } from '@carreta/mobile/services/entities/creditOverrideService';
 import { savePreorder } from '@carreta/mobile/services/entities/preorderService';
 import { approveSettlement } from '@carreta/mobile/services/entities/settlementService';
 import type { DemoCompany, DemoRoute } from './demoCompany';
-import { getItemAt } from '@carreta/domain/rules/collections';
+import { getItemAt } from '@carreta/domain/utils/collections';
 import { enableDemoEBilling } from './seedEBilling';
 import { seedRouteRun, seedSettlement } from './seedRouteRun';
 import { loadTruck, restockWarehouse } from './seedStock';

@@ -8,7 +8,7 @@ import { recordReturn } from '@carreta/mobile/services/entities/returnService';
 import { recordVisit } from '@carreta/mobile/services/entities/routeRunService';
 import type { Session } from '@carreta/mobile/services/session/session';
 import type { DemoCustomer, DemoSeller } from './demoCompany';
-import type { Random } from '@carreta/domain/rules/random';
+import type { Random } from '@carreta/domain/utils/random';
 import { unwrapResult } from '../testing/builders';
 
 const NO_SALE_REASONS: VisitReason[] = ['closed', 'has_stock', 'has_stock', 'no_money', 'buyer_absent'];

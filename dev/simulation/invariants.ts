@@ -3,7 +3,7 @@ import type { Reader } from '@carreta/domain/database/store';
 import { SYNCED_TABLE_NAMES } from '@carreta/domain/database/tables';
 import { QUANTITY_SCALE } from '@carreta/domain/models/primitives';
 import { getStockLevelId } from '@carreta/domain/models/stock';
-import { sumBy } from '@carreta/domain/rules/collections';
+import { sumBy } from '@carreta/domain/utils/collections';
 import { listUnsyncedChanges } from '@carreta/mobile/services/sync/outbox';
 import { createCompanyReader } from '@carreta/server/database/companyScope';
 import { getCallerScope } from '@carreta/server/sync/callerScope';

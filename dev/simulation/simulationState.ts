@@ -4,7 +4,7 @@ import { createRoute } from '@carreta/mobile/services/entities/routeService';
 import { deleteLocalData } from '@carreta/mobile/services/session/session';
 import type { RestoreBackup } from './backups';
 import { createSimulatedPhone, type SimulatedPhone } from './simulatedPhone';
-import { createRandom, type Random } from '@carreta/domain/rules/random';
+import { createRandom, type Random } from '@carreta/domain/utils/random';
 import type { DevServer } from '../server/devServer';
 import { addTestUser, synchronizeSessions } from '../testing/accounts';
 import { buildCustomerFields } from '../testing/builders';

@@ -1,6 +1,6 @@
 import type { Language } from '@carreta/domain/api/auth';
 import { getCompany } from '@carreta/domain/queries/company';
-import { getBusinessDate } from '@carreta/domain/rules/dates';
+import { getBusinessDate } from '@carreta/domain/utils/dates';
 import { createTranslator } from '@carreta/mobile/locales/createTranslator';
 import type { DocumentContext } from '@carreta/mobile/services/printing/documentParts';
 import type { Session } from '@carreta/mobile/services/session/session';

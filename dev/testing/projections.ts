@@ -1,7 +1,7 @@
 import type { Reader } from '@carreta/domain/database/store';
 import type { Allocation } from '@carreta/domain/models/payment';
 import { getStockLevelId } from '@carreta/domain/models/stock';
-import { groupBy, sumBy } from '@carreta/domain/rules/collections';
+import { groupBy, sumBy } from '@carreta/domain/utils/collections';
 
 interface ProjectionValue {
   projection: string;

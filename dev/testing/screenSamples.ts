@@ -1,5 +1,5 @@
 import { buildReportRequest } from '@carreta/domain/reports/reportRequest';
-import { getBusinessDate } from '@carreta/domain/rules/dates';
+import { getBusinessDate } from '@carreta/domain/utils/dates';
 import type { AppParamList } from '@carreta/mobile/app/navigation/types';
 import type { CompleteScenario } from './completeScenario';
 import { buildInvoiceInput } from './routeScenario';

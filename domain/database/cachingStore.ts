@@ -1,6 +1,6 @@
 import { createRowGetters, type Reader, type Store } from './store';
 import type { SyncedTableName, SyncedTables } from './tables';
-import { indexById } from '../rules/collections';
+import { indexById } from '../utils/collections';
 
 type RowCache<Tables extends SyncedTableName = SyncedTableName> = {
   [Table in Tables]?: Map<string, SyncedTables[Table]>;

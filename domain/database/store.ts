@@ -1,7 +1,7 @@
 import type { Kysely, QueryExecutorProvider } from 'kysely';
 import { executeRowStatement } from './rowStatements';
 import type { SqlValue, SyncedTableName, SyncedTables } from './tables';
-import { getRequiredValue, indexById, splitIntoChunks } from '../rules/collections';
+import { getRequiredValue, indexById, splitIntoChunks } from '../utils/collections';
 
 /** Keeps a statement below SQLite's limit of 32,766 parameters. */
 export const ROWS_PER_STATEMENT = 500;

@@ -1,7 +1,7 @@
 import { formatCostaRicaTime } from './clave';
 import type { FiscalDocument } from '../models/fiscalDocument';
 import type { Instant } from '../models/primitives';
-import { getWeekday } from '../rules/dates';
+import { getWeekday } from '../utils/dates';
 
 const DAY_MS = 86_400_000;
 const CERTIFICATE_WARNING_DAYS = 30;

@@ -6,7 +6,7 @@ import type { Customer } from '../models/customer';
 import type { OrderLineFields, Terms } from '../models/order';
 import { taxIdSchema, taxIdTypeSchema, type Party } from '../models/party';
 import { emailSchema, nameSchema, noteSchema } from '../models/primitives';
-import { indexById } from '../rules/collections';
+import { indexById } from '../utils/collections';
 
 export const MIN_NAME_LENGTH = 3;
 export const ACTIVITY_CODE_PATTERN = /^\d{4}\.\d$/;

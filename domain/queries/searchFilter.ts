@@ -1,5 +1,5 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { splitSearchTerms } from '../rules/search';
+import { splitSearchTerms } from '../utils/search';
 
 /** Matches the rows whose normalized column contains every word of the query. */
 export function buildSearchFilter(column: string, query: string): RawBuilder<SqlBool> {

@@ -7,7 +7,7 @@ import { buildReportRequest, type DateRange, type ReportKind } from './reportReq
 import { runReport } from './runReport';
 import type { Reader } from '../database/store';
 import type { BusinessDate, Instant } from '../models/primitives';
-import { addDays } from '../rules/dates';
+import { addDays } from '../utils/dates';
 import { roundDecimal } from '../rules/money';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;

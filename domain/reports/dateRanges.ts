@@ -1,6 +1,6 @@
 import type { DateRange } from './reportRequest';
 import type { BusinessDate } from '../models/primitives';
-import { addDays, countDaysBetween } from '../rules/dates';
+import { addDays, countDaysBetween } from '../utils/dates';
 
 export type DatePreset =
   | 'today'

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { businessDateSchema, idSchema, percentSchema, type BusinessDate } from '../models/primitives';
 import type { Role } from '../models/user';
-import { countDaysBetween } from '../rules/dates';
+import { countDaysBetween } from '../utils/dates';
 
 const MAX_REPORT_DAYS = 366;
 export const MAX_DOCUMENT_ROWS = 50_000;

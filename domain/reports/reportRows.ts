@@ -2,7 +2,7 @@ import { sumFigures, type Figures, type Measure } from './figures';
 import type { ReportRow } from './report';
 import { NULL_ROW_ID, type Grouping } from './reportRequest';
 import type { Reader } from '../database/store';
-import { groupBy, indexById } from '../rules/collections';
+import { groupBy, indexById } from '../utils/collections';
 
 type RowLabel = Pick<ReportRow, 'id' | 'name' | 'product'>;
 

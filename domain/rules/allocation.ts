@@ -1,4 +1,4 @@
-import { sumBy } from './collections';
+import { sumBy } from '../utils/collections';
 import type { Order } from '../models/order';
 import type { InvoiceAllocation } from '../models/payment';
 

@@ -1,4 +1,4 @@
-import { sumBy } from './collections';
+import { sumBy } from '../utils/collections';
 import { calculateValueCents } from './money';
 import type { ImportRow } from '../api/imports';
 

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { sumBy } from './collections';
+import { sumBy } from '../utils/collections';
 import { roundDecimal, roundToCents } from './money';
 import type { OrderTotals } from '../models/order';
 import { QUANTITY_SCALE, type Decimal, type Quantity } from '../models/primitives';

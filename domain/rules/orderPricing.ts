@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import { getRequiredValue, sumBy } from './collections';
+import { getRequiredValue, sumBy } from '../utils/collections';
 import {
   buildProductLines,
   checkDiscountLimit,

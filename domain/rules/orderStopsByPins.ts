@@ -1,5 +1,5 @@
-import { getItemAt, sumBy } from './collections';
-import { calculateDistanceMeters, hasCoordinates } from './coordinates';
+import { getItemAt, sumBy } from '../utils/collections';
+import { calculateDistanceMeters, hasCoordinates } from '../utils/coordinates';
 import { optimizeStopOrder } from './stopOrder';
 import type { Coordinates } from '../models/tracking';
 

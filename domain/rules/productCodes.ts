@@ -1,5 +1,5 @@
 import { normalizeBarcode } from './barcode';
-import { normalizeSearchText } from './search';
+import { normalizeSearchText } from '../utils/search';
 import type { ProductFields } from '../models/product';
 
 const SKU_PREFIX_LENGTH = 3;

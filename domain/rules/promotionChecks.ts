@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { getRequiredValue, sumBy } from './collections';
+import { getRequiredValue, sumBy } from '../utils/collections';
 import { calculateLineAmounts } from './lineAmounts';
 import { isBonusLine } from './orderLines';
 import { listProductPromotions, type OrderPricing } from './orderPricing';

@@ -1,4 +1,4 @@
-import { getRequiredValue, indexById } from './collections';
+import { getRequiredValue, indexById } from '../utils/collections';
 import { calculateLineAmounts, type LineAmounts } from './lineAmounts';
 import type { ReturnLine } from '../models/creditNote';
 import type { OrderLine } from '../models/order';

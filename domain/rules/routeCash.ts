@@ -1,4 +1,4 @@
-import { sumBy } from './collections';
+import { sumBy } from '../utils/collections';
 import type { Expense } from '../models/expense';
 import type { Payment } from '../models/payment';
 import type { CashFlow, RouteSettlement } from '../models/routeSettlement';

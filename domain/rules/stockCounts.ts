@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from './collections';
+import { groupBy, sumBy } from '../utils/collections';
 import type { Quantity } from '../models/primitives';
 import type { StockCountLine } from '../models/routeSettlement';
 

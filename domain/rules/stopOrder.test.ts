@@ -2,8 +2,8 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { calculateTourLength, parseTsplibMatrix } from '@carreta/dev/testing/tsplib';
 import { expect, test } from 'vitest';
-import { sumBy } from './collections';
-import { createRandom } from './random';
+import { sumBy } from '../utils/collections';
+import { createRandom } from '../utils/random';
 import { optimizeStopOrder } from './stopOrder';
 
 const OPTIMAL_LENGTHS = {

@@ -1,4 +1,4 @@
-import { createRandom, type Random } from './random';
+import { createRandom, type Random } from '../utils/random';
 
 /** Symmetric: distanceMatrix[a][b] is the distance between stops a and b. */
 type DistanceMatrix = readonly (readonly number[])[];

@@ -1,4 +1,4 @@
-import { getItemAt, groupBy } from './collections';
+import { getItemAt, groupBy } from '../utils/collections';
 import {
   getAvailableQuantity,
   listProductPromotions,

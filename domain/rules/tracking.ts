@@ -1,5 +1,5 @@
-import { calculateDistanceMeters } from './coordinates';
-import { getBusinessDate } from './dates';
+import { calculateDistanceMeters } from '../utils/coordinates';
+import { getBusinessDate } from '../utils/dates';
 import type { Instant } from '../models/primitives';
 import type { RouteRun } from '../models/routeRun';
 import type { TrackPoint } from '../models/tracking';

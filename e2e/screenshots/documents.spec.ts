@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import { createRandom } from '@carreta/domain/rules/random';
+import { createRandom } from '@carreta/domain/utils/random';
 import { seedProducts } from '@carreta/dev/seed/seedCatalog';
 import { synchronizeSessions } from '@carreta/dev/testing/accounts';
 import { unwrapResult } from '@carreta/dev/testing/builders';

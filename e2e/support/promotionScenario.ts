@@ -3,7 +3,7 @@ import { unwrapResult } from '@carreta/dev/testing/builders';
 import { BONUS_OFFER, buildPromotionFields, VOLUME_OFFER } from '@carreta/dev/testing/promotions';
 import { backdateSession } from '@carreta/dev/testing/routeRuns';
 import { createRouteScenario } from '@carreta/dev/testing/routeScenario';
-import { addDays } from '@carreta/domain/rules/dates';
+import { addDays } from '@carreta/domain/utils/dates';
 import { issueInvoice } from '@carreta/mobile/services/entities/invoiceService';
 import { createPromotion } from '@carreta/mobile/services/entities/promotionService';
 import { findProfile } from '@carreta/mobile/services/session/profile';

@@ -1,5 +1,5 @@
 import type { ReportKind } from '@carreta/domain/reports/reportRequest';
-import { addDays, getBusinessDate } from '@carreta/domain/rules/dates';
+import { addDays, getBusinessDate } from '@carreta/domain/utils/dates';
 import type { Phone } from './phone';
 
 /** From the list of reports. */

@@ -3,7 +3,7 @@ import { buildCustomerFields, buildProductFields, unwrapResult } from '@carreta/
 import { backdateSession } from '@carreta/dev/testing/routeRuns';
 import { createRouteScenario } from '@carreta/dev/testing/routeScenario';
 import { buildReturnLine } from '@carreta/dev/testing/salesActions';
-import { addDays, getBusinessDate } from '@carreta/domain/rules/dates';
+import { addDays, getBusinessDate } from '@carreta/domain/utils/dates';
 import { createCategory } from '@carreta/mobile/services/entities/categoryService';
 import { createCustomer } from '@carreta/mobile/services/entities/customerService';
 import { issueInvoice } from '@carreta/mobile/services/entities/invoiceService';

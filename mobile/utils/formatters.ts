@@ -8,7 +8,7 @@ import {
   type Quantity,
 } from '@carreta/domain/models/primitives';
 import type { DateRange } from '@carreta/domain/reports/reportRequest';
-import { getBusinessDate } from '@carreta/domain/rules/dates';
+import { getBusinessDate } from '@carreta/domain/utils/dates';
 import { convertCentsToDecimal, roundToCents } from '@carreta/domain/rules/money';
 import dayjs from 'dayjs';
 import 'dayjs/locale/es';

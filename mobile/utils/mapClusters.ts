@@ -1,5 +1,5 @@
 import type { Coordinates } from '@carreta/domain/models/tracking';
-import { groupBy, sumBy } from '@carreta/domain/rules/collections';
+import { groupBy, sumBy } from '@carreta/domain/utils/collections';
 import type { MapRegion } from './mapRegions';
 
 const MAX_CELLS_PER_SIDE = 9;

@@ -1,6 +1,6 @@
 import type { OrderLineFields } from '@carreta/domain/models/order';
 import { parseLinePromotion, type Offer, type Promotion, type Tier } from '@carreta/domain/models/promotion';
-import { getItemAt } from '@carreta/domain/rules/collections';
+import { getItemAt } from '@carreta/domain/utils/collections';
 import { getSellerDiscountPercent, isBonusLine } from '@carreta/domain/rules/orderLines';
 import { findTier, type Benefit } from '@carreta/domain/rules/promotions';
 import type { Quantity } from '@carreta/domain/models/primitives';

@@ -1,6 +1,6 @@
 import { QUANTITY_SCALE, type Quantity } from '@carreta/domain/models/primitives';
 import type { Product, Unit } from '@carreta/domain/models/product';
-import { groupBy, sumBy } from '@carreta/domain/rules/collections';
+import { groupBy, sumBy } from '@carreta/domain/utils/collections';
 import { isFractionalUnit, splitIntoCases } from '@carreta/domain/rules/quantity';
 import type { TFunction } from 'i18next';
 import type { Formatters } from './formatters';

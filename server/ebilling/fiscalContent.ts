@@ -8,7 +8,7 @@ import type { Tender } from '@carreta/domain/models/payment';
 import { correctLines, parseCorrection } from '@carreta/domain/ebilling/correction';
 import { findCurrentFiscalDocument, listFiscalDocuments } from '@carreta/domain/queries/fiscalDocuments';
 import { listCreditNoteLines, listDocumentPayments, listOrderLines } from '@carreta/domain/queries/orders';
-import { groupBy, sumBy } from '@carreta/domain/rules/collections';
+import { groupBy, sumBy } from '@carreta/domain/utils/collections';
 import { REFERENCE_REASONS, REJECTED_DOCUMENT_TYPE_CODE } from './hacienda/codes';
 
 export interface FiscalReference {

@@ -1,6 +1,6 @@
 import { previewImportEndpoint } from '@carreta/domain/api/imports';
 import { getCompany } from '@carreta/domain/queries/company';
-import { getBusinessDate } from '@carreta/domain/rules/dates';
+import { getBusinessDate } from '@carreta/domain/utils/dates';
 import { readValues } from './cells/readValues';
 import { buildImportError } from './importErrors';
 import { planRows } from './planning/planRows';

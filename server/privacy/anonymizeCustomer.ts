@@ -4,7 +4,7 @@ import { mergeFieldChanges } from '@carreta/domain/commands/fieldChanges';
 import type { Store } from '@carreta/domain/database/store';
 import { EMPTY_PERSONAL_FIELDS, type Customer } from '@carreta/domain/models/customer';
 import { buildReceiver } from '@carreta/domain/rules/parties';
-import { normalizeSearchText } from '@carreta/domain/rules/search';
+import { normalizeSearchText } from '@carreta/domain/utils/search';
 import { writeCompanyData } from '../database/companyTransaction';
 import { HttpError } from '../http/errors';
 import type { ServerContext } from '../serverContext';

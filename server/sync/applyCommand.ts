@@ -9,7 +9,7 @@ import {
   type ReviewItem,
 } from '@carreta/domain/models/reviewItem';
 import type { User } from '@carreta/domain/models/user';
-import { indexById } from '@carreta/domain/rules/collections';
+import { indexById } from '@carreta/domain/utils/collections';
 import { sql } from 'kysely';
 import type { CompanyTransaction } from '../database/companyTransaction';
 import type { ServerContext } from '../serverContext';

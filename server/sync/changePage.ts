@@ -1,6 +1,6 @@
 import type { TableChanges } from '@carreta/domain/api/sync';
 import { SYNCED_TABLE_NAMES, type SqlValue, type SyncedTableName } from '@carreta/domain/database/tables';
-import { sumBy } from '@carreta/domain/rules/collections';
+import { sumBy } from '@carreta/domain/utils/collections';
 import { sql, type RawBuilder } from 'kysely';
 import type { RowFilters } from './callerScope';
 import type { Cursor } from './cursor';

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { PullResponse, TableChanges } from '@carreta/domain/api/sync';
-import { formatCanonicalRows } from '@carreta/domain/rules/canonicalRows';
+import { formatCanonicalRows } from '@carreta/domain/utils/canonicalRows';
 
 /** Replaces a table's changes with their digest where the phone already holds exactly those rows. */
 export function omitKnownChanges(page: PullResponse, knownDigests: readonly string[]): PullResponse {

@@ -1,7 +1,7 @@
 import type { PullRequest, PullResponse } from '@carreta/domain/api/sync';
 import type { Reader } from '@carreta/domain/database/store';
 import { getCompany } from '@carreta/domain/queries/company';
-import { addDays, getBusinessDate } from '@carreta/domain/rules/dates';
+import { addDays, getBusinessDate } from '@carreta/domain/utils/dates';
 import { getCallerScope } from './callerScope';
 import { readChangePage } from './changePage';
 import { formatCursor, parseCursor, type Cursor, type SnapshotWindow } from './cursor';

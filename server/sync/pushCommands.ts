@@ -1,5 +1,5 @@
 import type { CommandOutcome, PushRequest, PushResponse } from '@carreta/domain/api/sync';
-import { getRequiredValue } from '@carreta/domain/rules/collections';
+import { getRequiredValue } from '@carreta/domain/utils/collections';
 import { applyCommand } from './applyCommand';
 import { retryDeferredCommands } from './deferredCommands';
 import { identifyPushingDevice } from './devices';

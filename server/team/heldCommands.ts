@@ -1,6 +1,6 @@
 import type { HeldCommands, HeldCommandsDecision } from '@carreta/domain/api/team';
 import { documentNumberSchema } from '@carreta/domain/models/primitives';
-import { groupBy } from '@carreta/domain/rules/collections';
+import { groupBy } from '@carreta/domain/utils/collections';
 import { z } from 'zod';
 import { writeCompanyData } from '../database/companyTransaction';
 import { enqueueNewFiscalDocuments } from '../ebilling/sending/sendFiscalDocumentJob';

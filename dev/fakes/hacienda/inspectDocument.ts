@@ -1,5 +1,5 @@
 import { X509Certificate } from 'node:crypto';
-import { sumBy } from '@carreta/domain/rules/collections';
+import { sumBy } from '@carreta/domain/utils/collections';
 import { SignedXml } from 'xml-crypto';
 
 /** Hacienda does not publish its margin for amounts that were rounded to two decimals. */

@@ -1,4 +1,4 @@
-import { filterBySearch, normalizeSearchText } from '@carreta/domain/rules/search';
+import { filterBySearch, normalizeSearchText } from '@carreta/domain/utils/search';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { isRegisteredTaxId, type HaciendaState } from './haciendaState';

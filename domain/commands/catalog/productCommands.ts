@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, unitAmountSchema } from '../../models/primitives';
 import { productFieldsSchema, type ProductFields } from '../../models/product';
 import { normalizeBarcode } from '../../rules/barcode';
-import { buildSearchText } from '../../rules/search';
+import { buildSearchText } from '../../utils/search';
 import { defineCommand } from '../command';
 import { mergeFieldChanges } from '../fieldChanges';
 import { changeUnitCosts } from '../stock/costs';

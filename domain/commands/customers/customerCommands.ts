@@ -3,7 +3,7 @@ import { recordOpeningBalanceCommand } from './recordOpeningBalance';
 import { customerFieldsSchema, type CustomerFields } from '../../models/customer';
 import { idSchema } from '../../models/primitives';
 import { canAccessCustomer } from '../../queries/sellerScope';
-import { buildSearchText } from '../../rules/search';
+import { buildSearchText } from '../../utils/search';
 import { CommandRejectedError, defineCommand, type Command } from '../command';
 import { mergeFieldChanges } from '../fieldChanges';
 import { appendRouteStop } from '../routes/routeStops';

@@ -7,7 +7,7 @@ import {
   positiveCentsSchema,
 } from '../../models/primitives';
 import { getCompany } from '../../queries/company';
-import { countDaysBetween } from '../../rules/dates';
+import { countDaysBetween } from '../../utils/dates';
 import { buildIssuer, buildReceiver } from '../../rules/parties';
 import { defineCommand } from '../command';
 import { buildOrderRow } from '../sales/orderDocument';

@@ -5,7 +5,7 @@ import { fiscalIdentitySchema } from '../../models/fiscalDocument';
 import { termsSchema } from '../../models/order';
 import { tenderSchema, type Tender } from '../../models/payment';
 import { idSchema } from '../../models/primitives';
-import { sumBy } from '../../rules/collections';
+import { sumBy } from '../../utils/collections';
 
 /** Hacienda's limit of payment methods on one receipt. */
 export const MAX_TENDERS_PER_INVOICE = 4;

@@ -5,7 +5,7 @@ import { allocateCustomerCredit, allocateToInvoices, changeCustomerBalance } fro
 import { verifyInvoice } from './verifyInvoice';
 import type { Order } from '../../models/order';
 import type { Payment } from '../../models/payment';
-import { addDays } from '../../rules/dates';
+import { addDays } from '../../utils/dates';
 import { calculateTotals } from '../../rules/lineAmounts';
 import { defineCommand, type CommandContext } from '../command';
 import { buildDocumentHeader } from '../documentOrigin';

@@ -5,7 +5,7 @@ import { orderLineFieldsSchema, type Order, type OrderLine } from '../../models/
 import { partySchema } from '../../models/party';
 import { documentNumberSchema, idSchema, MAX_LINES_PER_DOCUMENT, noteSchema } from '../../models/primitives';
 import { getOrderPricing } from '../../queries/orders';
-import { getRequiredValue } from '../../rules/collections';
+import { getRequiredValue } from '../../utils/collections';
 import { calculateTotals, hasCorrectAmounts } from '../../rules/lineAmounts';
 import { checkLineDiscount, convertToDraftLine, getUnitPrice } from '../../rules/orderPricing';
 import { findUnjustifiedPromotionLine } from '../../rules/promotionChecks';

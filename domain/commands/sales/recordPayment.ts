@@ -3,7 +3,7 @@ import { allocateCustomerCredit, allocateToInvoices, changeCustomerBalance } fro
 import { documentOriginSchema } from '../../models/document';
 import { invoiceAllocationSchema, tenderSchema } from '../../models/payment';
 import { documentNumberSchema, idSchema, MAX_LINES_PER_DOCUMENT, nameSchema } from '../../models/primitives';
-import { sumBy } from '../../rules/collections';
+import { sumBy } from '../../utils/collections';
 import { defineCommand, type CommandContext } from '../command';
 import { buildDocumentHeader, verifyDocumentOrigin } from '../documentOrigin';
 import { markStopVisited } from '../routeRuns/visits';

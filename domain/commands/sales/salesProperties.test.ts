@@ -13,7 +13,7 @@ import { recordPayment, reversePayment } from '@carreta/mobile/services/entities
 import { cancelInvoiceByCreditNote, recordReturn } from '@carreta/mobile/services/entities/returnService';
 import fc from 'fast-check';
 import { expect, vi } from 'vitest';
-import { sumBy } from '../../rules/collections';
+import { sumBy } from '../../utils/collections';
 
 vi.setConfig({ testTimeout: 120_000 });
 

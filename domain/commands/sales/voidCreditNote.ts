@@ -10,7 +10,7 @@ import {
 import type { CreditNote } from '../../models/creditNote';
 import { listCreditNoteLines } from '../../queries/orders';
 import { listNetAllocations } from '../../queries/receivables';
-import { sumBy } from '../../rules/collections';
+import { sumBy } from '../../utils/collections';
 import { addReturnToLine } from '../../rules/returns';
 import { defineCommand, type CommandContext } from '../command';
 import { withdrawFiscalDocuments } from '../ebilling/fiscalDocuments';

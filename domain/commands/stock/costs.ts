@@ -1,6 +1,6 @@
 import type { CostChange } from '../../models/cost';
 import type { Decimal, Quantity } from '../../models/primitives';
-import { getRequiredValue } from '../../rules/collections';
+import { getRequiredValue } from '../../utils/collections';
 import { calculateValueCents } from '../../rules/money';
 import type { CommandContext } from '../command';
 

@@ -10,7 +10,7 @@ import {
   type Decimal,
 } from '../../models/primitives';
 import { calculateAverageCost } from '../../rules/averageCost';
-import { getRequiredValue, groupBy, sumBy } from '../../rules/collections';
+import { getRequiredValue, groupBy, sumBy } from '../../utils/collections';
 import { defineCommand, type CommandContext } from '../command';
 
 export const MAX_SUPPLIER_REFERENCE_LENGTH = 60;

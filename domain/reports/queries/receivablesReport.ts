@@ -1,8 +1,8 @@
 import { sql, type AliasedExpression, type AliasedRawBuilder, type RawBuilder } from 'kysely';
 import type { Reader } from '../../database/store';
 import type { BusinessDate } from '../../models/primitives';
-import { groupBy } from '../../rules/collections';
-import { addDays, countDaysBetween } from '../../rules/dates';
+import { groupBy } from '../../utils/collections';
+import { addDays, countDaysBetween } from '../../utils/dates';
 import { getHeaderGroupings } from '../documentFacts';
 import { buildColumn, buildCount, buildFilterCondition, buildSum } from '../factSource';
 import { sumFigures, type Figures } from '../figures';

@@ -11,7 +11,7 @@ import { EmptyState } from '../../components/lists/EmptyState';
 import { ListRow } from '../../components/lists/ListRow';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useCategoryList, useCreateCategory, useUpdateCategory } from '../../hooks/categories/useCategories';
-import type { CategoryListItem } from '../../services/entities/catalogQueries';
+import type { CategoryListItem } from '../../services/queries/catalogQueries';
 
 interface CategorySheetProps {
   /** Left out to create a category. */

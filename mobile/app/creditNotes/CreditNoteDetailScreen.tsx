@@ -15,7 +15,7 @@ import { useFiscalState } from '../../hooks/eBilling/useFiscalDocuments';
 import { useVoidCreditNote } from '../../hooks/returns/useReturns';
 import { useCreditNoteDetail } from '../../hooks/salesDocuments/useSalesDocuments';
 import { useSalesErrorText } from '../../hooks/salesDocuments/useSalesErrorText';
-import type { CreditNoteDetail } from '../../services/entities/salesDetailQueries';
+import type { CreditNoteDetail } from '../../services/queries/salesDetailQueries';
 import { FiscalDocumentSection } from '../eBilling/FiscalDocumentSection';
 import type { ScreenProps } from '../navigation/types';
 import { DocumentSection } from '../salesDocuments/DocumentItems';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useCreditNoteList } from '../../hooks/salesDocuments/useSalesDocuments';
-import type { DocumentFilter } from '../../services/entities/salesListQueries';
+import type { DocumentFilter } from '../../services/queries/salesListQueries';
 import { DocumentList, NO_DOCUMENT_FILTER } from '../salesDocuments/DocumentList';
 
 const STATUS_FILTERS: CreditNote['status'][] = ['open', 'applied', 'voided'];

@@ -16,7 +16,7 @@ import { useFormatters } from '../../hooks/core/useFormatters';
 import { useZodForm } from '../../hooks/core/useZodForm';
 import { useApplyCreditNote, useRefundCreditNote } from '../../hooks/returns/useReturns';
 import { useSalesErrorText } from '../../hooks/salesDocuments/useSalesErrorText';
-import type { CreditNoteDetail } from '../../services/entities/salesDetailQueries';
+import type { CreditNoteDetail } from '../../services/queries/salesDetailQueries';
 import { centsInput, parseCentsOrZero } from '../../utils/formSchemas';
 
 const amountFormSchema = z.object({ amountCents: centsInput.pipe(positiveCentsSchema) });

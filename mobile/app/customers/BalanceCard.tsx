@@ -7,7 +7,7 @@ import { Column, Row } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
 import { FittedText } from '../../components/text/FittedText';
 import { useFormatters } from '../../hooks/core/useFormatters';
-import type { CustomerAccount } from '../../services/entities/customerQueries';
+import type { CustomerAccount } from '../../services/queries/customerQueries';
 
 export function BalanceCard({ account }: { account: CustomerAccount }): ReactElement {
   const { t } = useTranslation();

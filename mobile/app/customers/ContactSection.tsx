@@ -1,5 +1,5 @@
 import type { Customer } from '@carreta/domain/models/customer';
-import { hasCoordinates } from '@carreta/domain/rules/coordinates';
+import { hasCoordinates } from '@carreta/domain/utils/coordinates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../components/layout/Section';

@@ -7,7 +7,7 @@ import { AppText } from '../../components/text/AppText';
 import { IconText } from '../../components/text/IconText';
 import { useProfile } from '../../context/SessionContext';
 import { useFormatters } from '../../hooks/core/useFormatters';
-import type { CustomerListItem } from '../../services/entities/customerQueries';
+import type { CustomerListItem } from '../../services/queries/customerQueries';
 
 function StatusBadge({
   customer: { archivedAt, balanceCents, earliestDueDate },

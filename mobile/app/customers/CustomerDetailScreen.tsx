@@ -16,7 +16,7 @@ import { DocumentActions } from '../../components/printing/DocumentActions';
 import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useCustomerAccount, useUpdateCustomer } from '../../hooks/customers/useCustomers';
-import type { CustomerAccount } from '../../services/entities/customerQueries';
+import type { CustomerAccount } from '../../services/queries/customerQueries';
 import type { ScreenProps } from '../navigation/types';
 import { AnonymizeCustomerButton } from '../privacy/AnonymizeCustomerButton';
 

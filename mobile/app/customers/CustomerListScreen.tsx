@@ -14,7 +14,7 @@ import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useNamedRowOptions } from '../../hooks/core/useNamedRows';
 import { useCustomerCounts, useCustomerList } from '../../hooks/customers/useCustomers';
 import { useImportAction } from '../../hooks/imports/useImports';
-import type { CustomerFilter, CustomerStatusFilter } from '../../services/entities/customerQueries';
+import type { CustomerFilter, CustomerStatusFilter } from '../../services/queries/customerQueries';
 
 const STATUS_FILTERS: CustomerStatusFilter[] = ['active', 'owing', 'overdue', 'archived'];
 const NO_FILTER: Omit<CustomerFilter, 'today'> = { query: '', status: 'active', routeId: null };

@@ -1,5 +1,5 @@
 import type { Order } from '@carreta/domain/models/order';
-import { countDaysBetween } from '@carreta/domain/rules/dates';
+import { countDaysBetween } from '@carreta/domain/utils/dates';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonAction } from '../../components/buttons/Button';

@@ -10,7 +10,7 @@ import { Icon } from '../../components/text/Icon';
 import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
-import type { RouteDay } from '../../services/entities/routeDayQueries';
+import type { RouteDay } from '../../services/queries/routeDayQueries';
 
 function getDayStatus(
   { run }: RouteDay,

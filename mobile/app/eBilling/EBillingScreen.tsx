@@ -1,5 +1,5 @@
 import type { EBillingSettings } from '@carreta/domain/models/eBillingSettings';
-import { getBusinessDate } from '@carreta/domain/rules/dates';
+import { getBusinessDate } from '@carreta/domain/utils/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArchiveSheet } from './ArchiveSheet';

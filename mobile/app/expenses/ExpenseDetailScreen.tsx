@@ -18,7 +18,7 @@ import { FittedText } from '../../components/text/FittedText';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useExpenseDetails, useVoidExpense } from '../../hooks/expenses/useExpenses';
-import type { ExpenseDetails } from '../../services/entities/expenseQueries';
+import type { ExpenseDetails } from '../../services/queries/expenseQueries';
 import type { ScreenProps } from '../navigation/types';
 
 function VoidExpenseButton({ expense }: { expense: ExpenseDetails }): ReactElement {

@@ -18,7 +18,7 @@ import {
   useExpenseList,
   useRecentExpenseTotal,
 } from '../../hooks/expenses/useExpenses';
-import type { ExpenseFilter } from '../../services/entities/expenseQueries';
+import type { ExpenseFilter } from '../../services/queries/expenseQueries';
 
 const NO_FILTER: ExpenseFilter = { category: null, truckId: null, routeId: null };
 

@@ -1,6 +1,6 @@
 import type { ImportPreview } from '@carreta/domain/api/imports';
 import type { ImportKind } from '@carreta/domain/models/import';
-import { groupBy } from '@carreta/domain/rules/collections';
+import { groupBy } from '@carreta/domain/utils/collections';
 import { sumImportValueCents } from '@carreta/domain/rules/importTotals';
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -22,7 +22,7 @@ import {
   PRODUCT_STATUSES,
 } from '../../hooks/products/productFilter';
 import { useStockedProducts } from '../../hooks/stock/useStock';
-import type { StockedProduct } from '../../services/entities/stockQueries';
+import type { StockedProduct } from '../../services/queries/stockQueries';
 import { ProductEmptyState } from '../products/ProductEmptyState';
 import { ProductRow } from '../products/ProductRow';
 import { ProductScanButton } from '../products/ProductScanButton';

@@ -20,7 +20,7 @@ import { EXACT_CASH_VALUES, type CheckoutOutput } from '../../hooks/orders/check
 import { useCheckout } from '../../hooks/orders/useCheckout';
 import { useIssueInvoice, useOrderCatalog } from '../../hooks/orders/useOrders';
 import { useSalesErrorText } from '../../hooks/salesDocuments/useSalesErrorText';
-import type { OrderCatalog } from '../../services/entities/orderEditorQueries';
+import type { OrderCatalog } from '../../services/queries/orderEditorQueries';
 import { FiscalIssueNotice } from '../eBilling/FiscalIssues';
 import { replaceScreens } from '../navigation/replaceScreens';
 import type { AppParamList, ScreenProps } from '../navigation/types';

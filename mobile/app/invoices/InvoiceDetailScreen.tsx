@@ -19,7 +19,7 @@ import { useFiscalState } from '../../hooks/eBilling/useFiscalDocuments';
 import { useVoidInvoice } from '../../hooks/orders/useOrders';
 import { useOrderDetail } from '../../hooks/salesDocuments/useSalesDocuments';
 import { useSalesErrorText } from '../../hooks/salesDocuments/useSalesErrorText';
-import type { OrderDetail } from '../../services/entities/salesDetailQueries';
+import type { OrderDetail } from '../../services/queries/salesDetailQueries';
 import { FiscalDocumentSection } from '../eBilling/FiscalDocumentSection';
 import type { ScreenProps } from '../navigation/types';
 import { DocumentSection } from '../salesDocuments/DocumentItems';

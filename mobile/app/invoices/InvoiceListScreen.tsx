@@ -6,7 +6,7 @@ import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useInvoicedToday, useInvoiceList } from '../../hooks/salesDocuments/useSalesDocuments';
-import type { DocumentFilter, InvoiceStatusFilter } from '../../services/entities/salesListQueries';
+import type { DocumentFilter, InvoiceStatusFilter } from '../../services/queries/salesListQueries';
 import { DocumentList, NO_DOCUMENT_FILTER } from '../salesDocuments/DocumentList';
 
 const STATUS_FILTERS: InvoiceStatusFilter[] = ['today', 'unpaid', 'overdue', 'voided'];

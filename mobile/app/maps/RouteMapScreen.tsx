@@ -1,4 +1,4 @@
-import { hasCoordinates } from '@carreta/domain/rules/coordinates';
+import { hasCoordinates } from '@carreta/domain/utils/coordinates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapScreen } from './MapScreen';
@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useMapCamera } from '../../hooks/maps/useMapCamera';
 import { useRouteDay } from '../../hooks/routeRuns/useRouteRuns';
 import { useLastPoint, useLocalPoints } from '../../hooks/tracking/useTracking';
-import type { RouteDay } from '../../services/entities/routeDayQueries';
+import type { RouteDay } from '../../services/queries/routeDayQueries';
 import { fitRegionBelowControls } from '../../utils/mapRegions';
 import { findNextStop, NextStopCard } from '../routeRuns/NextStopCard';
 import { StopRow } from '../routeRuns/StopRow';

@@ -1,9 +1,9 @@
 import type { Coordinates } from '@carreta/domain/models/tracking';
-import { hasCoordinates } from '@carreta/domain/rules/coordinates';
+import { hasCoordinates } from '@carreta/domain/utils/coordinates';
 import type { MarkerAppearance } from '../../components/maps/MarkerView';
 import type { MapMarker } from '../../services/device/mapService';
-import type { NamedRow } from '../../services/entities/namedRows';
-import type { Stop } from '../../services/entities/stopQueries';
+import type { NamedRow } from '../../services/queries/namedRows';
+import type { Stop } from '../../services/queries/stopQueries';
 import { tones } from '../../styles/colors';
 import { STOP_STATUS_STYLES } from '../routeRuns/StopRow';
 

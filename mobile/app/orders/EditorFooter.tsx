@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useDraftSummary, type DraftStore } from '../../hooks/orders/useDraftStore';
 import { useSalesErrorText } from '../../hooks/salesDocuments/useSalesErrorText';
-import type { OrderEditorData } from '../../services/entities/orderEditorQueries';
+import type { OrderEditorData } from '../../services/queries/orderEditorQueries';
 import { DeliverySheet } from '../preorders/DeliverySheet';
 
 /** The live totals, and the way on to the checkout or the delivery date. */

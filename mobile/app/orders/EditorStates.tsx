@@ -7,7 +7,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import type { NamedRow } from '../../services/entities/namedRows';
+import type { NamedRow } from '../../services/queries/namedRows';
 
 export function NoProductsState(): ReactElement {
   const { t } = useTranslation();

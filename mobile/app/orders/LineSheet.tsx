@@ -12,7 +12,7 @@ import { useZodForm } from '../../hooks/core/useZodForm';
 import type { DraftStore } from '../../hooks/orders/useDraftStore';
 import { useProductCaption } from '../../hooks/orders/useProductCaption';
 import { useSalesErrorText } from '../../hooks/salesDocuments/useSalesErrorText';
-import type { OrderEditorData } from '../../services/entities/orderEditorQueries';
+import type { OrderEditorData } from '../../services/queries/orderEditorQueries';
 import { defaultToZero, percentInput } from '../../utils/formSchemas';
 
 const discountFormSchema = z.object({ discountPercent: defaultToZero(percentInput) });

@@ -11,7 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { useDraftLineCount, useDraftStore, type DraftStore } from '../../hooks/orders/useDraftStore';
 import { useOrderEditorData } from '../../hooks/orders/useOrders';
 import type { OrderTarget } from '../../services/entities/orderDrafts';
-import type { OrderEditorData } from '../../services/entities/orderEditorQueries';
+import type { OrderEditorData } from '../../services/queries/orderEditorQueries';
 import type { ScreenProps } from '../navigation/types';
 
 function useEditorTitle({ kind, preorderId }: OrderTarget): string {

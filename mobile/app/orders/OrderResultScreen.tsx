@@ -8,7 +8,7 @@ import { useFormatters } from '../../hooks/core/useFormatters';
 import { useFiscalState } from '../../hooks/eBilling/useFiscalDocuments';
 import { useDocumentSummary } from '../../hooks/salesDocuments/useDocumentSummary';
 import { useOrderDetail } from '../../hooks/salesDocuments/useSalesDocuments';
-import type { OrderDetail } from '../../services/entities/salesDetailQueries';
+import type { OrderDetail } from '../../services/queries/salesDetailQueries';
 import { FiscalDocumentSection } from '../eBilling/FiscalDocumentSection';
 import { FiscalStatusBadge } from '../eBilling/FiscalStatusBadge';
 import type { ScreenProps } from '../navigation/types';

@@ -1,7 +1,7 @@
 import { MAX_QUANTITY } from '@carreta/domain/models/primitives';
 import type { Product } from '@carreta/domain/models/product';
 import { findProductByBarcode } from '@carreta/domain/rules/barcode';
-import { filterBySearch } from '@carreta/domain/rules/search';
+import { filterBySearch } from '@carreta/domain/utils/search';
 import { convertSuggestionToDraft } from '@carreta/domain/rules/suggestedOrder';
 import { getAvailableQuantity } from '@carreta/domain/rules/orderPricing';
 import { useState, type ReactElement } from 'react';
@@ -17,7 +17,7 @@ import { ScanButton, type ScanFeedback } from '../../components/scanner/ScanButt
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useNamedRowOptions } from '../../hooks/core/useNamedRows';
 import { useDraftLineCount, type DraftStore } from '../../hooks/orders/useDraftStore';
-import type { OrderEditorData } from '../../services/entities/orderEditorQueries';
+import type { OrderEditorData } from '../../services/queries/orderEditorQueries';
 
 type ProductFilter =
   | { type: 'available' }

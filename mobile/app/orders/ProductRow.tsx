@@ -14,7 +14,7 @@ import { useFormatters } from '../../hooks/core/useFormatters';
 import { useQuantityFormatters } from '../../hooks/core/useQuantityFormatters';
 import { useDraftLine, type DraftStore } from '../../hooks/orders/useDraftStore';
 import { useProductCaption } from '../../hooks/orders/useProductCaption';
-import type { OrderEditorData } from '../../services/entities/orderEditorQueries';
+import type { OrderEditorData } from '../../services/queries/orderEditorQueries';
 import { spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens';
 import { useIsNarrowLayout } from '../../hooks/core/useIsNarrowLayout';
 

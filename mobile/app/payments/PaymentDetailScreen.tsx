@@ -11,7 +11,7 @@ import { useProfile } from '../../context/SessionContext';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useReversePayment } from '../../hooks/payments/usePayments';
 import { usePaymentDetail } from '../../hooks/salesDocuments/useSalesDocuments';
-import type { PaymentDetail } from '../../services/entities/salesDetailQueries';
+import type { PaymentDetail } from '../../services/queries/salesDetailQueries';
 import type { ScreenProps } from '../navigation/types';
 import { DocumentSection } from '../salesDocuments/DocumentItems';
 import { DocumentSummaryCard } from '../salesDocuments/DocumentSummaryCard';

@@ -16,7 +16,7 @@ import { useCustomerAccount } from '../../hooks/customers/useCustomers';
 import { usePaymentForm } from '../../hooks/payments/usePaymentForm';
 import { usePaymentMethodOptions, useRecordPayment } from '../../hooks/payments/usePayments';
 import { useSalesErrorText } from '../../hooks/salesDocuments/useSalesErrorText';
-import type { CustomerAccount } from '../../services/entities/customerQueries';
+import type { CustomerAccount } from '../../services/queries/customerQueries';
 import type { PaymentInput } from '../../services/entities/paymentService';
 import type { ScreenProps } from '../navigation/types';
 

@@ -1,7 +1,7 @@
 import type { Customer } from '@carreta/domain/models/customer';
 import type { Order } from '@carreta/domain/models/order';
 import { noteSchema } from '@carreta/domain/models/primitives';
-import { addDays } from '@carreta/domain/rules/dates';
+import { addDays } from '@carreta/domain/utils/dates';
 import type { DraftLine } from '@carreta/domain/rules/orderPricing';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

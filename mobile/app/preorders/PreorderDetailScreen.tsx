@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useCancelPreorder } from '../../hooks/orders/useOrders';
 import { useOrderDetail } from '../../hooks/salesDocuments/useSalesDocuments';
-import type { OrderDetail } from '../../services/entities/salesDetailQueries';
+import type { OrderDetail } from '../../services/queries/salesDetailQueries';
 import type { ScreenProps } from '../navigation/types';
 import { DocumentSection } from '../salesDocuments/DocumentItems';
 import { DocumentSummaryCard } from '../salesDocuments/DocumentSummaryCard';

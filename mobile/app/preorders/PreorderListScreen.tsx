@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { usePreorderList } from '../../hooks/salesDocuments/useSalesDocuments';
-import type { DocumentFilter, PreorderStatusFilter } from '../../services/entities/salesListQueries';
+import type { DocumentFilter, PreorderStatusFilter } from '../../services/queries/salesListQueries';
 import { DocumentList, NO_DOCUMENT_FILTER } from '../salesDocuments/DocumentList';
 
 const STATUS_FILTERS: PreorderStatusFilter[] = ['open', 'converted', 'voided'];

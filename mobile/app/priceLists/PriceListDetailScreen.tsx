@@ -1,5 +1,5 @@
 import type { PriceList } from '@carreta/domain/models/priceList';
-import { filterBySearch } from '@carreta/domain/rules/search';
+import { filterBySearch } from '@carreta/domain/utils/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PriceOverrideSheet } from './PriceOverrideSheet';
@@ -16,7 +16,7 @@ import { ListControls, VirtualList } from '../../components/lists/VirtualList';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { usePriceListContent, usePriceLists, useUpdatePriceList } from '../../hooks/priceLists/usePriceLists';
-import type { PriceListContent, PriceListProduct } from '../../services/entities/priceListQueries';
+import type { PriceListContent, PriceListProduct } from '../../services/queries/priceListQueries';
 import type { ScreenProps } from '../navigation/types';
 import { ProductEmptyState } from '../products/ProductEmptyState';
 

@@ -10,7 +10,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useCreatePriceList, usePriceLists } from '../../hooks/priceLists/usePriceLists';
-import type { PriceListSummary } from '../../services/entities/priceListQueries';
+import type { PriceListSummary } from '../../services/queries/priceListQueries';
 
 function PriceListList({ priceLists }: { priceLists: readonly PriceListSummary[] }): ReactElement {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { useFormatters } from '../../hooks/core/useFormatters';
 import { useZodForm } from '../../hooks/core/useZodForm';
 import { useSetPriceOverride } from '../../hooks/priceLists/usePriceLists';
 import { usePriceConversion } from '../../hooks/products/usePriceConversion';
-import type { PriceListProduct } from '../../services/entities/priceListQueries';
+import type { PriceListProduct } from '../../services/queries/priceListQueries';
 import { allowEmpty, unitAmountInput } from '../../utils/formSchemas';
 
 const priceFormSchema = z.object({ price: unitAmountInput, priceWithTax: allowEmpty(unitAmountInput) });

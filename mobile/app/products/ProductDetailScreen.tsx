@@ -10,7 +10,7 @@ import { Screen } from '../../components/layout/Screen';
 import { RefreshableContent } from '../../components/layout/ScrollContent';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useProductOverview, useUpdateProduct } from '../../hooks/products/useProducts';
-import type { ProductOverview } from '../../services/entities/catalogQueries';
+import type { ProductOverview } from '../../services/queries/catalogQueries';
 import type { ScreenProps } from '../navigation/types';
 
 function ProductDetail({ overview }: { overview: ProductOverview }): ReactElement {

@@ -24,7 +24,7 @@ import {
   type ProductFormHandle,
 } from '../../hooks/products/productFormSchema';
 import { useOptionalProduct, useSaveProduct } from '../../hooks/products/useProducts';
-import type { ProductWithCost } from '../../services/entities/catalogQueries';
+import type { ProductWithCost } from '../../services/queries/catalogQueries';
 import type { ProductInput } from '../../services/entities/productService';
 import type { ScreenProps } from '../navigation/types';
 

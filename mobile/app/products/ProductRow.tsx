@@ -6,7 +6,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Photo } from '../../components/photos/Photo';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useQuantityFormatters } from '../../hooks/core/useQuantityFormatters';
-import type { StockedProduct } from '../../services/entities/stockQueries';
+import type { StockedProduct } from '../../services/queries/stockQueries';
 import { useIsNarrowLayout } from '../../hooks/core/useIsNarrowLayout';
 
 const NO_BREAK_SPACE = '\u00a0';

@@ -21,7 +21,7 @@ import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { usePromotionFormatters } from '../../hooks/promotions/usePromotionFormatters';
 import { usePromotionDetail, useUpdatePromotion } from '../../hooks/promotions/usePromotions';
-import type { PromotionDetail, PromotionWithTarget } from '../../services/entities/promotionQueries';
+import type { PromotionDetail, PromotionWithTarget } from '../../services/queries/promotionQueries';
 import type { ScreenProps } from '../navigation/types';
 
 const BONUS_EXAMPLE_MULTIPLES = [1, 2, 3];

@@ -23,7 +23,7 @@ import {
   useOptionalPromotion,
   useUpdatePromotion,
 } from '../../hooks/promotions/usePromotions';
-import type { PromotionWithTarget } from '../../services/entities/promotionQueries';
+import type { PromotionWithTarget } from '../../services/queries/promotionQueries';
 import type { ScreenProps } from '../navigation/types';
 
 function PromotionEditor({ promotion }: { promotion: PromotionWithTarget | null }): ReactElement {

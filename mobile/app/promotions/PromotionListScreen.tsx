@@ -12,7 +12,7 @@ import { Icon } from '../../components/text/Icon';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { usePromotionFormatters } from '../../hooks/promotions/usePromotionFormatters';
 import { usePromotions } from '../../hooks/promotions/usePromotions';
-import type { PromotionWithTarget } from '../../services/entities/promotionQueries';
+import type { PromotionWithTarget } from '../../services/queries/promotionQueries';
 
 function PromotionCard({ promotion }: { promotion: PromotionWithTarget }): ReactElement {
   const { formatOffer } = usePromotionFormatters();

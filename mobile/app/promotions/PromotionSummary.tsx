@@ -8,7 +8,7 @@ import type { IconName } from '../../components/text/Icon';
 import { IconText } from '../../components/text/IconText';
 import { useProfile } from '../../context/SessionContext';
 import { usePromotionFormatters } from '../../hooks/promotions/usePromotionFormatters';
-import type { PromotionWithTarget } from '../../services/entities/promotionQueries';
+import type { PromotionWithTarget } from '../../services/queries/promotionQueries';
 import type { Tone } from '../../styles/colors';
 
 export const OFFER_ICONS: Record<Offer['kind'], IconName> = { bonus: 'gift-outline', volume: 'sale-outline' };

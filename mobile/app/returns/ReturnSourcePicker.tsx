@@ -13,7 +13,7 @@ import { useFormatters } from '../../hooks/core/useFormatters';
 import { useOptionalRow } from '../../hooks/core/useOptionalRow';
 import { usePromotionFormatters } from '../../hooks/promotions/usePromotionFormatters';
 import { useReturnableInvoices, useReturnableLines } from '../../hooks/returns/useReturns';
-import type { ReturnSearch } from '../../services/entities/salesListQueries';
+import type { ReturnSearch } from '../../services/queries/salesListQueries';
 import { DocumentRow } from '../salesDocuments/DocumentItems';
 import { useCompleteHistory } from '../../hooks/sync/useHistory';
 

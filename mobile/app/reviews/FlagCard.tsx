@@ -15,7 +15,7 @@ import { IconText } from '../../components/text/IconText';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useResolveReviewItem } from '../../hooks/reviews/useReviews';
-import type { FlagEntry } from '../../services/entities/reviewQueries';
+import type { FlagEntry } from '../../services/queries/reviewQueries';
 import { IssueButton } from '../eBilling/FiscalDocumentActions';
 
 function FlagFigures({ entry }: { entry: FlagEntry }): ReactElement {

@@ -13,7 +13,7 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useDecideCreditOverride } from '../../hooks/orders/useOrders';
-import type { OverrideEntry } from '../../services/entities/reviewQueries';
+import type { OverrideEntry } from '../../services/queries/reviewQueries';
 
 function OverrideDecision({ entry }: { entry: OverrideEntry }): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { Column, Row } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
 import type { IconName } from '../../components/text/Icon';
 import { useFormatters } from '../../hooks/core/useFormatters';
-import type { ReviewEntry } from '../../services/entities/reviewQueries';
+import type { ReviewEntry } from '../../services/queries/reviewQueries';
 import type { Tone } from '../../styles/colors';
 
 interface ReviewCardHeaderProps {

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/lists/EmptyState';
 import { ListControls, PagedList } from '../../components/lists/VirtualList';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useReviewCounts, useReviewEntries } from '../../hooks/reviews/useReviews';
-import type { ReviewStatus } from '../../services/entities/reviewQueries';
+import type { ReviewStatus } from '../../services/queries/reviewQueries';
 
 export function ReviewListScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { REVIEW_KINDS } from './reviewKinds';
 import type { ButtonAction } from '../../components/buttons/Button';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useOpenDocument } from '../../hooks/reviews/useOpenDocument';
-import type { FlagEntry } from '../../services/entities/reviewQueries';
+import type { FlagEntry } from '../../services/queries/reviewQueries';
 
 /** The screens that resolve or explain a review item. A resolved item links only to its document. */
 export function useFlagActions(entry: FlagEntry): ButtonAction[] {

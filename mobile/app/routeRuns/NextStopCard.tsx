@@ -1,6 +1,6 @@
 import type { BusinessDate } from '@carreta/domain/models/primitives';
 import type { Coordinates } from '@carreta/domain/models/tracking';
-import { calculateDistanceMeters, hasCoordinates } from '@carreta/domain/rules/coordinates';
+import { calculateDistanceMeters, hasCoordinates } from '@carreta/domain/utils/coordinates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,7 +17,7 @@ import { useFormatters } from '../../hooks/core/useFormatters';
 import { useIsNarrowLayout } from '../../hooks/core/useIsNarrowLayout';
 import { useOpenDirections } from '../../hooks/maps/useMaps';
 import { useLastPoint } from '../../hooks/tracking/useTracking';
-import type { RouteDay, StopSummary } from '../../services/entities/routeDayQueries';
+import type { RouteDay, StopSummary } from '../../services/queries/routeDayQueries';
 import { spacing } from '../../styles/tokens';
 
 /** On a narrower screen, two labelled buttons do not fit in one row. */

@@ -8,7 +8,7 @@ import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useRouteStartOptions } from '../../hooks/routeRuns/useRouteRuns';
 import { useRequestSync } from '../../hooks/sync/useSyncStatus';
-import type { RouteDay } from '../../services/entities/routeDayQueries';
+import type { RouteDay } from '../../services/queries/routeDayQueries';
 
 interface NoRouteViewProps {
   day: RouteDay;

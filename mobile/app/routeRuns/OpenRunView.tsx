@@ -15,8 +15,8 @@ import { VirtualList } from '../../components/lists/VirtualList';
 import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
-import type { RouteDay } from '../../services/entities/routeDayQueries';
-import type { Stop } from '../../services/entities/stopQueries';
+import type { RouteDay } from '../../services/queries/routeDayQueries';
+import type { Stop } from '../../services/queries/stopQueries';
 import { TrackingBanner } from '../tracking/TrackingNotices';
 import { VisitReasonSheet } from '../visits/VisitReasonSheet';
 

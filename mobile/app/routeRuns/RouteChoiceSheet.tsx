@@ -4,7 +4,7 @@ import { Sheet } from '../../components/dialogs/Sheet';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import type { RouteListItem } from '../../services/entities/routeQueries';
+import type { RouteListItem } from '../../services/queries/routeQueries';
 import { formatWeekdays } from '../routes/weekdays';
 
 /** Chooses the route to start: one of any weekday, or none. */

@@ -1,4 +1,4 @@
-import { sumBy } from '@carreta/domain/rules/collections';
+import { sumBy } from '@carreta/domain/utils/collections';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import { FittedText } from '../../components/text/FittedText';
 import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
-import type { RouteDay, StopSummary } from '../../services/entities/routeDayQueries';
+import type { RouteDay, StopSummary } from '../../services/queries/routeDayQueries';
 import { spacing } from '../../styles/tokens';
 import { TrackingBadge } from '../tracking/TrackingNotices';
 

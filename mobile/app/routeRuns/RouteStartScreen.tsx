@@ -25,7 +25,7 @@ import {
   useStartRouteRun,
 } from '../../hooks/routeRuns/useRouteRuns';
 import { useTrackingActions } from '../../hooks/tracking/useTracking';
-import type { RouteStartOptions } from '../../services/entities/routeDayQueries';
+import type { RouteStartOptions } from '../../services/queries/routeDayQueries';
 import { centsInput, defaultToZero } from '../../utils/formSchemas';
 import type { ScreenProps } from '../navigation/types';
 

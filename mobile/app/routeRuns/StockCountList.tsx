@@ -1,6 +1,6 @@
 import type { Quantity } from '@carreta/domain/models/primitives';
 import type { StockCountLine } from '@carreta/domain/models/routeSettlement';
-import { filterBySearch } from '@carreta/domain/rules/search';
+import { filterBySearch } from '@carreta/domain/utils/search';
 import {
   buildStockCountLine,
   calculateCountDifference,
@@ -17,7 +17,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useQuantityFormatters } from '../../hooks/core/useQuantityFormatters';
-import type { CountableProduct } from '../../services/entities/stockCountQueries';
+import type { CountableProduct } from '../../services/queries/stockCountQueries';
 
 interface CountRowProps {
   product: CountableProduct;

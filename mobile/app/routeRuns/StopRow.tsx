@@ -1,5 +1,5 @@
 import type { BusinessDate } from '@carreta/domain/models/primitives';
-import { countDaysBetween } from '@carreta/domain/rules/dates';
+import { countDaysBetween } from '@carreta/domain/utils/dates';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,8 @@ import { ListRow } from '../../components/lists/ListRow';
 import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
-import type { StopSummary } from '../../services/entities/routeDayQueries';
-import type { Stop } from '../../services/entities/stopQueries';
+import type { StopSummary } from '../../services/queries/routeDayQueries';
+import type { Stop } from '../../services/queries/stopQueries';
 
 export const STOP_STATUS_STYLES = {
   visited: { icon: 'check', tone: 'success' },

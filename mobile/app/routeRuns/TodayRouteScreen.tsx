@@ -16,7 +16,7 @@ import { RowGroup } from '../../components/lists/RowGroup';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useRouteDay } from '../../hooks/routeRuns/useRouteRuns';
-import type { RouteDay } from '../../services/entities/routeDayQueries';
+import type { RouteDay } from '../../services/queries/routeDayQueries';
 import { NoRouteView } from './NoRouteView';
 
 interface DayViewProps {

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { AssignmentNames } from '../../services/entities/assignmentNames';
+import type { AssignmentNames } from '../../services/queries/assignmentNames';
 
 /** Heredia Centro · Truck A */
 export function formatAssignment(t: TFunction, { routeName, truckName }: Partial<AssignmentNames>): string {

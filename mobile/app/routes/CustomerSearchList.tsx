@@ -4,7 +4,7 @@ import { SearchField } from '../../components/forms/SearchField';
 import { EmptyState, NoResults } from '../../components/lists/EmptyState';
 import { ListControls, PagedList } from '../../components/lists/VirtualList';
 import { useCustomerList } from '../../hooks/customers/useCustomers';
-import type { CustomerListItem } from '../../services/entities/customerQueries';
+import type { CustomerListItem } from '../../services/queries/customerQueries';
 
 /** A search field above the active customers, for the screens that add stops. */
 export function CustomerSearchList({

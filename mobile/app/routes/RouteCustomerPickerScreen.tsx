@@ -9,8 +9,8 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Icon } from '../../components/text/Icon';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import type { CustomerListItem } from '../../services/entities/customerQueries';
-import type { StopCustomer } from '../../services/entities/routeQueries';
+import type { CustomerListItem } from '../../services/queries/customerQueries';
+import type { StopCustomer } from '../../services/queries/routeQueries';
 import type { ScreenProps } from '../navigation/types';
 
 /** Returns the selected customers to RouteForm, in the order in which they were selected. */

@@ -13,7 +13,7 @@ import { RowGroup } from '../../components/lists/RowGroup';
 import { VirtualList } from '../../components/lists/VirtualList';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useRouteWithStops, useUpdateRoute } from '../../hooks/routes/useRoutes';
-import type { RouteWithStops } from '../../services/entities/routeQueries';
+import type { RouteWithStops } from '../../services/queries/routeQueries';
 import type { ScreenProps } from '../navigation/types';
 import { Banner } from '../../components/cards/Banner';
 

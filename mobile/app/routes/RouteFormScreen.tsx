@@ -1,5 +1,5 @@
 import { pickChangedFields } from '@carreta/domain/commands/fieldChanges';
-import { indexById } from '@carreta/domain/rules/collections';
+import { indexById } from '@carreta/domain/utils/collections';
 import { buildStopChanges } from '@carreta/domain/rules/stopEdits';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -31,7 +31,7 @@ import {
   useUpdateRoute,
   type RouteFormData,
 } from '../../hooks/routes/useRoutes';
-import type { StopCustomer } from '../../services/entities/routeQueries';
+import type { StopCustomer } from '../../services/queries/routeQueries';
 import type { ScreenProps } from '../navigation/types';
 
 interface RouteFormProps {

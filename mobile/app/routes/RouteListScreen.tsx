@@ -12,7 +12,7 @@ import { AppText } from '../../components/text/AppText';
 import { IconText } from '../../components/text/IconText';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useRouteList } from '../../hooks/routes/useRoutes';
-import type { RouteListItem } from '../../services/entities/routeQueries';
+import type { RouteListItem } from '../../services/queries/routeQueries';
 
 function RouteCard({ route }: { route: RouteListItem }): ReactElement {
   const { t } = useTranslation();

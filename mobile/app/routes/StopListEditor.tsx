@@ -12,7 +12,7 @@ import { Column } from '../../components/layout/Row';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { Icon, type IconName } from '../../components/text/Icon';
-import type { StopCustomer } from '../../services/entities/routeQueries';
+import type { StopCustomer } from '../../services/queries/routeQueries';
 import { SCREEN_MARGIN, spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens';
 
 /** The vertical movement that starts a drag. Without it the list would capture the iOS back swipe. */

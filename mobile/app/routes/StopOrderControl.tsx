@@ -6,7 +6,7 @@ import { Banner } from '../../components/cards/Banner';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useOrderStops } from '../../hooks/routes/useRoutes';
-import type { StopCustomer } from '../../services/entities/routeQueries';
+import type { StopCustomer } from '../../services/queries/routeQueries';
 
 interface StopOrderControlProps {
   customers: StopCustomer[];

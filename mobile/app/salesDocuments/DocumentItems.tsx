@@ -11,8 +11,8 @@ import { AppText } from '../../components/text/AppText';
 import { IconText } from '../../components/text/IconText';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useDocumentSummary } from '../../hooks/salesDocuments/useDocumentSummary';
-import type { LinkedDocument } from '../../services/entities/salesDetailQueries';
-import type { SalesDocument } from '../../services/entities/salesListQueries';
+import type { LinkedDocument } from '../../services/queries/salesDetailQueries';
+import type { SalesDocument } from '../../services/queries/salesListQueries';
 
 /** For a list that spans customers. */
 export function DocumentCard({ document }: { document: SalesDocument }): ReactElement {

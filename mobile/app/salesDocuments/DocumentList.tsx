@@ -11,7 +11,7 @@ import { ListControls, PagedList } from '../../components/lists/VirtualList';
 import type { IconName } from '../../components/text/Icon';
 import type { PagedQuery } from '../../hooks/core/useLocalQuery';
 import { useNamedRowOptions } from '../../hooks/core/useNamedRows';
-import type { DocumentFilter, SalesDocument } from '../../services/entities/salesListQueries';
+import type { DocumentFilter, SalesDocument } from '../../services/queries/salesListQueries';
 
 export const NO_DOCUMENT_FILTER: DocumentFilter<never> = { query: '', status: 'all', routeId: null };
 

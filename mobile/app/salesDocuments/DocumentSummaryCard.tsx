@@ -9,7 +9,7 @@ import { AppText } from '../../components/text/AppText';
 import { FittedText } from '../../components/text/FittedText';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useDocumentSummary } from '../../hooks/salesDocuments/useDocumentSummary';
-import type { SalesDocument } from '../../services/entities/salesListQueries';
+import type { SalesDocument } from '../../services/queries/salesListQueries';
 
 interface DocumentSummaryCardProps extends PropsWithChildren {
   document: SalesDocument;

@@ -20,7 +20,7 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useProfile } from '../../context/SessionContext';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useApproveSettlement, useSettlementDetails } from '../../hooks/settlements/useSettlements';
-import type { SettlementDetails } from '../../services/entities/settlementQueries';
+import type { SettlementDetails } from '../../services/queries/settlementQueries';
 import { ExpenseRow } from '../expenses/ExpenseRow';
 import type { ScreenProps } from '../navigation/types';
 import { formatAssignment } from '../routeRuns/formatAssignment';

@@ -11,7 +11,7 @@ import { IconText } from '../../components/text/IconText';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useSettlementList } from '../../hooks/settlements/useSettlements';
-import type { SettlementListItem } from '../../services/entities/settlementQueries';
+import type { SettlementListItem } from '../../services/queries/settlementQueries';
 import { formatAssignment } from '../routeRuns/formatAssignment';
 
 function SettlementCard({ settlement }: { settlement: SettlementListItem }): ReactElement {

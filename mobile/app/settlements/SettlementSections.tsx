@@ -1,6 +1,6 @@
 import type { Payment } from '@carreta/domain/models/payment';
 import type { Product } from '@carreta/domain/models/product';
-import { getRequiredValue, groupBy, indexById } from '@carreta/domain/rules/collections';
+import { getRequiredValue, groupBy, indexById } from '@carreta/domain/utils/collections';
 import type { StockDifference } from '@carreta/domain/rules/stockCounts';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { RowGroup } from '../../components/lists/RowGroup';
 import { AppText } from '../../components/text/AppText';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useQuantityFormatters } from '../../hooks/core/useQuantityFormatters';
-import type { RunSummary } from '../../services/entities/settlementQueries';
+import type { RunSummary } from '../../services/queries/settlementQueries';
 
 const COMPLETED_STATUSES = ['visited', 'no_sale', 'skipped'] as const;
 

@@ -1,6 +1,6 @@
 import type { AdjustStockPayload } from '@carreta/domain/commands/stock/adjustStock';
 import type { Quantity } from '@carreta/domain/models/primitives';
-import { sumBy } from '@carreta/domain/rules/collections';
+import { sumBy } from '@carreta/domain/utils/collections';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,7 @@ import { useZodForm } from '../../hooks/core/useZodForm';
 import { ADJUSTMENT_REASONS, adjustmentReasonSchema } from '../../hooks/stock/adjustmentReasonSchema';
 import { useProductLines } from '../../hooks/stock/useProductLines';
 import { useAdjustStock, useStockedProducts, useStockLocations } from '../../hooks/stock/useStock';
-import type { StockedProduct } from '../../services/entities/stockQueries';
+import type { StockedProduct } from '../../services/queries/stockQueries';
 import type { ScreenProps } from '../navigation/types';
 import { ProductEmptyState } from '../products/ProductEmptyState';
 

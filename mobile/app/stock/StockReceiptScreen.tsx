@@ -15,7 +15,7 @@ import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useProductLines } from '../../hooks/stock/useProductLines';
 import { useReceiveStock, useStockedProducts, useStockLocations } from '../../hooks/stock/useStock';
-import type { StockedProduct, StockLocation } from '../../services/entities/stockQueries';
+import type { StockedProduct, StockLocation } from '../../services/queries/stockQueries';
 import type { ScreenProps } from '../navigation/types';
 import { ProductEmptyState } from '../products/ProductEmptyState';
 import { WarehouseEmptyState } from '../warehouses/WarehouseEmptyStates';

@@ -27,7 +27,7 @@ import {
   useStockLocations,
   useTransferStock,
 } from '../../hooks/stock/useStock';
-import type { StockedProduct, StockLocation } from '../../services/entities/stockQueries';
+import type { StockedProduct, StockLocation } from '../../services/queries/stockQueries';
 import type { ScreenProps } from '../navigation/types';
 import { TruckEmptyState, TruckNoStockState } from '../trucks/TruckEmptyStates';
 import { WarehouseEmptyState, WarehouseNoStockState } from '../warehouses/WarehouseEmptyStates';

@@ -1,5 +1,5 @@
 import type { User } from '@carreta/domain/models/user';
-import { buildSearchText, filterBySearch } from '@carreta/domain/rules/search';
+import { buildSearchText, filterBySearch } from '@carreta/domain/utils/search';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '../../components/buttons/AddButton';

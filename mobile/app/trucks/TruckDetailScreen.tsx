@@ -8,7 +8,7 @@ import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useTruck, useUpdateTruck } from '../../hooks/trucks/useTrucks';
-import type { TruckWithSeller } from '../../services/entities/stockLocationQueries';
+import type { TruckWithSeller } from '../../services/queries/stockLocationQueries';
 import type { ScreenProps } from '../navigation/types';
 import { LocationArchiveButton } from '../stock/locations/LocationArchiveButton';
 import { LocationStock } from '../stock/locations/LocationStock';

@@ -13,7 +13,7 @@ import { OptionList } from '../../components/lists/OptionList';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useZodForm } from '../../hooks/core/useZodForm';
 import { useRecordVisit } from '../../hooks/routeRuns/useRouteRuns';
-import type { NamedRow } from '../../services/entities/namedRows';
+import type { NamedRow } from '../../services/queries/namedRows';
 
 type ReasonStatus = RecordVisitPayload['status'];
 

@@ -15,7 +15,7 @@ import { RefreshableContent } from '../../components/layout/ScrollContent';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useOpenUrl } from '../../hooks/core/useOpenUrl';
 import { useVisitOverview } from '../../hooks/routeRuns/useRouteRuns';
-import type { VisitOverview } from '../../services/entities/visitQueries';
+import type { VisitOverview } from '../../services/queries/visitQueries';
 import { buildPhoneUrl } from '../../utils/phoneUrl';
 import { BalanceCard } from '../customers/BalanceCard';
 import { ContactSection } from '../customers/ContactSection';

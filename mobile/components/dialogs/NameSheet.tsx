@@ -1,5 +1,5 @@
 import { nameSchema } from '@carreta/domain/models/primitives';
-import { normalizeSearchText } from '@carreta/domain/rules/search';
+import { normalizeSearchText } from '@carreta/domain/utils/search';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

@@ -1,4 +1,4 @@
-import { buildSearchText, filterBySearch } from '@carreta/domain/rules/search';
+import { buildSearchText, filterBySearch } from '@carreta/domain/utils/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoResults } from './EmptyState';

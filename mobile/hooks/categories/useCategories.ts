@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { listCategories, type CategoryListItem } from '../../services/entities/catalogQueries';
+import { listCategories, type CategoryListItem } from '../../services/queries/catalogQueries';
 import { createCategory, updateCategory } from '../../services/entities/categoryService';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';

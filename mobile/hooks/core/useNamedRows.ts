@@ -1,6 +1,6 @@
 import { useLocalQuery } from './useLocalQuery';
 import type { Option } from '../../components/forms/Select';
-import { listActiveUsers, listNamedRows, type NamedTable } from '../../services/entities/namedRows';
+import { listActiveUsers, listNamedRows, type NamedTable } from '../../services/queries/namedRows';
 
 /** A table's active rows as options for a picker. Empty while loading. */
 export function useNamedRowOptions(table: NamedTable): Option<string>[] {

@@ -8,7 +8,7 @@ import {
   type CustomerFilter,
   type CustomerListItem,
   type CustomerStatusFilter,
-} from '../../services/entities/customerQueries';
+} from '../../services/queries/customerQueries';
 import { createCustomer, updateCustomer } from '../../services/entities/customerService';
 import { useLocalQuery, usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';

@@ -1,8 +1,8 @@
 import type { DocumentOrigin } from '@carreta/domain/models/document';
-import { addDays } from '@carreta/domain/rules/dates';
+import { addDays } from '@carreta/domain/utils/dates';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useProfile } from '../../context/SessionContext';
-import { getCurrentOrigin } from '../../services/entities/documentOrigin';
+import { getCurrentOrigin } from '../../services/queries/documentOrigin';
 import {
   getExpenseDetails,
   listExpenses,
@@ -10,7 +10,7 @@ import {
   type ExpenseDetails,
   type ExpenseFilter,
   type ExpenseListItem,
-} from '../../services/entities/expenseQueries';
+} from '../../services/queries/expenseQueries';
 import { recordExpense, voidExpense } from '../../services/entities/expenseService';
 import { useLocalQuery, usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';

@@ -1,7 +1,7 @@
 import { termsSchema, type Terms } from '@carreta/domain/models/order';
 import { paymentMethodSchema, tenderSchema, type PaymentMethod } from '@carreta/domain/models/payment';
 import { centsSchema, noteSchema, positiveCentsSchema } from '@carreta/domain/models/primitives';
-import { sumBy } from '@carreta/domain/rules/collections';
+import { sumBy } from '@carreta/domain/utils/collections';
 import { buildTender, roundCash, type TenderInput } from '@carreta/domain/rules/tender';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';

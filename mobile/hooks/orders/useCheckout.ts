@@ -4,7 +4,7 @@ import type { Customer } from '@carreta/domain/models/customer';
 import type { OrderLineFields } from '@carreta/domain/models/order';
 import type { BusinessDate } from '@carreta/domain/models/primitives';
 import { authorizeCredit, calculateCreditExcessCents } from '@carreta/domain/rules/credit';
-import { addDays } from '@carreta/domain/rules/dates';
+import { addDays } from '@carreta/domain/utils/dates';
 import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
 import { priceOrderLines, type DraftLine } from '@carreta/domain/rules/orderPricing';
 import { useWatch } from 'react-hook-form';
@@ -18,7 +18,7 @@ import {
 } from './checkoutForm';
 import { useCreditOverrides } from './useOrders';
 import { useProfile } from '../../context/SessionContext';
-import type { OrderCatalog } from '../../services/entities/orderEditorQueries';
+import type { OrderCatalog } from '../../services/queries/orderEditorQueries';
 import { useZodForm } from '../core/useZodForm';
 import { useSalesErrorText } from '../salesDocuments/useSalesErrorText';
 

@@ -11,7 +11,7 @@ import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext';
 import { saveOrderDraft, type OrderTarget } from '../../services/entities/orderDrafts';
-import type { OrderEditorData } from '../../services/entities/orderEditorQueries';
+import type { OrderEditorData } from '../../services/queries/orderEditorQueries';
 import { createObservable, type Observable } from '../../utils/emitter';
 import { useObservable } from '../core/useObservable';
 import { useSessionAction } from '../core/useSessionAction';

@@ -14,9 +14,9 @@ import {
   type OrderCatalog,
   type OrderCatalogSource,
   type OrderEditorData,
-} from '../../services/entities/orderEditorQueries';
+} from '../../services/queries/orderEditorQueries';
 import { cancelPreorder, savePreorder } from '../../services/entities/preorderService';
-import { findSuggestedInvoice, type SuggestedInvoice } from '../../services/entities/suggestedInvoiceQueries';
+import { findSuggestedInvoice, type SuggestedInvoice } from '../../services/queries/suggestedInvoiceQueries';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
 

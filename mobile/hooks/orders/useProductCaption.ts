@@ -1,7 +1,7 @@
 import type { Product } from '@carreta/domain/models/product';
 import { getAvailableQuantity, getUnitPrice } from '@carreta/domain/rules/orderPricing';
 import { useTranslation } from 'react-i18next';
-import type { OrderEditorData } from '../../services/entities/orderEditorQueries';
+import type { OrderEditorData } from '../../services/queries/orderEditorQueries';
 import { useFormatters } from '../core/useFormatters';
 
 /** The customer's price, then the stock on the truck or, on a pre-order, the SKU. */

@@ -4,7 +4,7 @@ import {
   listPriceLists,
   type PriceListContent,
   type PriceListSummary,
-} from '../../services/entities/priceListQueries';
+} from '../../services/queries/priceListQueries';
 import { createPriceList, setPriceOverride, updatePriceList } from '../../services/entities/priceListService';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';

@@ -2,7 +2,7 @@ import { test } from '@carreta/dev/testing/fixtures';
 import { createRouteScenario } from '@carreta/dev/testing/routeScenario';
 import { expect } from 'vitest';
 import { EMPTY_PRODUCT_FILTER, filterProducts } from './productFilter';
-import { listStockedProducts } from '../../services/entities/stockQueries';
+import { listStockedProducts } from '../../services/queries/stockQueries';
 
 async function listSkus(admin, filter) {
   const products = await listStockedProducts(admin, null);

@@ -1,6 +1,6 @@
 import { isLowStock } from '@carreta/domain/rules/lowStock';
-import { filterBySearch } from '@carreta/domain/rules/search';
-import type { StockedProduct } from '../../services/entities/stockQueries';
+import { filterBySearch } from '@carreta/domain/utils/search';
+import type { StockedProduct } from '../../services/queries/stockQueries';
 
 export const PRODUCT_STATUSES = ['active', 'lowStock', 'archived'] as const;
 

@@ -6,7 +6,7 @@ import { addTax, convertQuantityToDecimal, roundToCents } from '@carreta/domain/
 import { isSameBarcode } from '@carreta/domain/rules/productCodes';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import type { ProductWithCost } from '../../services/entities/catalogQueries';
+import type { ProductWithCost } from '../../services/queries/catalogQueries';
 import type { ProductInput } from '../../services/entities/productService';
 import type { Formatters } from '../../utils/formatters';
 import {

@@ -4,7 +4,7 @@ import {
   getProductWithCost,
   type ProductOverview,
   type ProductWithCost,
-} from '../../services/entities/catalogQueries';
+} from '../../services/queries/catalogQueries';
 import { saveProduct, updateProduct } from '../../services/entities/productService';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';

@@ -8,7 +8,7 @@ import {
 import { convertQuantityToDecimal } from '@carreta/domain/rules/money';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import type { PromotionWithTarget } from '../../services/entities/promotionQueries';
+import type { PromotionWithTarget } from '../../services/queries/promotionQueries';
 import type { Formatters } from '../../utils/formatters';
 import { createQuantityInput, percentInput } from '../../utils/formSchemas';
 

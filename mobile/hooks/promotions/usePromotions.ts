@@ -7,7 +7,7 @@ import {
   searchProductsOnSale,
   type PromotionDetail,
   type PromotionWithTarget,
-} from '../../services/entities/promotionQueries';
+} from '../../services/queries/promotionQueries';
 import { createPromotion, updatePromotion } from '../../services/entities/promotionService';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';

@@ -6,7 +6,7 @@ import {
   type ListedOrder,
   type ReturnableLine,
   type ReturnSearch,
-} from '../../services/entities/salesListQueries';
+} from '../../services/queries/salesListQueries';
 import { usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
 

@@ -1,4 +1,4 @@
-import type { LinkedDocumentType } from '../../services/entities/reviewQueries';
+import type { LinkedDocumentType } from '../../services/queries/reviewQueries';
 import { useAppNavigation } from '../core/useAppNavigation';
 
 /** Opens the detail screen of a document. */

@@ -5,7 +5,7 @@ import {
   type ReviewCounts,
   type ReviewEntry,
   type ReviewStatus,
-} from '../../services/entities/reviewQueries';
+} from '../../services/queries/reviewQueries';
 import { resolveReviewItem } from '../../services/entities/reviewService';
 import { useLocalQuery, usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';

@@ -5,10 +5,10 @@ import {
   getRouteStartOptions,
   type RouteDay,
   type RouteStartOptions,
-} from '../../services/entities/routeDayQueries';
+} from '../../services/queries/routeDayQueries';
 import { recordVisit, startRouteRun } from '../../services/entities/routeRunService';
-import { listCountableProducts, type CountableProduct } from '../../services/entities/stockCountQueries';
-import { getVisitOverview, type VisitOverview } from '../../services/entities/visitQueries';
+import { listCountableProducts, type CountableProduct } from '../../services/queries/stockCountQueries';
+import { getVisitOverview, type VisitOverview } from '../../services/queries/visitQueries';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
 

@@ -2,7 +2,7 @@ import { idSchema } from '@carreta/domain/models/primitives';
 import { routeFieldsSchema } from '@carreta/domain/models/route';
 import { z } from 'zod';
 import type { RouteFormData } from './useRoutes';
-import type { NamedRow } from '../../services/entities/namedRows';
+import type { NamedRow } from '../../services/queries/namedRows';
 import { allowEmpty } from '../../utils/formSchemas';
 
 export const routeFormSchema = routeFieldsSchema.extend({

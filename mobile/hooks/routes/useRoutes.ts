@@ -5,11 +5,11 @@ import {
   orderStops,
   type RouteListItem,
   type RouteWithStops,
-} from '../../services/entities/routeQueries';
+} from '../../services/queries/routeQueries';
 import { createRoute, updateRoute } from '../../services/entities/routeService';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
-import { listActiveUsers, listNamedRows, type NamedRow } from '../../services/entities/namedRows';
+import { listActiveUsers, listNamedRows, type NamedRow } from '../../services/queries/namedRows';
 
 export function useRouteList(): UseQueryResult<RouteListItem[]> {
   return useLocalQuery(['routes'], listRoutes);

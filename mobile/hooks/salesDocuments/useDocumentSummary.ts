@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { BadgeProps } from '../../components/cards/Badge';
 import type { IconName } from '../../components/text/Icon';
 import { useProfile } from '../../context/SessionContext';
-import type { ListedOrder, SalesDocument } from '../../services/entities/salesListQueries';
+import type { ListedOrder, SalesDocument } from '../../services/queries/salesListQueries';
 import type { Formatters } from '../../utils/formatters';
 import { useAppNavigation } from '../core/useAppNavigation';
 import { useFormatters } from '../core/useFormatters';

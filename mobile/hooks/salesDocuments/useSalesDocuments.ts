@@ -8,7 +8,7 @@ import {
   type CreditNoteDetail,
   type OrderDetail,
   type PaymentDetail,
-} from '../../services/entities/salesDetailQueries';
+} from '../../services/queries/salesDetailQueries';
 import {
   getInvoicedTotal,
   listCreditNotes,
@@ -23,7 +23,7 @@ import {
   type PaymentStatusFilter,
   type PreorderStatusFilter,
   type SalesDocument,
-} from '../../services/entities/salesListQueries';
+} from '../../services/queries/salesListQueries';
 import { useLocalQuery, usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
 import { useDocumentQuery } from '../sync/useHistory';
 

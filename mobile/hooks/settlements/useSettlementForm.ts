@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFeedback } from '../../context/FeedbackContext';
 import { saveSettlementDraft, type SettlementDraft } from '../../services/entities/settlementDraft';
-import type { SettlementPreview } from '../../services/entities/settlementQueries';
+import type { SettlementPreview } from '../../services/queries/settlementQueries';
 import { allowEmpty, centsInput } from '../../utils/formSchemas';
 import { useSessionAction } from '../core/useSessionAction';
 

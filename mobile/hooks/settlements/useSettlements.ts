@@ -6,7 +6,7 @@ import {
   type SettlementDetails,
   type SettlementListItem,
   type SettlementPreview,
-} from '../../services/entities/settlementQueries';
+} from '../../services/queries/settlementQueries';
 import { approveSettlement, closeRouteRun } from '../../services/entities/settlementService';
 import { useLocalQuery, usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';

@@ -1,4 +1,4 @@
-import type { StockLocation } from '../../services/entities/stockQueries';
+import type { StockLocation } from '../../services/queries/stockQueries';
 
 export interface TransferSelection {
   fromLocationId?: string;

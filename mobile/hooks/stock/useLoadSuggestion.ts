@@ -1,5 +1,5 @@
 import { useProfile } from '../../context/SessionContext';
-import { findLoadSuggestion, type LoadSuggestion } from '../../services/entities/loadSuggestionQueries';
+import { findLoadSuggestion, type LoadSuggestion } from '../../services/queries/loadSuggestionQueries';
 import { describePickList, type PickList } from '../../services/printing/describePickList';
 import { useLocalQuery } from '../core/useLocalQuery';
 import type { DocumentSource } from '../printing/usePrinting';

@@ -10,7 +10,7 @@ import {
   listStockLocations,
   type StockedProduct,
   type StockLocation,
-} from '../../services/entities/stockQueries';
+} from '../../services/queries/stockQueries';
 import { adjustStock, receiveStock, transferStock } from '../../services/entities/stockService';
 import { useLocalQuery, usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';

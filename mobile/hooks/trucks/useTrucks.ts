@@ -6,7 +6,7 @@ import {
   listTrucks,
   type TruckListItem,
   type TruckWithSeller,
-} from '../../services/entities/stockLocationQueries';
+} from '../../services/queries/stockLocationQueries';
 import { createTruck, updateTruck } from '../../services/entities/truckService';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';

@@ -1,6 +1,6 @@
 import type { Warehouse } from '@carreta/domain/models/warehouse';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { listWarehouses, type WarehouseListItem } from '../../services/entities/stockLocationQueries';
+import { listWarehouses, type WarehouseListItem } from '../../services/queries/stockLocationQueries';
 import { createWarehouse, updateWarehouse } from '../../services/entities/warehouseService';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';

@@ -10,7 +10,7 @@ import { listOpenInvoices } from '@carreta/domain/queries/receivables';
 import { allocateOldestFirst, calculateApplicableCents } from '@carreta/domain/rules/allocation';
 import { canVoidDocument } from '@carreta/domain/rules/reversals';
 import { roundCash } from '@carreta/domain/rules/tender';
-import { getCurrentOrigin } from './documentOrigin';
+import { getCurrentOrigin } from '../queries/documentOrigin';
 import type { VoidError } from './invoiceService';
 import { takeDocumentNumber } from '../commands/documentNumbers';
 import { runTransaction, submitCommand } from '../commands/transaction';

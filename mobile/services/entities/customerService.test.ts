@@ -4,7 +4,7 @@ import { test } from '@carreta/dev/testing/fixtures';
 import { buildEnvelope, pushEnvelopes, pushRawCommand } from '@carreta/dev/testing/rawCommands';
 import { createRouteScenario } from '@carreta/dev/testing/routeScenario';
 import { expect } from 'vitest';
-import { listCustomers } from './customerQueries';
+import { listCustomers } from '../queries/customerQueries';
 import { createCustomer, updateCustomer } from './customerService';
 
 const filter = { status: 'active', routeId: null, today: '2027-01-12' };

@@ -2,7 +2,7 @@ import { recordExpenseCommand } from '@carreta/domain/commands/expenses/recordEx
 import { voidExpenseCommand } from '@carreta/domain/commands/expenses/voidExpense';
 import type { Expense, ExpenseFields } from '@carreta/domain/models/expense';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
-import { findOpenRouteRun } from './documentOrigin';
+import { findOpenRouteRun } from '../queries/documentOrigin';
 import { runTransaction, submitCommand } from '../commands/transaction';
 import type { Session } from '../session/session';
 

@@ -23,7 +23,7 @@ import { canVoidDocument } from '@carreta/domain/rules/reversals';
 import { checkStock, type InsufficientStockError } from '@carreta/domain/rules/stockCheck';
 import { buildTender, type InsufficientTenderError, type TenderInput } from '@carreta/domain/rules/tender';
 import { listCreditOverrides } from './creditOverrideService';
-import { getCurrentOrigin } from './documentOrigin';
+import { getCurrentOrigin } from '../queries/documentOrigin';
 import { deleteOrderDraft, priceOrderDraft, type OrderDraftError } from './orderDrafts';
 import { takeDocumentNumber } from '../commands/documentNumbers';
 import { runTransaction, submitCommand, type Transaction } from '../commands/transaction';

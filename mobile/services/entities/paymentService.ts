@@ -11,7 +11,7 @@ import {
   type ExcessPaymentError,
 } from '@carreta/domain/rules/allocation';
 import { buildTender, type InsufficientTenderError, type TenderInput } from '@carreta/domain/rules/tender';
-import { getCurrentOrigin } from './documentOrigin';
+import { getCurrentOrigin } from '../queries/documentOrigin';
 import { takeDocumentNumber } from '../commands/documentNumbers';
 import { runTransaction, submitCommand } from '../commands/transaction';
 import type { Session } from '../session/session';

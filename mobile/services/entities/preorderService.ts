@@ -8,7 +8,7 @@ import { createSuccess, type Result } from '@carreta/domain/models/result';
 import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
 import type { DraftLine } from '@carreta/domain/rules/orderPricing';
 import { buildIssuer, buildReceiver } from '@carreta/domain/rules/parties';
-import { getCurrentOrigin } from './documentOrigin';
+import { getCurrentOrigin } from '../queries/documentOrigin';
 import { deleteOrderDraft, priceOrderDraft, type OrderDraftError } from './orderDrafts';
 import { takeDocumentNumber } from '../commands/documentNumbers';
 import { runTransaction, submitCommand } from '../commands/transaction';

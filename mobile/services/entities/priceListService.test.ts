@@ -4,7 +4,7 @@ import { pushRawCommand } from '@carreta/dev/testing/rawCommands';
 import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
 import { expect } from 'vitest';
 import { updateCustomer } from './customerService';
-import { listPriceLists } from './priceListQueries';
+import { listPriceLists } from '../queries/priceListQueries';
 import { createPriceList, setPriceOverride, updatePriceList } from './priceListService';
 
 /** The scenario's customer pays 8 instead of 10. */

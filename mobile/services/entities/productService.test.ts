@@ -4,7 +4,7 @@ import { test } from '@carreta/dev/testing/fixtures';
 import { pushRawCommand } from '@carreta/dev/testing/rawCommands';
 import { createRouteScenario } from '@carreta/dev/testing/routeScenario';
 import { expect } from 'vitest';
-import { getProductOverview, getProductWithCost } from './catalogQueries';
+import { getProductOverview, getProductWithCost } from '../queries/catalogQueries';
 import { createProduct, saveProduct } from './productService';
 import { receiveStock } from './stockService';
 

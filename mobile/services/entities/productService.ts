@@ -4,7 +4,7 @@ import type { Decimal } from '@carreta/domain/models/primitives';
 import type { ProductFields } from '@carreta/domain/models/product';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
 import { checkProductCodes, generateSku, type DuplicateCodeError } from '@carreta/domain/rules/productCodes';
-import type { ProductWithCost } from './catalogQueries';
+import type { ProductWithCost } from '../queries/catalogQueries';
 import { runTransaction, submitCommand } from '../commands/transaction';
 import type { Session } from '../session/session';
 

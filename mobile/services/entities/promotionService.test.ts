@@ -15,7 +15,7 @@ import { listOrderLines } from '@carreta/domain/queries/orders';
 import { listUnearnedBonuses } from '@carreta/domain/rules/promotionChecks';
 import { expect } from 'vitest';
 import { issueInvoice, voidInvoice } from './invoiceService';
-import { getOrderEditorData } from './orderEditorQueries';
+import { getOrderEditorData } from '../queries/orderEditorQueries';
 import { updatePromotion } from './promotionService';
 import { cancelInvoiceByCreditNote, recordReturn } from './returnService';
 import { describeOrder } from '../printing/describeOrder';

@@ -12,7 +12,7 @@ import {
   type ReturnLineInput,
 } from '@carreta/domain/rules/returns';
 import { canVoidDocument } from '@carreta/domain/rules/reversals';
-import { getCurrentOrigin } from './documentOrigin';
+import { getCurrentOrigin } from '../queries/documentOrigin';
 import type { VoidError } from './invoiceService';
 import { takeDocumentNumber } from '../commands/documentNumbers';
 import { runTransaction, submitCommand, type Transaction } from '../commands/transaction';

@@ -5,7 +5,7 @@ import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenar
 import { expect } from 'vitest';
 import { createCreditOverride } from './creditOverrideService';
 import { updateProduct } from './productService';
-import { countOpenReviews, listReviewEntries } from './reviewQueries';
+import { countOpenReviews, listReviewEntries } from '../queries/reviewQueries';
 import { resolveReviewItem } from './reviewService';
 
 async function createFlaggedSale(server) {

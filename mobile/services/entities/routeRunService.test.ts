@@ -10,7 +10,7 @@ import { expect } from 'vitest';
 import { createCustomer, updateCustomer } from './customerService';
 import { recordVisit, startRouteRun } from './routeRunService';
 import { updateRoute } from './routeService';
-import { listRunStops } from './stopQueries';
+import { listRunStops } from '../queries/stopQueries';
 
 async function listStops(session, routeRunId) {
   return listRunStops(session.reader, await session.reader.getRow('routeRuns', routeRunId));

@@ -7,9 +7,9 @@ import {
   calculateCountDifference,
   type CountedQuantities,
 } from '@carreta/domain/rules/stockCounts';
-import { getAssignmentNames } from './assignmentNames';
-import { findOpenRouteRun } from './documentOrigin';
-import { listRouteCustomers } from './routeQueries';
+import { getAssignmentNames } from '../queries/assignmentNames';
+import { findOpenRouteRun } from '../queries/documentOrigin';
+import { listRouteCustomers } from '../queries/routeQueries';
 import { runTransaction, submitCommand } from '../commands/transaction';
 import type { Session } from '../session/session';
 

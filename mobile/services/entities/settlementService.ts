@@ -7,7 +7,7 @@ import { getExpectedStock, getRunCashFlow } from '@carreta/domain/queries/routeR
 import { calculateCashDifference, calculateExpectedCash, sumAmounts } from '@carreta/domain/rules/routeCash';
 import { buildStockCountLines, type CountedQuantities } from '@carreta/domain/rules/stockCounts';
 import { getSettlementDraftKey } from './settlementDraft';
-import { listRunStops } from './stopQueries';
+import { listRunStops } from '../queries/stopQueries';
 import { takeDocumentNumber } from '../commands/documentNumbers';
 import { runTransaction, submitCommand } from '../commands/transaction';
 import { deleteDraft } from '../database/drafts';

@@ -4,7 +4,7 @@ import { pushRawCommand } from '@carreta/dev/testing/rawCommands';
 import { createRouteScenario, getStockUnits, sellUnits } from '@carreta/dev/testing/routeScenario';
 import { summarizeStock } from '@carreta/domain/rules/stockSummary';
 import { expect } from 'vitest';
-import { listStockedProducts } from './stockQueries';
+import { listStockedProducts } from '../queries/stockQueries';
 import { adjustStock, receiveStock, transferStock } from './stockService';
 import { createTruck } from './truckService';
 

@@ -5,7 +5,7 @@ import {
 } from '@carreta/domain/commands/customers/customerCommands';
 import { updateRouteCommand } from '@carreta/domain/commands/routes/routeCommands';
 import { listRouteStops } from '@carreta/domain/commands/routes/routeStops';
-import { groupBy } from '@carreta/domain/rules/collections';
+import { groupBy } from '@carreta/domain/utils/collections';
 import { submitCommand, type Transaction } from '../commands/transaction';
 
 async function appendStops(

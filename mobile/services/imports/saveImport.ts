@@ -3,7 +3,7 @@ import { recordOpeningBalanceCommand } from '@carreta/domain/commands/customers/
 import { receiveStockCommand } from '@carreta/domain/commands/stock/receiveStock';
 import { OPENING_STOCK_ID_PREFIX, type ImportKind } from '@carreta/domain/models/import';
 import { getStockLevelId } from '@carreta/domain/models/stock';
-import { groupBy, splitIntoChunks } from '@carreta/domain/rules/collections';
+import { groupBy, splitIntoChunks } from '@carreta/domain/utils/collections';
 import { saveCustomerRows } from './saveCustomerRows';
 import { saveProductRows } from './saveProductRows';
 import { takeDocumentNumber } from '../commands/documentNumbers';

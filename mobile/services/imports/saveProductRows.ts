@@ -1,7 +1,7 @@
 import type { ImportRow } from '@carreta/domain/api/imports';
 import { createCategoryCommand } from '@carreta/domain/commands/catalog/categoryCommands';
 import { createProductCommand, updateProductCommand } from '@carreta/domain/commands/catalog/productCommands';
-import { normalizeSearchText } from '@carreta/domain/rules/search';
+import { normalizeSearchText } from '@carreta/domain/utils/search';
 import { submitCommand, type Transaction } from '../commands/transaction';
 
 export async function saveProductRows(transaction: Transaction, rows: readonly ImportRow[]): Promise<void> {

@@ -1,4 +1,4 @@
-import { getRequiredValue } from '@carreta/domain/rules/collections';
+import { getRequiredValue } from '@carreta/domain/utils/collections';
 import { buildIssuer } from '@carreta/domain/rules/parties';
 import type { ProductQuantity } from '@carreta/domain/rules/stockCheck';
 import { describeParty, type DocumentContext } from './documentParts';

@@ -1,5 +1,5 @@
 import { listRunStockCounts } from '@carreta/domain/queries/routeRuns';
-import { getRequiredValue } from '@carreta/domain/rules/collections';
+import { getRequiredValue } from '@carreta/domain/utils/collections';
 import { buildIssuer } from '@carreta/domain/rules/parties';
 import { calculateCashDifference } from '@carreta/domain/rules/routeCash';
 import { sumCountDifferences } from '@carreta/domain/rules/stockCounts';

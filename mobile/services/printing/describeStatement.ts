@@ -1,8 +1,8 @@
 import type { Order } from '@carreta/domain/models/order';
 import type { Payment } from '@carreta/domain/models/payment';
 import { listOpenInvoices } from '@carreta/domain/queries/receivables';
-import { sumBy } from '@carreta/domain/rules/collections';
-import { addDays } from '@carreta/domain/rules/dates';
+import { sumBy } from '@carreta/domain/utils/collections';
+import { addDays } from '@carreta/domain/utils/dates';
 import { buildIssuer, buildReceiver } from '@carreta/domain/rules/parties';
 import { describeAmounts, describeGrandTotal, describeParty, type DocumentContext } from './documentParts';
 import type { PrintDocument, PrintedTable } from './printDocument';

@@ -5,7 +5,7 @@ import type { Party } from '@carreta/domain/models/party';
 import type { Tender } from '@carreta/domain/models/payment';
 import type { BusinessDate, Instant } from '@carreta/domain/models/primitives';
 import { parseLinePromotion } from '@carreta/domain/models/promotion';
-import { groupBy, sumBy } from '@carreta/domain/rules/collections';
+import { groupBy, sumBy } from '@carreta/domain/utils/collections';
 import { roundToCents } from '@carreta/domain/rules/money';
 import type { TFunction } from 'i18next';
 import type { LabelledValue, PrintDocument, PrintedParty, PrintedTable } from './printDocument';

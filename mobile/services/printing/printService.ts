@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@carreta/domain/rules/search';
+import { normalizeSearchText } from '@carreta/domain/utils/search';
 import { describeCreditNote } from './describeCreditNote';
 import { describeOrder } from './describeOrder';
 import { describePayment } from './describePayment';

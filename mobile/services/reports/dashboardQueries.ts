@@ -1,5 +1,5 @@
 import type { BusinessDate } from '@carreta/domain/models/primitives';
-import { addDays } from '@carreta/domain/rules/dates';
+import { addDays } from '@carreta/domain/utils/dates';
 import type { Session } from '../session/session';
 
 export type SetupStep = 'product' | 'customer' | 'receipt' | 'load' | 'route' | 'invoice';

@@ -7,7 +7,7 @@ import {
   listTotalMeasures,
 } from '@carreta/domain/reports/reportColumns';
 import type { Grouping, ReportRequest } from '@carreta/domain/reports/reportRequest';
-import { splitIntoChunks } from '@carreta/domain/rules/collections';
+import { splitIntoChunks } from '@carreta/domain/utils/collections';
 import { convertCentsToDecimal, convertQuantityToDecimal } from '@carreta/domain/rules/money';
 import type { TFunction } from 'i18next';
 import { getBreakdownLabel, getDocumentReference, getRowLabel } from '../../utils/reportLabels';

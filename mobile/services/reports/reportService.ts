@@ -3,7 +3,7 @@ import type { Report } from '@carreta/domain/reports/report';
 import type { ReportRequest } from '@carreta/domain/reports/reportRequest';
 import { authorizeReportRequest, hasCompleteData, runReport } from '@carreta/domain/reports/runReport';
 import { getSyncState } from '../database/syncState';
-import type { NamedRow } from '../entities/namedRows';
+import type { NamedRow } from '../queries/namedRows';
 import type { Session } from '../session/session';
 
 export interface LoadedReport extends Report {

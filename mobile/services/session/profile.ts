@@ -2,7 +2,7 @@ import type { Company } from '@carreta/domain/models/company';
 import type { BusinessDate } from '@carreta/domain/models/primitives';
 import type { User } from '@carreta/domain/models/user';
 import { getCompany } from '@carreta/domain/queries/company';
-import { getBusinessDate } from '@carreta/domain/rules/dates';
+import { getBusinessDate } from '@carreta/domain/utils/dates';
 import type { Session } from './session';
 import { getSyncState } from '../database/syncState';
 

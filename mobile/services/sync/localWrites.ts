@@ -1,6 +1,6 @@
 import { syncedTableNameSchema, type TableChanges } from '@carreta/domain/api/sync';
-import { formatCanonicalRows } from '@carreta/domain/rules/canonicalRows';
-import { groupBy } from '@carreta/domain/rules/collections';
+import { formatCanonicalRows } from '@carreta/domain/utils/canonicalRows';
+import { groupBy } from '@carreta/domain/utils/collections';
 import type { Session } from '../session/session';
 
 /** More rows than this are not worth holding in memory: the server would split them across pages. */

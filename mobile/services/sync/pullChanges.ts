@@ -1,5 +1,5 @@
 import { pullEndpoint, type PullResponse, type TableChanges } from '@carreta/domain/api/sync';
-import { getRequiredValue } from '@carreta/domain/rules/collections';
+import { getRequiredValue } from '@carreta/domain/utils/collections';
 import { readLocalWrites } from './localWrites';
 import { countCommands, deleteExpiredCommands } from './outbox';
 import { importFirstSyncPage, publishChanges, stageChanges } from './publishChanges';

@@ -4,7 +4,7 @@ import {
   pushEndpoint,
   type PushResponse,
 } from '@carreta/domain/api/sync';
-import { getRequiredValue } from '@carreta/domain/rules/collections';
+import { getRequiredValue } from '@carreta/domain/utils/collections';
 import { getSyncState, updateSyncState } from '../database/syncState';
 import type { LocalDatabase, OutboxEntry } from '../database/tables';
 import type { Session } from '../session/session';

@@ -7,7 +7,7 @@ import { hasTrackingConsent } from './trackingConsent';
 import { createObservable, type Observable } from '../../utils/emitter';
 import { getSyncState } from '../database/syncState';
 import type { LocationFix, LocationService } from '../device/locationService';
-import { findOpenRouteRun } from '../entities/documentOrigin';
+import { findOpenRouteRun } from '../queries/documentOrigin';
 import { findProfile } from '../session/profile';
 import type { Session } from '../session/session';
 import type { SyncScheduler } from '../sync/syncScheduler';

@@ -3,12 +3,12 @@ import type { BusinessDate } from '@carreta/domain/models/primitives';
 import type { RouteRun } from '@carreta/domain/models/routeRun';
 import type { Coordinates, TrackPoint } from '@carreta/domain/models/tracking';
 import type { Truck } from '@carreta/domain/models/truck';
-import { indexById } from '@carreta/domain/rules/collections';
-import { hasCoordinates } from '@carreta/domain/rules/coordinates';
+import { indexById } from '@carreta/domain/utils/collections';
+import { hasCoordinates } from '@carreta/domain/utils/coordinates';
 import { selectRunPoints } from './trackDatabase';
 import { getSyncState } from '../database/syncState';
-import type { StopCustomer } from '../entities/routeQueries';
-import { listRunStops, type Stop } from '../entities/stopQueries';
+import type { StopCustomer } from '../queries/routeQueries';
+import { listRunStops, type Stop } from '../queries/stopQueries';
 import type { Session } from '../session/session';
 
 export interface TruckDay extends Pick<Truck, 'id' | 'name' | 'plate'> {

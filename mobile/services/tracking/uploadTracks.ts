@@ -3,7 +3,7 @@ import {
   reportTrackingStateEndpoint,
   uploadTrackPointsEndpoint,
 } from '@carreta/domain/api/tracking';
-import { splitIntoChunks } from '@carreta/domain/rules/collections';
+import { splitIntoChunks } from '@carreta/domain/utils/collections';
 import { TRACK_RETENTION_DAYS } from '@carreta/domain/rules/tracking';
 import dayjs from 'dayjs';
 import { selectRunPoints } from './trackDatabase';

@@ -4,7 +4,7 @@ import { isPending, isTransmitted } from '@carreta/domain/ebilling/status';
 import type { FiscalDocument } from '@carreta/domain/models/fiscalDocument';
 import { getCompany } from '@carreta/domain/queries/company';
 import { findCurrentFiscalDocument, listFiscalDocuments } from '@carreta/domain/queries/fiscalDocuments';
-import { getBusinessDate } from '@carreta/domain/rules/dates';
+import { getBusinessDate } from '@carreta/domain/utils/dates';
 import { canVoidDocument } from '@carreta/domain/rules/reversals';
 import { sendFiscalDocumentJob } from './sendFiscalDocumentJob';
 import type { Caller } from '../../auth/authentication';

@@ -1,5 +1,5 @@
 import type { OrderLineFields } from '@carreta/domain/models/order';
-import { groupBy, sumBy } from '@carreta/domain/rules/collections';
+import { groupBy, sumBy } from '@carreta/domain/utils/collections';
 import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
 import { writeElement, writeText, type XmlChild } from './canonicalXml';
 import { calculateIssuerTaxCents, getTaxRateCode, writeAmount } from './lineXml';

@@ -1,7 +1,7 @@
 import type { DateOrder } from '@carreta/domain/models/import';
 import { businessDateSchema, type BusinessDate } from '@carreta/domain/models/primitives';
 import { createFailure, createSuccess } from '@carreta/domain/models/result';
-import { addDays } from '@carreta/domain/rules/dates';
+import { addDays } from '@carreta/domain/utils/dates';
 import type { CellReader } from './cellReader';
 import type { Cell } from '../tables/sheet';
 

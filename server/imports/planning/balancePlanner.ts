@@ -6,8 +6,8 @@ import type { ImportIssue, ImportValues } from '@carreta/domain/models/import';
 import type { Order } from '@carreta/domain/models/order';
 import type { BusinessDate } from '@carreta/domain/models/primitives';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
-import { groupBy } from '@carreta/domain/rules/collections';
-import { addDays } from '@carreta/domain/rules/dates';
+import { groupBy } from '@carreta/domain/utils/collections';
+import { addDays } from '@carreta/domain/utils/dates';
 import { roundToCents } from '@carreta/domain/rules/money';
 import { createLookup, normalizeName, selectMatch, type PlanContext, type Planner } from './planner';
 

@@ -4,7 +4,7 @@ import type { Reader } from '@carreta/domain/database/store';
 import type { Customer } from '@carreta/domain/models/customer';
 import type { ImportIssue, ImportValues } from '@carreta/domain/models/import';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
-import { groupBy, indexById } from '@carreta/domain/rules/collections';
+import { groupBy, indexById } from '@carreta/domain/utils/collections';
 import { convertCentsToDecimal, roundUnitAmount } from '@carreta/domain/rules/money';
 import { mergeCustomerFields } from './customerFields';
 import {

@@ -9,8 +9,8 @@ import {
 } from '@carreta/domain/models/import';
 import type { BusinessDate, Instant } from '@carreta/domain/models/primitives';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
-import { groupBy } from '@carreta/domain/rules/collections';
-import { splitSearchTerms } from '@carreta/domain/rules/search';
+import { groupBy } from '@carreta/domain/utils/collections';
+import { splitSearchTerms } from '@carreta/domain/utils/search';
 
 export interface PlanContext {
   reader: Reader;

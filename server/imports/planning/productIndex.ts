@@ -2,7 +2,7 @@ import type { Reader } from '@carreta/domain/database/store';
 import type { Decimal } from '@carreta/domain/models/primitives';
 import type { Product } from '@carreta/domain/models/product';
 import { normalizeBarcode } from '@carreta/domain/rules/barcode';
-import { getRequiredValue, indexById } from '@carreta/domain/rules/collections';
+import { getRequiredValue, indexById } from '@carreta/domain/utils/collections';
 import { roundUnitAmount } from '@carreta/domain/rules/money';
 import { createLookup, type Lookup } from './planner';
 

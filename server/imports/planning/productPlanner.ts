@@ -3,7 +3,7 @@ import type { ImportIssue, ImportValues } from '@carreta/domain/models/import';
 import type { Product } from '@carreta/domain/models/product';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
 import { normalizeBarcode } from '@carreta/domain/rules/barcode';
-import { indexById } from '@carreta/domain/rules/collections';
+import { indexById } from '@carreta/domain/utils/collections';
 import { addTax, convertQuantityToDecimal, roundUnitAmount } from '@carreta/domain/rules/money';
 import { createSkuGenerator } from '@carreta/domain/rules/productCodes';
 import {

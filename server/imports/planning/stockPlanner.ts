@@ -4,7 +4,7 @@ import { QUANTITY_SCALE, type Quantity } from '@carreta/domain/models/primitives
 import type { Product } from '@carreta/domain/models/product';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
 import { getStockLevelId } from '@carreta/domain/models/stock';
-import { indexById } from '@carreta/domain/rules/collections';
+import { indexById } from '@carreta/domain/utils/collections';
 import { convertDecimalToQuantity } from '@carreta/domain/rules/money';
 import { isFractionalUnit } from '@carreta/domain/rules/quantity';
 import { createLookup, selectMatch, type PlanContext, type Planner } from './planner';

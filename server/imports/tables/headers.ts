@@ -6,7 +6,7 @@ import {
   type ImportIssue,
   type ImportKind,
 } from '@carreta/domain/models/import';
-import { normalizeSearchText } from '@carreta/domain/rules/search';
+import { normalizeSearchText } from '@carreta/domain/utils/search';
 import { getHeaderNames } from './headerNames';
 import { listFilledCells, type SheetRow } from './sheet';
 

@@ -1,4 +1,4 @@
-import type { StopCustomer } from '../../../services/entities/routeQueries';
+import type { StopCustomer } from '../../../services/queries/routeQueries';
 import { ExpenseDetailScreen } from '../../expenses/ExpenseDetailScreen';
 import { ExpenseFormScreen } from '../../expenses/ExpenseFormScreen';
 import { ExpenseListScreen } from '../../expenses/ExpenseListScreen';

@@ -7,8 +7,8 @@ import { DetailRow } from '../../../components/cards/DetailRow';
 import { Section } from '../../../components/layout/Section';
 import { useProfile } from '../../../context/SessionContext';
 import { useFormatters } from '../../../hooks/core/useFormatters';
-import type { ProductOverview } from '../../../services/entities/catalogQueries';
-import type { StockedProduct } from '../../../services/entities/stockQueries';
+import type { ProductOverview } from '../../../services/queries/catalogQueries';
+import type { StockedProduct } from '../../../services/queries/stockQueries';
 import { MarginBanner } from '../MarginBanner';
 
 export function PriceSection({ product }: { product: StockedProduct }): ReactElement {

@@ -6,7 +6,7 @@ import { RowGroup } from '../../../components/lists/RowGroup';
 import { AppText } from '../../../components/text/AppText';
 import { useAppNavigation } from '../../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../../hooks/core/useFormatters';
-import type { CostChangeEntry, ProductOverview } from '../../../services/entities/catalogQueries';
+import type { CostChangeEntry, ProductOverview } from '../../../services/queries/catalogQueries';
 import { StockMoveRow } from '../../stock/moves/StockMoveRow';
 
 export function RecentMovesSection({

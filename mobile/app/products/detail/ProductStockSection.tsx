@@ -15,8 +15,8 @@ import { FittedText } from '../../../components/text/FittedText';
 import { useAppNavigation } from '../../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../../hooks/core/useFormatters';
 import { useQuantityFormatters } from '../../../hooks/core/useQuantityFormatters';
-import type { LocationQuantity, ProductOverview } from '../../../services/entities/catalogQueries';
-import type { StockedProduct } from '../../../services/entities/stockQueries';
+import type { LocationQuantity, ProductOverview } from '../../../services/queries/catalogQueries';
+import type { StockedProduct } from '../../../services/queries/stockQueries';
 
 function CompanyStockCard({ product }: { product: StockedProduct }): ReactElement {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { Icon } from '../../../components/text/Icon';
 import { useNamedRowOptions } from '../../../hooks/core/useNamedRows';
 import { useOptionalRow } from '../../../hooks/core/useOptionalRow';
 import type { PromotionForm } from '../../../hooks/promotions/promotionForm';
-import type { PromotionWithTarget } from '../../../services/entities/promotionQueries';
+import type { PromotionWithTarget } from '../../../services/queries/promotionQueries';
 
 type TargetType = PromotionWithTarget['targetType'];
 

@@ -14,7 +14,7 @@ import { useAppNavigation } from '../../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../../hooks/core/useFormatters';
 import { cashCountSchema } from '../../../hooks/settlements/useSettlementForm';
 import { useCloseRouteRun } from '../../../hooks/settlements/useSettlements';
-import type { Stop } from '../../../services/entities/stopQueries';
+import type { Stop } from '../../../services/queries/stopQueries';
 import { CashResultBanner } from '../CashSummary';
 import { StockResultSection, StopTotalsCard } from '../SettlementSections';
 

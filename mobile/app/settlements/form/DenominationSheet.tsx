@@ -1,5 +1,5 @@
 import { DENOMINATIONS } from '@carreta/domain/countries/denominations';
-import { splitIntoChunks } from '@carreta/domain/rules/collections';
+import { splitIntoChunks } from '@carreta/domain/utils/collections';
 import { sumDenominations, type DenominationCounts } from '@carreta/domain/rules/routeCash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -10,7 +10,7 @@ import { QueryScreen } from '../../../components/layout/QueryView';
 import { useAppNavigation } from '../../../hooks/core/useAppNavigation';
 import { useSettlementForm } from '../../../hooks/settlements/useSettlementForm';
 import { useSettlementPreview } from '../../../hooks/settlements/useSettlements';
-import type { SettlementPreview } from '../../../services/entities/settlementQueries';
+import type { SettlementPreview } from '../../../services/queries/settlementQueries';
 import type { ScreenProps } from '../../navigation/types';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];

@@ -7,7 +7,7 @@ import { QuantitySheet } from '../../../components/dialogs/QuantitySheet';
 import { MoneyField } from '../../../components/forms/TextField';
 import { useFormatters } from '../../../hooks/core/useFormatters';
 import { useZodForm } from '../../../hooks/core/useZodForm';
-import type { StockedProduct } from '../../../services/entities/stockQueries';
+import type { StockedProduct } from '../../../services/queries/stockQueries';
 import { unitAmountInput } from '../../../utils/formSchemas';
 import { roundToCents } from '@carreta/domain/rules/money';
 

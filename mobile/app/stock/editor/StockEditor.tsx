@@ -1,5 +1,5 @@
 import { MAX_LINES_PER_DOCUMENT } from '@carreta/domain/models/primitives';
-import { filterBySearch } from '@carreta/domain/rules/search';
+import { filterBySearch } from '@carreta/domain/utils/search';
 import { useRef, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
@@ -13,7 +13,7 @@ import { NoResults } from '../../../components/lists/EmptyState';
 import { VirtualList } from '../../../components/lists/VirtualList';
 import { AppText } from '../../../components/text/AppText';
 import { useFeedback } from '../../../context/FeedbackContext';
-import type { StockedProduct } from '../../../services/entities/stockQueries';
+import type { StockedProduct } from '../../../services/queries/stockQueries';
 import { ProductScanButton } from '../../products/ProductScanButton';
 
 const NO_FILTER = { query: '', showsLinesOnly: false };

@@ -4,7 +4,7 @@ import { Select } from '../../../components/forms/Select';
 import { Column, Row } from '../../../components/layout/Row';
 import { Icon } from '../../../components/text/Icon';
 import type { TransferLocations, TransferSelection } from '../../../hooks/stock/transferLocations';
-import type { StockLocation } from '../../../services/entities/stockQueries';
+import type { StockLocation } from '../../../services/queries/stockQueries';
 import { useIsNarrowLayout } from '../../../hooks/core/useIsNarrowLayout';
 
 /** On a narrower screen, the two fields and their arrow do not fit in one row. */

@@ -1,4 +1,4 @@
-import { filterBySearch } from '@carreta/domain/rules/search';
+import { filterBySearch } from '@carreta/domain/utils/search';
 import { summarizeStock } from '@carreta/domain/rules/stockSummary';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ import { useAppNavigation } from '../../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../../hooks/core/useFormatters';
 import { useQuantityFormatters } from '../../../hooks/core/useQuantityFormatters';
 import { useStockedProducts } from '../../../hooks/stock/useStock';
-import type { StockedProduct } from '../../../services/entities/stockQueries';
+import type { StockedProduct } from '../../../services/queries/stockQueries';
 import { ProductRow } from '../../products/ProductRow';
 import { ProductScanButton } from '../../products/ProductScanButton';
 

@@ -1,5 +1,5 @@
 import type { DateRange } from '@carreta/domain/reports/reportRequest';
-import { addDays } from '@carreta/domain/rules/dates';
+import { addDays } from '@carreta/domain/utils/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';

@@ -1,5 +1,5 @@
 import type { BusinessDate } from '@carreta/domain/models/primitives';
-import { addDays } from '@carreta/domain/rules/dates';
+import { addDays } from '@carreta/domain/utils/dates';
 import { TRACK_RETENTION_DAYS } from '@carreta/domain/rules/tracking';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

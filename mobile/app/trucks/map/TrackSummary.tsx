@@ -1,6 +1,6 @@
 import type { RunPosition } from '@carreta/domain/api/tracking';
 import type { BusinessDate } from '@carreta/domain/models/primitives';
-import { sumBy } from '@carreta/domain/rules/collections';
+import { sumBy } from '@carreta/domain/utils/collections';
 import { calculateTrackMeters } from '@carreta/domain/rules/tracking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -14,7 +14,7 @@ import { useAppNavigation } from '../../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../../hooks/core/useFormatters';
 import { useMapCamera } from '../../../hooks/maps/useMapCamera';
 import { usePositions, useTruckDay, useTruckTracks } from '../../../hooks/tracking/useTruckTracks';
-import type { Stop } from '../../../services/entities/stopQueries';
+import type { Stop } from '../../../services/queries/stopQueries';
 import type { TruckDay } from '../../../services/tracking/trackQueries';
 import { fitRegionBelowControls } from '../../../utils/mapRegions';
 import { MapScreen } from '../../maps/MapScreen';

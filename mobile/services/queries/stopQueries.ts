@@ -1,7 +1,7 @@
 import type { Reader } from '@carreta/domain/database/store';
 import type { RouteRun } from '@carreta/domain/models/routeRun';
 import type { Visit } from '@carreta/domain/models/visit';
-import { indexById } from '@carreta/domain/rules/collections';
+import { indexById } from '@carreta/domain/utils/collections';
 import { listRouteCustomers, type LocatedStopCustomer } from './routeQueries';
 
 export interface Stop extends LocatedStopCustomer, Pick<Visit, 'status' | 'reason' | 'note' | 'occurredAt'> {

@@ -4,7 +4,7 @@ import type { CostChange } from '@carreta/domain/models/cost';
 import type { Decimal, Quantity } from '@carreta/domain/models/primitives';
 import type { Product } from '@carreta/domain/models/product';
 import { EMPTY_STOCK_MOVE_FILTER, listStockMoves } from '@carreta/domain/queries/stockMoves';
-import { sumBy } from '@carreta/domain/rules/collections';
+import { sumBy } from '@carreta/domain/utils/collections';
 import type { StockedProduct, StockLocation } from './stockQueries';
 import type { Session } from '../session/session';
 

@@ -2,11 +2,11 @@ import { test } from '@carreta/dev/testing/fixtures';
 import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
 import { preorderUnits } from '@carreta/dev/testing/salesActions';
 import { expect } from 'vitest';
-import { saveOrderDraft } from './orderDrafts';
+import { saveOrderDraft } from '../entities/orderDrafts';
 import { getOrderEditorData } from './orderEditorQueries';
-import { cancelPreorder } from './preorderService';
-import { updateProduct } from './productService';
-import { cancelInvoiceByCreditNote } from './returnService';
+import { cancelPreorder } from '../entities/preorderService';
+import { updateProduct } from '../entities/productService';
+import { cancelInvoiceByCreditNote } from '../entities/returnService';
 import { getOrderDetail } from './salesDetailQueries';
 import { getInvoicedTotal, listInvoices, listPreorders } from './salesListQueries';
 

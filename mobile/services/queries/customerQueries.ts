@@ -4,7 +4,7 @@ import type { Order } from '@carreta/domain/models/order';
 import type { BusinessDate } from '@carreta/domain/models/primitives';
 import { listOpenInvoices } from '@carreta/domain/queries/receivables';
 import { buildSearchFilter } from '@carreta/domain/queries/searchFilter';
-import { sumBy } from '@carreta/domain/rules/collections';
+import { sumBy } from '@carreta/domain/utils/collections';
 import type { Session } from '../session/session';
 
 export type CustomerStatusFilter = 'active' | 'owing' | 'overdue' | 'archived';

@@ -1,7 +1,7 @@
 import type { Reader } from '@carreta/domain/database/store';
 import type { Customer } from '@carreta/domain/models/customer';
 import type { Route } from '@carreta/domain/models/route';
-import { getRequiredValue, indexById } from '@carreta/domain/rules/collections';
+import { getRequiredValue, indexById } from '@carreta/domain/utils/collections';
 import { orderStopsByPins, type OrderedStops } from '@carreta/domain/rules/orderStopsByPins';
 import { addAssignmentNames, getAssignmentNames, type AssignmentNames } from './assignmentNames';
 import type { Session } from '../session/session';

@@ -2,7 +2,7 @@ import type { Reader } from '@carreta/domain/database/store';
 import type { TableQuery } from '@carreta/domain/database/tables';
 import { MAX_LINES_PER_DOCUMENT, type BusinessDate, type Quantity } from '@carreta/domain/models/primitives';
 import { getStockByProductId } from '@carreta/domain/queries/stockLevels';
-import { addDays, getWeekday } from '@carreta/domain/rules/dates';
+import { addDays, getWeekday } from '@carreta/domain/utils/dates';
 import type { ProductQuantity } from '@carreta/domain/rules/stockCheck';
 import { buildSuggestedLoad } from '@carreta/domain/rules/suggestedLoad';
 import type { Session } from '../session/session';

@@ -14,12 +14,12 @@ import {
   listRunPayments,
   listRunStockCounts,
 } from '@carreta/domain/queries/routeRuns';
-import { sumBy } from '@carreta/domain/rules/collections';
+import { sumBy } from '@carreta/domain/utils/collections';
 import { sumCountDifferences, type StockDifference } from '@carreta/domain/rules/stockCounts';
 import { addAssignmentNames, findName, getAssignmentNames, type AssignmentNames } from './assignmentNames';
 import { listNamedRows, type NamedRow } from './namedRows';
 import { listRunInvoices } from './routeDayQueries';
-import { getSettlementDraft, type SettlementDraft } from './settlementDraft';
+import { getSettlementDraft, type SettlementDraft } from '../entities/settlementDraft';
 import { listCountableProducts, type CountableProduct } from './stockCountQueries';
 import { listRunStops, type Stop } from './stopQueries';
 import type { Session } from '../session/session';

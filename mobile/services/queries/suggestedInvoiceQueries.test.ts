@@ -3,8 +3,8 @@ import { createPromotionScenario } from '@carreta/dev/testing/promotions';
 import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
 import { preorderUnits } from '@carreta/dev/testing/salesActions';
 import { expect } from 'vitest';
-import { voidInvoice } from './invoiceService';
-import { cancelInvoiceByCreditNote } from './returnService';
+import { voidInvoice } from '../entities/invoiceService';
+import { cancelInvoiceByCreditNote } from '../entities/returnService';
 import { findSuggestedInvoice } from './suggestedInvoiceQueries';
 
 function findScenarioSuggestion({ seller, customerId }) {

@@ -3,7 +3,7 @@ import type { Order, OrderLine } from '@carreta/domain/models/order';
 import type { Payment } from '@carreta/domain/models/payment';
 import { listCreditNoteLines, listDocumentPayments, listOrderLines } from '@carreta/domain/queries/orders';
 import { listNetAllocations, listOpenInvoices } from '@carreta/domain/queries/receivables';
-import { sumBy } from '@carreta/domain/rules/collections';
+import { sumBy } from '@carreta/domain/utils/collections';
 import { selectOrders, type ListedOrder, type SalesDocument } from './salesListQueries';
 import type { Session } from '../session/session';
 

@@ -3,13 +3,13 @@ import type { Order } from '@carreta/domain/models/order';
 import type { Product } from '@carreta/domain/models/product';
 import { getCompany } from '@carreta/domain/queries/company';
 import { getOrderPricing } from '@carreta/domain/queries/orders';
-import { indexById } from '@carreta/domain/rules/collections';
-import { getBusinessDate } from '@carreta/domain/rules/dates';
+import { indexById } from '@carreta/domain/utils/collections';
+import { getBusinessDate } from '@carreta/domain/utils/dates';
 import type { DraftLine, OrderPricing } from '@carreta/domain/rules/orderPricing';
 import { buildSuggestedOrder, type SuggestedLine } from '@carreta/domain/rules/suggestedOrder';
 import { getCurrentOrigin } from './documentOrigin';
 import { listNamedRows, type NamedRow } from './namedRows';
-import { findOrderDraft, type OrderTarget } from './orderDrafts';
+import { findOrderDraft, type OrderTarget } from '../entities/orderDrafts';
 import { listRecentPurchases } from './recentPurchases';
 import type { Session } from '../session/session';
 

@@ -1,6 +1,6 @@
 import type { Truck } from '@carreta/domain/models/truck';
 import type { Warehouse } from '@carreta/domain/models/warehouse';
-import { groupBy } from '@carreta/domain/rules/collections';
+import { groupBy } from '@carreta/domain/utils/collections';
 import { summarizeStock, type StockSummary } from '@carreta/domain/rules/stockSummary';
 import { getCurrentOrigin } from './documentOrigin';
 import type { Session } from '../session/session';

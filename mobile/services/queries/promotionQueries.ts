@@ -1,7 +1,7 @@
 import type { Product } from '@carreta/domain/models/product';
 import { parseOffer, type Promotion, type PromotionRow } from '@carreta/domain/models/promotion';
 import { buildSearchFilter } from '@carreta/domain/queries/searchFilter';
-import { getItemAt, getRequiredValue } from '@carreta/domain/rules/collections';
+import { getItemAt, getRequiredValue } from '@carreta/domain/utils/collections';
 import type { Session } from '../session/session';
 
 export interface PromotionWithTarget extends Promotion {
