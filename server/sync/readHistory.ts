@@ -1,6 +1,6 @@
 import type { TableChanges } from '@carreta/domain/api/sync';
 import type { Reader } from '@carreta/domain/database/store';
-import { SYNCED_TABLE_NAMES, type SqlValue, type SyncedTableName } from '@carreta/domain/database/tables';
+import { SYNCED_TABLE_NAMES, type SqlValue } from '@carreta/domain/database/tables';
 import { sql, type SqlBool } from 'kysely';
 import { getCallerScope, type RowFilters } from './callerScope';
 import { readTableChanges } from './changePage';
