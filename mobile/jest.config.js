@@ -35,6 +35,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 180_000,
+  // The first test compiles the modules that React Native loads lazily.
+  testTimeout: 300_000,
   maxWorkers: 2,
 };
