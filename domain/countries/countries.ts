@@ -92,6 +92,11 @@ export function getTaxIdTypes(country: CountryCode): TaxIdType[] {
     : ['physical', 'legal', 'foreign'];
 }
 
+/** Only a customer can be foreign. */
+export function getCompanyTaxIdTypes(country: CountryCode): TaxIdType[] {
+  return getTaxIdTypes(country).filter((type) => type !== 'foreign');
+}
+
 export function getPaymentMethods(country: CountryCode): PaymentMethod[] {
   return country === 'CR'
     ? ['cash', 'sinpe', 'transfer', 'card', 'cheque']

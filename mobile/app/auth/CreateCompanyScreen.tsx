@@ -4,7 +4,7 @@ import {
   countryCodeSchema,
   CURRENCY_SYMBOLS,
   currencyCodeSchema,
-  getTaxIdTypes,
+  getCompanyTaxIdTypes,
   type CountryCode,
 } from '@carreta/domain/countries/countries';
 import type { ReactElement } from 'react';
@@ -14,6 +14,7 @@ import { OfflineBanner } from '../../components/cards/Banner';
 import { FieldRow } from '../../components/forms/FieldFrame';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/Select';
+import { TaxIdFields } from '../../components/forms/TaxIdFields';
 import { EmailField, PasswordField, TextField } from '../../components/forms/TextField';
 import { SectionHeader } from '../../components/layout/Section';
 import { useAuthActions } from '../../hooks/auth/useAuthActions';
@@ -43,9 +44,6 @@ export function CreateCompanyScreen(): ReactElement {
     value: code,
     label: t(`auth.countries.${code}`),
   }));
-  const taxIdTypeOptions = getTaxIdTypes(country)
-    .filter((type) => type !== 'foreign')
-    .map((type) => ({ value: type, label: t(`common.taxIdTypes.${type}`) }));
 
   function applyCountryDefaults(code: CountryCode): void {
     form.setValue('currency', COUNTRY_DEFAULTS[code].currency);
@@ -92,23 +90,12 @@ export function CreateCompanyScreen(): ReactElement {
           isFlexible
         />
       </FieldRow>
-      <FieldRow>
-        <SelectField
-          control={control}
-          name="taxIdType"
-          label={t('common.fields.taxIdType')}
-          options={taxIdTypeOptions}
-          isFlexible
-        />
-        <TextField
-          control={control}
-          name="taxId"
-          label={t('common.fields.taxId')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          isFlexible
-        />
-      </FieldRow>
+      <TaxIdFields
+        control={control}
+        name="taxId"
+        typeName="taxIdType"
+        types={getCompanyTaxIdTypes(country)}
+      />
       <SectionHeader title={t('auth.company.accountSection')} />
       <TextField
         control={control}

@@ -3,8 +3,7 @@ import { getTaxIdTypes } from '@carreta/domain/countries/countries';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FieldRow } from '../../components/forms/FieldFrame';
-import { SelectField } from '../../components/forms/Select';
+import { TaxIdFields } from '../../components/forms/TaxIdFields';
 import { EmailField, TextField } from '../../components/forms/TextField';
 import { SectionHeader } from '../../components/layout/Section';
 import { useProfile } from '../../context/SessionContext';
@@ -19,10 +18,6 @@ export function BillingFields({ form }: BillingFieldsProps): ReactElement {
   const { control } = form;
   const { t } = useTranslation();
   const { company } = useProfile();
-  const taxIdTypeOptions = getTaxIdTypes(company.country).map((type) => ({
-    value: type,
-    label: t(`common.taxIdTypes.${type}`),
-  }));
   const taxIdText = useWatch({ control, name: 'taxIdNumber' });
   const isCostaRica = company.country === 'CR';
 
@@ -36,23 +31,12 @@ export function BillingFields({ form }: BillingFieldsProps): ReactElement {
   return (
     <>
       <SectionHeader title={t('customers.form.billingSection')} />
-      <FieldRow>
-        <SelectField
-          control={control}
-          name="taxIdType"
-          label={t('common.fields.taxIdType')}
-          options={taxIdTypeOptions}
-          isFlexible
-        />
-        <TextField
-          control={control}
-          name="taxIdNumber"
-          label={t('common.fields.taxId')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          isFlexible
-        />
-      </FieldRow>
+      <TaxIdFields
+        control={control}
+        name="taxIdNumber"
+        typeName="taxIdType"
+        types={getTaxIdTypes(company.country)}
+      />
       {isCostaRica && (
         <TaxpayerLookup
           taxIdText={taxIdText}

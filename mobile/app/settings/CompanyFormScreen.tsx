@@ -1,13 +1,13 @@
 import { pickChangedFields } from '@carreta/domain/commands/fieldChanges';
-import { getTaxIdTypes, getTimeZones } from '@carreta/domain/countries/countries';
+import { getCompanyTaxIdTypes, getTimeZones } from '@carreta/domain/countries/countries';
 import type { CompanyFields } from '@carreta/domain/models/company';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/cards/Card';
 import { DetailRow } from '../../components/cards/DetailRow';
-import { FieldRow } from '../../components/forms/FieldFrame';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SelectField } from '../../components/forms/Select';
+import { TaxIdFields } from '../../components/forms/TaxIdFields';
 import { EmailField, MoneyField, NumberField, TextField } from '../../components/forms/TextField';
 import { SectionHeader } from '../../components/layout/Section';
 import { useFeedback } from '../../context/FeedbackContext';
@@ -39,9 +39,6 @@ export function CompanyFormScreen(): ReactElement {
     value: timeZone,
     label: getCityName(timeZone),
   }));
-  const taxIdTypeOptions = getTaxIdTypes(country)
-    .filter((type) => type !== 'foreign')
-    .map((type) => ({ value: type, label: t(`common.taxIdTypes.${type}`) }));
 
   async function saveCompany(fields: CompanyFields): Promise<void> {
     await updateCompany(pickChangedFields(original, fields));
@@ -63,23 +60,12 @@ export function CompanyFormScreen(): ReactElement {
         label={t('customers.form.legalName')}
         autoCapitalize="words"
       />
-      <FieldRow>
-        <SelectField
-          control={control}
-          name="taxIdType"
-          label={t('common.fields.taxIdType')}
-          options={taxIdTypeOptions}
-          isFlexible
-        />
-        <TextField
-          control={control}
-          name="taxId"
-          label={t('common.fields.taxId')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          isFlexible
-        />
-      </FieldRow>
+      <TaxIdFields
+        control={control}
+        name="taxId"
+        typeName="taxIdType"
+        types={getCompanyTaxIdTypes(country)}
+      />
       <SectionHeader title={t('settings.company.contactSection')} />
       <TextField control={control} name="address" label={t('common.fields.address')} />
       <TextField control={control} name="phone" label={t('common.fields.phone')} inputMode="tel" />
