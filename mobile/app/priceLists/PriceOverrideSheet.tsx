@@ -1,7 +1,6 @@
 import type { Decimal } from '@carreta/domain/models/primitives';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { Button } from '../../components/buttons/Button';
 import { Sheet } from '../../components/dialogs/Sheet';
 import { FieldRow } from '../../components/forms/FieldFrame';
@@ -10,11 +9,9 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useZodForm } from '../../hooks/core/useZodForm';
 import { useSetPriceOverride } from '../../hooks/priceLists/usePriceLists';
+import { buildPriceInputs, priceInputsSchema, resolveStoredPrice } from '../../hooks/products/priceInputs';
 import { usePriceConversion } from '../../hooks/products/usePriceConversion';
 import type { PriceListProduct } from '../../services/queries/priceListQueries';
-import { allowEmpty, unitAmountInput } from '../../utils/formSchemas';
-
-const priceFormSchema = z.object({ price: unitAmountInput, priceWithTax: allowEmpty(unitAmountInput) });
 
 interface PriceOverrideSheetProps {
   priceListId: string;
@@ -25,15 +22,25 @@ interface PriceOverrideSheetProps {
 export function PriceOverrideSheet({ priceListId, product, onClose }: PriceOverrideSheetProps): ReactElement {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
-  const { formatInput, formatUnitPrice } = useFormatters();
+  const formatters = useFormatters();
   const { addTaxToInput, removeTaxFromInput } = usePriceConversion();
   const setPriceOverride = useSetPriceOverride();
-  const priceText = formatInput(product.overridePrice ?? product.price);
-  const { control, formState, handleSubmit, setValue } = useZodForm(priceFormSchema, {
-    price: priceText,
-    priceWithTax: addTaxToInput(priceText, product.taxPercent),
-  });
+  const { taxPercent } = product;
+  const { control, formState, handleSubmit, setValue } = useZodForm(
+    priceInputsSchema,
+    buildPriceInputs(product.overridePrice ?? product.price, taxPercent, formatters),
+  );
   const updateOptions = { shouldValidate: formState.isSubmitted };
+
+  function applyPriceBeforeTax(text: string): void {
+    setValue('isTaxInclusive', false);
+    setValue('priceWithTax', addTaxToInput(text, taxPercent), updateOptions);
+  }
+
+  function applyPriceWithTax(text: string): void {
+    setValue('isTaxInclusive', true);
+    setValue('price', removeTaxFromInput(text, taxPercent), updateOptions);
+  }
 
   async function savePrice(price: Decimal | null): Promise<void> {
     await setPriceOverride({ priceListId, productId: product.id, price });
@@ -44,7 +51,7 @@ export function PriceOverrideSheet({ priceListId, product, onClose }: PriceOverr
   return (
     <Sheet
       title={product.name}
-      subtitle={t('catalog.priceLists.basePrice', { amount: formatUnitPrice(product.price) })}
+      subtitle={t('catalog.priceLists.basePrice', { amount: formatters.formatUnitPrice(product.price) })}
       onClose={onClose}
     >
       <FieldRow>
@@ -54,23 +61,19 @@ export function PriceOverrideSheet({ priceListId, product, onClose }: PriceOverr
           label={t('catalog.fields.price')}
           autoFocus
           isFlexible
-          onChangeText={(text) =>
-            setValue('priceWithTax', addTaxToInput(text, product.taxPercent), updateOptions)
-          }
+          onChangeText={applyPriceBeforeTax}
         />
         <MoneyField
           control={control}
           name="priceWithTax"
           label={t('catalog.fields.priceWithTax')}
           isFlexible
-          onChangeText={(text) =>
-            setValue('price', removeTaxFromInput(text, product.taxPercent), updateOptions)
-          }
+          onChangeText={applyPriceWithTax}
         />
       </FieldRow>
       <Button
         label={t('catalog.priceLists.savePrice')}
-        onPress={handleSubmit(({ price }) => savePrice(price))}
+        onPress={handleSubmit((inputs) => savePrice(resolveStoredPrice(inputs, taxPercent)))}
       />
       {product.overridePrice !== null && (
         <Button variant="text" label={t('catalog.priceLists.removePrice')} onPress={() => savePrice(null)} />

@@ -1,3 +1,4 @@
+import { buildProductFields } from '@carreta/dev/testing/builders';
 import { expect, test } from 'vitest';
 import { buildProductFormValues, createProductFormSchema } from './productFormSchema';
 import { getFormatters } from '../../utils/formatters';
@@ -37,6 +38,29 @@ test('stores a plain percentage outside Costa Rica', () => {
     taxPercent: '16',
     taxRateCode: null,
   });
+});
+
+test('stores five decimals for a price typed with tax', () => {
+  expect(parseForm({ price: '442,48', priceWithTax: '500', isTaxInclusive: true }).data.price).toBe(
+    '442.47788',
+  );
+});
+
+test('stores a price typed before tax unchanged', () => {
+  expect(parseForm({ price: '442,48', priceWithTax: '500', isTaxInclusive: false }).data.price).toBe(
+    '442.48',
+  );
+});
+
+test.each([
+  ['rounded when it was typed with tax', '442.47788', { price: '442,48', isTaxInclusive: true }],
+  ['in full when it was typed before tax', '12.3456', { price: '12,3456', isTaxInclusive: false }],
+])('shows a stored price %s', (_description, price, expectedValues) => {
+  const product = { ...buildProductFields({ price, taxPercent: '13', taxRateCode: '08' }), unitCost: '4' };
+
+  expect(buildProductFormValues(product, undefined, { country: 'CR' }, formatters)).toMatchObject(
+    expectedValues,
+  );
 });
 
 test('accepts a fractional minimum for a weighed product', () => {

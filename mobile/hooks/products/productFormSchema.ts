@@ -2,10 +2,11 @@ import { getIvaRateId, IVA_RATES, ivaRateIdSchema } from '@carreta/domain/countr
 import type { Company } from '@carreta/domain/models/company';
 import { idSchema, unitAmountSchema } from '@carreta/domain/models/primitives';
 import { productFieldsSchema, type Unit } from '@carreta/domain/models/product';
-import { addTax, convertQuantityToDecimal, roundToCents } from '@carreta/domain/rules/money';
+import { convertQuantityToDecimal, roundToCents } from '@carreta/domain/rules/money';
 import { isSameBarcode } from '@carreta/domain/rules/productCodes';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { buildPriceInputs, priceInputsSchema, resolveStoredPrice } from './priceInputs';
 import type { ProductWithCost } from '../../services/queries/catalogQueries';
 import type { ProductInput } from '../../services/entities/productService';
 import type { Formatters } from '../../utils/formatters';
@@ -29,9 +30,7 @@ const valuesSchema = productFieldsSchema.omit({ taxRateCode: true, factoryTaxCod
   sku: allowEmpty(shape.sku),
   barcode: allowEmpty(shape.barcode),
   categoryId: allowEmpty(idSchema),
-  price: unitAmountInput,
-  /** Mirrors price, which is the value that is stored. */
-  priceWithTax: allowEmpty(unitAmountInput),
+  ...priceInputsSchema.shape,
   unitCost: defaultToZero(unitAmountInput),
   taxPercent: defaultToZero(percentInput),
   /** Null outside Costa Rica. */
@@ -62,6 +61,7 @@ export function createProductFormSchema(unit: Unit): z.ZodType<ProductInput, Pro
     })
     .transform((values): ProductInput => ({
       ...values,
+      price: resolveStoredPrice(values, values.taxPercent),
       ...(values.ivaRateId ? IVA_RATES[values.ivaRateId] : { taxRateCode: null, factoryTaxCode: null }),
     }))
     .pipe(outputSchema);
@@ -87,8 +87,9 @@ export function buildProductFormValues(
   product: ProductWithCost | null,
   scannedBarcode: string | undefined,
   company: Company,
-  { formatInput, formatCentsInput }: Formatters,
+  formatters: Formatters,
 ): ProductFormValues {
+  const { formatInput, formatCentsInput } = formatters;
   const { ivaRateId, taxPercent } = buildTaxValues(product, company);
   return {
     name: product?.name ?? '',
@@ -96,8 +97,7 @@ export function buildProductFormValues(
     barcode: product?.barcode ?? scannedBarcode ?? '',
     categoryId: product?.categoryId ?? '',
     unit: product?.unit ?? 'unit',
-    price: product ? formatInput(product.price) : '',
-    priceWithTax: product ? formatInput(addTax(product.price, taxPercent)) : '',
+    ...buildPriceInputs(product?.price ?? null, taxPercent, formatters),
     unitCost: product ? formatCentsInput(roundToCents(product.unitCost)) : '',
     taxPercent: formatInput(taxPercent),
     ivaRateId,

@@ -1,5 +1,5 @@
 import { IVA_RATES, ivaRateIdSchema, type IvaRateId } from '@carreta/domain/countries/ivaRates';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CabysField } from './CabysField';
@@ -25,14 +25,13 @@ export function PriceFields({ form }: { form: ProductFormHandle }): ReactElement
   const { t } = useTranslation();
   const isCostaRica = useProfile().company.country === 'CR';
   const { addTaxToInput, removeTaxFromInput } = usePriceConversion();
-  const [isTaxInclusive, setIsTaxInclusive] = useState(false);
   const { control } = form;
   const { isSubmitted } = useFormState({ control });
 
-  function updatePrices(keepsPriceWithTax: boolean): void {
+  function updatePrices(isTaxInclusive = form.getValues('isTaxInclusive')): void {
     const { price, priceWithTax, taxPercent } = form.getValues();
-    setIsTaxInclusive(keepsPriceWithTax);
-    if (keepsPriceWithTax) {
+    form.setValue('isTaxInclusive', isTaxInclusive);
+    if (isTaxInclusive) {
       form.setValue('price', removeTaxFromInput(priceWithTax, taxPercent), { shouldValidate: isSubmitted });
     } else {
       form.setValue('priceWithTax', addTaxToInput(price, taxPercent), { shouldValidate: isSubmitted });
@@ -41,7 +40,7 @@ export function PriceFields({ form }: { form: ProductFormHandle }): ReactElement
 
   function applyIvaRate(id: IvaRateId): void {
     form.setValue('taxPercent', IVA_RATES[id].taxPercent);
-    updatePrices(isTaxInclusive);
+    updatePrices();
   }
 
   return (
@@ -73,7 +72,7 @@ export function PriceFields({ form }: { form: ProductFormHandle }): ReactElement
             name="taxPercent"
             label={t('catalog.fields.taxPercent')}
             isFlexible
-            onChangeText={() => updatePrices(isTaxInclusive)}
+            onChangeText={() => updatePrices()}
           />
         )}
         <MoneyField
