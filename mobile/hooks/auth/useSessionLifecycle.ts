@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { findProfile, type Profile } from '../../services/session/profile';
 import type { ActiveSession } from '../../services/session/sessionManager';
+import { refreshLocalQueries } from '../core/refreshLocalQueries';
 
 function createQueryClient(): QueryClient {
   // SQLite answers offline and within a frame, so nothing is retried or kept after its screen closes.
@@ -20,21 +21,17 @@ export function useSessionLifecycle({ session, syncScheduler, routeTracker }: Ac
   const { network } = useServices();
   const [queryClient] = useState(createQueryClient);
 
-  useEffect(() => {
-    async function refreshQueries(): Promise<void> {
-      // Invalidation alone would keep the result of a first load that began before the change.
-      await queryClient.cancelQueries({ queryKey: ['local'] });
-      await queryClient.invalidateQueries({ queryKey: ['local'] });
-    }
-    return session.dataChanges.subscribe(() => void refreshQueries());
-  }, [session, queryClient]);
+  useEffect(
+    () => session.dataChanges.subscribe(() => void refreshLocalQueries(queryClient)),
+    [session, queryClient],
+  );
 
   useEffect(() => {
     const unsubscribeFromNetwork = network.subscribe(() => void syncScheduler.requestSync());
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') {
         // The business date may have changed while the app was in the background.
-        void queryClient.invalidateQueries({ queryKey: ['local'] });
+        void refreshLocalQueries(queryClient);
         void syncScheduler.requestSync();
         // The location permission may have changed too, and Android starts its service only in the foreground.
         void routeTracker.restartUpdates();
