@@ -63,7 +63,7 @@ export function StopRow({ stop, isNext }: { stop: StopSummary; isNext?: boolean 
       leading={<Avatar icon={icon} tone={tone} />}
       title={stop.name}
       subtitle={isVisited ? visitedText : describeVisitReason(t, stop)}
-      value={stop.soldCents > 0 ? formatShortMoney(stop.soldCents) : undefined}
+      value={stop.soldCents === 0 ? undefined : formatShortMoney(stop.soldCents)}
       trailing={!isVisited && <Badge tone={tone} label={t(`routeRuns.statuses.${stop.status}`)} />}
       hasChevron={false}
       onPress={openVisit}

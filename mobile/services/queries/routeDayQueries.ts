@@ -5,18 +5,17 @@ import type { Route } from '@carreta/domain/models/route';
 import type { RouteRun } from '@carreta/domain/models/routeRun';
 import type { RouteSettlement } from '@carreta/domain/models/routeSettlement';
 import { listRunPayments } from '@carreta/domain/queries/routeRuns';
+import { selectCreditNotes, selectInvoices } from '@carreta/domain/reports/documentFacts';
 import { groupBy, indexById, sumBy } from '@carreta/domain/utils/collections';
 import { getWeekday } from '@carreta/domain/utils/dates';
-import { sumAmounts } from '@carreta/domain/rules/routeCash';
 import { findOpenRouteRun, getCurrentOrigin } from './documentOrigin';
 import { listNamedRows, type NamedRow } from './namedRows';
 import { listRoutes, type RouteListItem } from './routeQueries';
-import { selectOrders } from './salesListQueries';
 import { listPlannedStops, listRunStops, type Stop } from './stopQueries';
 import type { Session } from '../session/session';
 
 export interface StopSummary extends Stop {
-  /** Invoiced during the run. */
+  /** Invoiced during the run, less its credit notes. */
   soldCents: number;
   overdueCents: number;
   duePreorderCount: number;
@@ -46,21 +45,34 @@ async function findCurrentRun({ reader, userId }: Session, today: BusinessDate):
   return (await findOpenRouteRun(reader, userId)) ?? (await lastRunToday.executeTakeFirst()) ?? null;
 }
 
-type RunInvoice = Pick<Order, 'customerId' | 'totalCents'>;
+type RunSale = Pick<Order, 'customerId' | 'totalCents'>;
 
-/** Without the invoices that were voided or cancelled by a credit note. */
-export async function listRunInvoices(session: Session, routeRunId: string): Promise<RunInvoice[]> {
-  const invoices = await selectOrders(session)
+/** The run's invoices, and its credit notes with negative totals, as the sales report counts them. */
+export async function listRunSales(reader: Reader, routeRunId: string): Promise<RunSale[]> {
+  const columns = ['customerId', 'totalCents'] as const;
+  const invoices = await selectInvoices(reader)
+    .select(columns)
     .where('routeRunId', '=', routeRunId)
-    .where('kind', '=', 'invoice')
     .execute();
-  return invoices.filter((invoice) => invoice.status !== 'voided' && invoice.cancellationId === null);
+  const creditNotes = await selectCreditNotes(reader)
+    .select(columns)
+    .where('routeRunId', '=', routeRunId)
+    .execute();
+  return [...invoices, ...creditNotes.map((note) => ({ ...note, totalCents: -note.totalCents }))];
+}
+
+/** Net of refunds, as the collections report counts it. */
+async function getCollectedCents(reader: Reader, routeRunId: string): Promise<number> {
+  const payments = (await listRunPayments(reader, routeRunId)).filter(
+    ({ reversedAt }) => reversedAt === null,
+  );
+  return sumBy(payments, ({ kind, amountCents }) => (kind === 'refund' ? -amountCents : amountCents));
 }
 
 async function summarizeStops(
   reader: Reader,
   stops: readonly Stop[],
-  runInvoices: readonly RunInvoice[],
+  runSales: readonly RunSale[],
   today: BusinessDate,
 ): Promise<StopSummary[]> {
   const accounts = await reader
@@ -95,12 +107,12 @@ async function summarizeStops(
     )
     .execute();
   const accountsById = indexById(accounts);
-  const invoicesByCustomerId = groupBy(runInvoices, (invoice) => invoice.customerId);
+  const salesByCustomerId = groupBy(runSales, (sale) => sale.customerId);
   return stops.map((stop) => {
     const account = accountsById.get(stop.id);
     return {
       ...stop,
-      soldCents: sumBy(invoicesByCustomerId.get(stop.id) ?? [], (invoice) => invoice.totalCents),
+      soldCents: sumBy(salesByCustomerId.get(stop.id) ?? [], (sale) => sale.totalCents),
       overdueCents: account?.overdueCents ?? 0,
       duePreorderCount: account?.duePreorderCount ?? 0,
       lastSaleDate: account?.lastSaleDate ?? null,
@@ -121,18 +133,15 @@ export async function getRouteDay(session: Session, today: BusinessDate): Promis
     return { run, settlement: null, route, availableRoutes, stops, soldCents: 0, collectedCents: 0 };
   }
 
-  const invoices = await listRunInvoices(session, run.id);
-  const payments = await listRunPayments(reader, run.id);
+  const sales = await listRunSales(reader, run.id);
   return {
     run,
     settlement: await reader.findRow('routeSettlements', run.id),
     route: availableRoutes.find((route) => route.id === run.routeId) ?? null,
     availableRoutes,
-    stops: await summarizeStops(reader, await listRunStops(reader, run), invoices, today),
-    soldCents: sumBy(invoices, (invoice) => invoice.totalCents),
-    collectedCents: sumAmounts(
-      payments.filter((payment) => payment.kind !== 'refund' && payment.reversedAt === null),
-    ),
+    stops: await summarizeStops(reader, await listRunStops(reader, run), sales, today),
+    soldCents: sumBy(sales, (sale) => sale.totalCents),
+    collectedCents: await getCollectedCents(reader, run.id),
   };
 }
 

@@ -4,6 +4,9 @@ import type { Order, OrderLine } from '@carreta/domain/models/order';
 import type { Payment } from '@carreta/domain/models/payment';
 import type { BusinessDate } from '@carreta/domain/models/primitives';
 import { buildSearchFilter } from '@carreta/domain/queries/searchFilter';
+import { getDayRange } from '@carreta/domain/reports/dateRanges';
+import { buildReportRequest } from '@carreta/domain/reports/reportRequest';
+import { runReport } from '@carreta/domain/reports/runReport';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Session } from '../session/session';
 
@@ -185,24 +188,18 @@ export interface InvoicedTotal {
   totalCents: number;
 }
 
-/** A null sellerId covers every seller. */
-export function getInvoicedTotal(
-  session: Session,
+/** totalCents is net of the date's credit notes, as in the sales report. A null sellerId covers every seller. */
+export async function getInvoicedTotal(
+  { reader }: Session,
   date: BusinessDate,
   sellerId: string | null,
 ): Promise<InvoicedTotal> {
-  return session.reader
-    .selectFrom(selectOrders(session).as('invoices'))
-    .select((eb) => [
-      eb.fn.countAll<number>().as('invoiceCount'),
-      eb.fn.coalesce(eb.fn.sum<number>('totalCents'), eb.lit(0)).as('totalCents'),
-    ])
-    .where('businessDate', '=', date)
-    .where('kind', '=', 'invoice')
-    .where('status', '!=', 'voided')
-    .where('cancellationId', 'is', null)
-    .$if(sellerId !== null, (invoices) => invoices.where('sellerId', '=', sellerId))
-    .executeTakeFirstOrThrow();
+  const request = buildReportRequest('sales', getDayRange(date));
+  const { totals } = await runReport(reader, {
+    ...request,
+    filters: sellerId === null ? {} : { seller: sellerId },
+  });
+  return { invoiceCount: totals.invoiceCount ?? 0, totalCents: totals.salesCents ?? 0 };
 }
 
 export interface ReturnSearch {

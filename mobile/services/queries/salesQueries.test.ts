@@ -1,6 +1,6 @@
 import { test } from '@carreta/dev/testing/fixtures';
 import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
-import { preorderUnits } from '@carreta/dev/testing/salesActions';
+import { preorderUnits, returnUnits } from '@carreta/dev/testing/salesActions';
 import { expect } from 'vitest';
 import { saveOrderDraft } from '../entities/orderDrafts';
 import { getOrderEditorData } from './orderEditorQueries';
@@ -41,9 +41,17 @@ test("leaves a cancelled invoice out of the day's total", async ({ server }) => 
   await sellUnits(seller, scenario, 2);
   await cancelInvoiceByCreditNote(seller, await sellUnits(seller, scenario, 5), 'Mistake');
 
+  expect(await getInvoicedTotal(seller, TODAY, seller.userId)).toMatchObject({ totalCents: 20_00 });
+});
+
+test("deducts a return from the day's total", async ({ server }) => {
+  const scenario = await createRouteScenario(server);
+  const { seller } = scenario;
+  await returnUnits(seller, await sellUnits(seller, scenario, 5), 2);
+
   expect(await getInvoicedTotal(seller, TODAY, seller.userId)).toEqual({
     invoiceCount: 1,
-    totalCents: 20_00,
+    totalCents: 30_00,
   });
 });
 

@@ -18,7 +18,7 @@ import { sumBy } from '@carreta/domain/utils/collections';
 import { sumCountDifferences, type StockDifference } from '@carreta/domain/rules/stockCounts';
 import { addAssignmentNames, findName, getAssignmentNames, type AssignmentNames } from './assignmentNames';
 import { listNamedRows, type NamedRow } from './namedRows';
-import { listRunInvoices } from './routeDayQueries';
+import { listRunSales } from './routeDayQueries';
 import { getSettlementDraft, type SettlementDraft } from '../entities/settlementDraft';
 import { listCountableProducts, type CountableProduct } from './stockCountQueries';
 import { listRunStops, type Stop } from './stopQueries';
@@ -32,15 +32,14 @@ export interface RunSummary extends AssignmentNames {
 }
 
 async function getRunSummary(
-  session: Session,
+  { reader }: Session,
   run: Pick<RouteRun, 'id' | 'routeId' | 'truckId' | 'sellerId' | 'closedAt'>,
 ): Promise<RunSummary> {
-  const { reader } = session;
   const payments = await listRunPayments(reader, run.id);
   return {
     ...(await getAssignmentNames(reader, run)),
     stops: await listRunStops(reader, run),
-    soldCents: sumBy(await listRunInvoices(session, run.id), (invoice) => invoice.totalCents),
+    soldCents: sumBy(await listRunSales(reader, run.id), (sale) => sale.totalCents),
     nonCashPayments: payments.filter((payment) => payment.method !== 'cash' && payment.reversedAt === null),
   };
 }

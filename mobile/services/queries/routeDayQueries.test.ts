@@ -1,0 +1,32 @@
+import { test } from '@carreta/dev/testing/fixtures';
+import { startScenarioRun } from '@carreta/dev/testing/routeRuns';
+import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
+import { returnUnits } from '@carreta/dev/testing/salesActions';
+import { expect } from 'vitest';
+import { getRouteDay } from './routeDayQueries';
+import { refundCreditNote } from '../entities/creditNoteService';
+
+const TODAY = '2027-01-12';
+
+/** A run with a cash sale of 50, of which 20 was returned. */
+async function createRunWithReturn(server) {
+  const scenario = await createRouteScenario(server);
+  const { seller } = scenario;
+  await startScenarioRun(scenario);
+  const creditNoteId = await returnUnits(seller, await sellUnits(seller, scenario, 5), 2);
+  return { seller, creditNoteId };
+}
+
+test('deducts a return from the amount sold', async ({ server }) => {
+  const { seller } = await createRunWithReturn(server);
+
+  expect((await getRouteDay(seller, TODAY)).soldCents).toBe(30_00);
+});
+
+test('deducts a refund from the amount collected', async ({ server }) => {
+  const { seller, creditNoteId } = await createRunWithReturn(server);
+
+  await refundCreditNote(seller, { creditNoteId });
+
+  expect((await getRouteDay(seller, TODAY)).collectedCents).toBe(30_00);
+});
