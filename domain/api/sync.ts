@@ -41,26 +41,6 @@ const commandOutcomeSchema = z.object({
 });
 export type CommandOutcome = z.infer<typeof commandOutcomeSchema>;
 
-export const pushEndpoint = defineEndpoint({
-  method: 'POST',
-  path: '/sync/push',
-  summary: 'Apply a batch of commands in order',
-  access: 'session',
-  input: z.object({
-    deviceNumber: deviceNumberSchema,
-    historyToken: historyTokenSchema.optional(),
-    commands: z.array(commandEnvelopeSchema).min(1).max(MAX_COMMANDS_PER_PUSH),
-  }),
-  output: z.object({
-    outcomes: z.array(commandOutcomeSchema),
-    /** Differs from the request's when the phone must stop using its number. */
-    deviceNumber: deviceNumberSchema,
-    historyToken: historyTokenSchema,
-  }),
-});
-export type PushRequest = z.infer<typeof pushEndpoint.input>;
-export type PushResponse = z.infer<typeof pushEndpoint.output>;
-
 const tableChangesSchema = z.object({
   table: z.string(),
   columns: z.array(z.string()),
@@ -100,6 +80,30 @@ export const pullEndpoint = defineEndpoint({
 });
 export type PullRequest = z.infer<typeof pullEndpoint.input>;
 export type PullResponse = z.infer<typeof pullEndpoint.output>;
+
+export const pushEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/sync/push',
+  summary: 'Apply a batch of commands in order',
+  access: 'session',
+  input: z.object({
+    deviceNumber: deviceNumberSchema,
+    historyToken: historyTokenSchema.optional(),
+    commands: z.array(commandEnvelopeSchema).min(1).max(MAX_COMMANDS_PER_PUSH),
+    /** Asks for the first page of the following pull as well, which saves a round trip. */
+    pull: pullEndpoint.input.pick({ since: true, knownDigests: true }).optional(),
+  }),
+  output: z.object({
+    outcomes: z.array(commandOutcomeSchema),
+    /** Differs from the request's when the phone must stop using its number. */
+    deviceNumber: deviceNumberSchema,
+    historyToken: historyTokenSchema,
+    /** Answers pull, unless the user or the device has lost access. */
+    page: pullEndpoint.output.optional(),
+  }),
+});
+export type PushRequest = z.infer<typeof pushEndpoint.input>;
+export type PushResponse = z.infer<typeof pushEndpoint.output>;
 
 export const historyEndpoint = defineEndpoint({
   method: 'GET',

@@ -35,3 +35,21 @@ test('reads the database again after clearCache', async () => {
 
   expect(await cachingStore.getRow('productCosts', 'product')).toEqual({ id: 'product', unitCost: '7' });
 });
+
+test('lists a row that was inserted after the table was cached', async () => {
+  const { cachingStore } = await createStoreWithCachedCost();
+  await cachingStore.listRows('productCosts');
+
+  await cachingStore.insertRows('productCosts', [{ id: 'other', unitCost: '8' }]);
+
+  expect(await cachingStore.listRows('productCosts')).toMatchObject([{ id: 'product' }, { id: 'other' }]);
+});
+
+test('lists a row with an update made after the table was cached', async () => {
+  const { cachingStore } = await createStoreWithCachedCost();
+  await cachingStore.listRows('productCosts');
+
+  await cachingStore.updateRow('productCosts', 'product', { unitCost: '5' });
+
+  expect(await cachingStore.listRows('productCosts')).toEqual([{ id: 'product', unitCost: '5' }]);
+});

@@ -5,6 +5,7 @@ const MAX_CACHED_TEXT_COUNT = 500;
 
 /** Everything that the SQL text of one of the store's statements depends on. */
 type RowStatement = { table: SyncedTableName; keyColumns: string[] } & (
+  | { kind: 'selectAll' }
   | { kind: 'select'; rowCount: number }
   | { kind: 'insert' | 'upsert'; columns: string[]; rowCount: number }
   | { kind: 'update'; columns: string[] }
@@ -40,6 +41,9 @@ function buildConflictClause(columns: readonly string[], keyColumns: readonly st
 function buildStatement(statement: RowStatement): RawBuilder<unknown> {
   const table = sql.table(statement.table);
   const { keyColumns } = statement;
+  if (statement.kind === 'selectAll') {
+    return sql`select * from ${table} where ${sql.join([sql`true`, ...buildEqualities(keyColumns)], sql` and `)}`;
+  }
   if (statement.kind === 'select') {
     return sql`select * from ${table} where ${buildKeyFilter(keyColumns, statement.rowCount)}`;
   }

@@ -22,6 +22,8 @@ type RowsById<Table extends SyncedTableName> = Map<string, SyncedTables[Table]>;
 /** Reads one company's synced tables, on SQLite or PostgreSQL. */
 export interface Reader {
   selectFrom: Kysely<SyncedTables>['selectFrom'];
+  /** For tables that stay small. */
+  listRows<Table extends SyncedTableName>(table: Table): Promise<SyncedTables[Table][]>;
   findRow<Table extends SyncedTableName>(table: Table, id: string): Promise<SyncedTables[Table] | null>;
   findRows<Table extends SyncedTableName>(table: Table, ids: readonly string[]): Promise<RowsById<Table>>;
   /** Throws UnknownReferenceError when the row is missing. */
@@ -61,7 +63,7 @@ export interface StoreColumns {
 type Database = Pick<Kysely<SyncedTables>, 'selectFrom'> & QueryExecutorProvider;
 
 /** Derives a reader's other lookups by id from findRows. */
-export function createRowGetters(findRows: Reader['findRows']): Omit<Reader, 'selectFrom'> {
+export function createRowGetters(findRows: Reader['findRows']): Omit<Reader, 'selectFrom' | 'listRows'> {
   const getRows: Reader['getRows'] = async (table, optionalIds) => {
     const ids = optionalIds.filter((id) => id !== null);
     const rows = await findRows(table, ids);
@@ -94,7 +96,16 @@ export function createReader(database: Database, key: StoreColumns['key']): Read
     return indexById(rows);
   };
 
-  return { selectFrom: database.selectFrom.bind(database), ...createRowGetters(findRows) };
+  return {
+    selectFrom: database.selectFrom.bind(database),
+    listRows: (table) =>
+      executeRowStatement(
+        database,
+        { kind: 'selectAll', table, keyColumns: Object.keys(key) },
+        Object.values(key),
+      ),
+    ...createRowGetters(findRows),
+  };
 }
 
 export function createStore(database: Database, { key, createWriteColumns }: StoreColumns): Store {

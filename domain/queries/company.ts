@@ -1,6 +1,7 @@
 import type { Reader } from '../database/store';
 import type { Company } from '../models/company';
+import { getItemAt } from '../utils/collections';
 
-export function getCompany(reader: Reader): Promise<Company> {
-  return reader.selectFrom('companies').selectAll().executeTakeFirstOrThrow();
+export async function getCompany(reader: Reader): Promise<Company> {
+  return getItemAt(await reader.listRows('companies'), 0);
 }

@@ -1,6 +1,5 @@
 import { getPriceOverrides } from './prices';
 import { listRunningPromotions } from './promotions';
-import { getStockByProductId } from './stockLevels';
 import type { Reader } from '../database/store';
 import type { CreditNote, CreditNoteLine } from '../models/creditNote';
 import type { Customer } from '../models/customer';
@@ -51,18 +50,15 @@ export function listDocumentPayments(reader: Reader, documentId: string): Promis
     .execute();
 }
 
-interface PricingSource {
-  products: OrderPricing['products'];
+interface PricingSource extends Pick<OrderPricing, 'products' | 'stock'> {
   customer: Customer | null;
   preorderId: string | null;
-  /** Null when stock does not limit the order. */
-  truckId: string | null;
   businessDate: BusinessDate;
 }
 
 export async function getOrderPricing(
   reader: Reader,
-  { products, customer, preorderId, truckId, businessDate }: PricingSource,
+  { products, customer, preorderId, stock, businessDate }: PricingSource,
 ): Promise<OrderPricing> {
   const quotedLines = preorderId === null ? [] : await listOrderLines(reader, preorderId);
   return {
@@ -70,6 +66,6 @@ export async function getOrderPricing(
     priceOverrides: await getPriceOverrides(reader, customer?.priceListId ?? null),
     quotedLines: indexQuotedLines(quotedLines),
     promotions: await listRunningPromotions(reader, businessDate),
-    stock: truckId === null ? null : await getStockByProductId(reader, truckId),
+    stock,
   };
 }

@@ -7,7 +7,7 @@ export async function listRunningPromotions(
   reader: Reader,
   businessDate: BusinessDate,
 ): Promise<Promotion[]> {
-  const rows = await reader.selectFrom('promotions').selectAll().where('archivedAt', 'is', null).execute();
+  const rows = await reader.listRows('promotions');
   return rows
     .filter((row) => getPromotionStatus(row, businessDate) === 'running')
     .map((row) => ({ ...row, offer: parseOffer(row.offer) }));

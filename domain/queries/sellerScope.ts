@@ -44,11 +44,17 @@ export function selectSellerCustomerIds(reader: Reader, sellerId: string): IdQue
 }
 
 export async function canAccessCustomer(reader: Reader, user: User, customerId: string): Promise<boolean> {
+  if (user.role === 'admin') {
+    return true;
+  }
   const query = selectSellerCustomerIds(reader, user.id).where('id', '=', customerId);
-  return user.role === 'admin' || (await query.executeTakeFirst()) !== undefined;
+  return (await query.executeTakeFirst()) !== undefined;
 }
 
 export async function canAccessTruck(reader: Reader, user: User, truckId: string): Promise<boolean> {
+  if (user.role === 'admin') {
+    return true;
+  }
   const query = selectSellerTruckIds(reader, user.id).where('id', '=', truckId);
-  return user.role === 'admin' || (await query.executeTakeFirst()) !== undefined;
+  return (await query.executeTakeFirst()) !== undefined;
 }

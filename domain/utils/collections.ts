@@ -34,6 +34,18 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
   return chunks;
 }
 
+/** Starts each call after the previous one has resolved. */
+export async function mapInSequence<Item, Value>(
+  items: readonly Item[],
+  mapItem: (item: Item) => Promise<Value>,
+): Promise<Value[]> {
+  const values: Value[] = [];
+  for (const item of items) {
+    values.push(await mapItem(item));
+  }
+  return values;
+}
+
 /** Wraps around at the end of the list. */
 export function getItemAt<Item>(items: readonly Item[], index: number): Item {
   const item = items[index % items.length];

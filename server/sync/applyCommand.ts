@@ -3,13 +3,14 @@ import { CommandRejectedError } from '@carreta/domain/commands/command';
 import { findCommand } from '@carreta/domain/commands/registry';
 import { UnknownReferenceError } from '@carreta/domain/database/store';
 import type { Instant } from '@carreta/domain/models/primitives';
+import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
 import {
   getNegativeStockReviewId,
   type ReviewFlag,
   type ReviewItem,
 } from '@carreta/domain/models/reviewItem';
 import type { User } from '@carreta/domain/models/user';
-import { indexById } from '@carreta/domain/utils/collections';
+import { indexById, mapInSequence } from '@carreta/domain/utils/collections';
 import { sql } from 'kysely';
 import type { CompanyTransaction } from '../database/companyTransaction';
 import type { ServerContext } from '../serverContext';
@@ -50,7 +51,7 @@ function buildReviewItem({ envelope, user }: ReceivedCommand, flag: ReviewFlag, 
 async function executeCommand(
   { store }: CompanyTransaction,
   received: ReceivedCommand,
-): Promise<'applied' | 'flagged'> {
+): Promise<CommandOutcome> {
   const { envelope, user, receivedAt } = received;
   const { commandId, type, occurredAt, businessDate, payload } = envelope;
   const command = findCommand(type);
@@ -69,7 +70,7 @@ async function executeCommand(
 
   const reviewItemsById = indexById(flags.map((flag, index) => buildReviewItem(received, flag, index)));
   await store.upsertRows('reviewItems', [...reviewItemsById.values()]);
-  return flags.length === 0 ? 'applied' : 'flagged';
+  return { commandId, status: flags.length === 0 ? 'applied' : 'flagged', reason: null };
 }
 
 async function belongsToOtherCompany(
@@ -99,25 +100,50 @@ async function classifyFailure(
   return { status: 'deferred', reason: 'unknown_reference' };
 }
 
-/** Applies one command in a savepoint, so that its failure leaves the rest of the batch intact. */
+async function runInSavepoint<Value>(
+  { connection, store }: CompanyTransaction,
+  run: () => Promise<Value>,
+): Promise<Result<Value, unknown>> {
+  await sql`savepoint command`.execute(connection);
+  try {
+    return createSuccess(await run());
+  } catch (error) {
+    await sql`rollback to savepoint command`.execute(connection);
+    store.clearCache();
+    return createFailure(error);
+  } finally {
+    await sql`release savepoint command`.execute(connection);
+  }
+}
+
+/** Applies one command in a savepoint, so that its failure leaves the rest of the transaction intact. */
 export async function applyCommand(
   context: ServerContext,
   transaction: CompanyTransaction,
   received: ReceivedCommand,
 ): Promise<CommandOutcome> {
-  const { commandId, type } = received.envelope;
-  await sql`savepoint command`.execute(transaction.connection);
-  try {
-    return { commandId, status: await executeCommand(transaction, received), reason: null };
-  } catch (error) {
-    await sql`rollback to savepoint command`.execute(transaction.connection);
-    transaction.store.clearCache();
-    const failure = await classifyFailure(transaction, error);
-    if (failure.reason === 'server_error') {
-      context.log.error({ err: error, commandId, type }, 'command failed');
-    }
-    return { commandId, ...failure };
-  } finally {
-    await sql`release savepoint command`.execute(transaction.connection);
+  const result = await runInSavepoint(transaction, () => executeCommand(transaction, received));
+  if (result.ok) {
+    return result.value;
   }
+  const { commandId, type } = received.envelope;
+  const failure = await classifyFailure(transaction, result.error);
+  if (failure.reason === 'server_error') {
+    context.log.error({ err: result.error, commandId, type }, 'command failed');
+  }
+  return { commandId, ...failure };
+}
+
+/** Commands rarely fail, so they share one savepoint. After a failure they run again in one each. */
+export async function applyCommands(
+  context: ServerContext,
+  transaction: CompanyTransaction,
+  commands: readonly ReceivedCommand[],
+): Promise<CommandOutcome[]> {
+  const result = await runInSavepoint(transaction, () =>
+    mapInSequence(commands, (command) => executeCommand(transaction, command)),
+  );
+  return result.ok
+    ? result.value
+    : mapInSequence(commands, (command) => applyCommand(context, transaction, command));
 }

@@ -7,6 +7,7 @@ import {
   pushRawCommand,
 } from '@carreta/dev/testing/rawCommands';
 import { createRouteScenario, getStockUnits, sellUnits } from '@carreta/dev/testing/routeScenario';
+import { pushEndpoint } from '@carreta/domain/api/sync';
 import { expect } from 'vitest';
 
 const fields = { name: 'Drinks', archivedAt: null };
@@ -21,6 +22,50 @@ test('applies a command once when its push is sent three times', async ({ server
 
   await synchronizeSessions(admin);
   expect(await getStockUnits(admin, truckId, productId)).toBe(7);
+});
+
+test('applies a command once when one push repeats it', async ({ server }) => {
+  const scenario = await createRouteScenario(server, { truckUnits: 10 });
+  const { admin, seller, truckId, productId } = scenario;
+  await sellUnits(seller, scenario, 3);
+  const [envelope] = await listPendingEnvelopes(seller);
+
+  await pushEnvelopes(seller, [envelope, envelope]);
+
+  await synchronizeSessions(admin);
+  expect(await getStockUnits(admin, truckId, productId)).toBe(7);
+});
+
+test('applies a command once when a later one of its push fails', async ({ server }) => {
+  const scenario = await createRouteScenario(server, { truckUnits: 10 });
+  const { admin, seller, truckId, productId } = scenario;
+  await sellUnits(seller, scenario, 3);
+  const [envelope] = await listPendingEnvelopes(seller);
+
+  await pushEnvelopes(seller, [envelope, await buildEnvelope(seller, 'issueInvoice', {})]);
+
+  await synchronizeSessions(admin);
+  expect(await getStockUnits(admin, truckId, productId)).toBe(7);
+});
+
+test("sends no page in response to a deactivated user's push", async ({ server }) => {
+  const scenario = await createRouteScenario(server);
+  const { seller } = scenario;
+  await sellUnits(seller, scenario, 1);
+  const commands = await listPendingEnvelopes(seller);
+  await server.context.database.connection
+    .updateTable('users')
+    .set({ deactivatedAt: commands[0].occurredAt })
+    .where('id', '=', seller.userId)
+    .execute();
+
+  const response = await seller.api.sendRequest(pushEndpoint, {
+    deviceNumber: commands[0].deviceNumber,
+    commands,
+    pull: {},
+  });
+
+  expect(response.page).toBeUndefined();
 });
 
 test('rejects a malformed payload', async ({ server }) => {

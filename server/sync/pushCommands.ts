@@ -1,9 +1,10 @@
-import type { CommandOutcome, PushRequest, PushResponse } from '@carreta/domain/api/sync';
+import type { CommandEnvelope, CommandOutcome, PushRequest, PushResponse } from '@carreta/domain/api/sync';
 import { getRequiredValue } from '@carreta/domain/utils/collections';
-import { applyCommand } from './applyCommand';
+import { applyCommands, type ReceivedCommand } from './applyCommand';
 import { retryDeferredCommands } from './deferredCommands';
 import { identifyPushingDevice } from './devices';
 import { getCompanyHistory, verifyHistoryToken } from './history';
+import { pullChanges } from './pullChanges';
 import type { Caller } from '../auth/authentication';
 import { writeCompanyData, type CompanyTransaction } from '../database/companyTransaction';
 import type { CommandLogEntry } from '../database/tables';
@@ -27,12 +28,53 @@ async function getStoredOutcomes(
   return new Map(outcomes.map((outcome) => [outcome.commandId, outcome]));
 }
 
+/** Leaves out the commands that have an outcome, and repetitions within the request. */
+function listNewEnvelopes(
+  { commands }: PushRequest,
+  outcomes: ReadonlyMap<string, CommandOutcome>,
+): CommandEnvelope[] {
+  const commandIds = commands.map((command) => command.commandId);
+  return commands.filter(
+    ({ commandId }, index) => !outcomes.has(commandId) && commandIds.indexOf(commandId) === index,
+  );
+}
+
+function buildHeldOutcome({ envelope }: ReceivedCommand): CommandOutcome {
+  return { commandId: envelope.commandId, status: 'deferred', reason: 'awaiting_approval' };
+}
+
+async function logCommands(
+  { connection, companyId, takeVersion }: CompanyTransaction,
+  commands: readonly ReceivedCommand[],
+  outcomes: ReadonlyMap<string, CommandOutcome>,
+): Promise<void> {
+  const entries = commands.map(({ envelope, user, receivedAt }): CommandLogEntry => {
+    const outcome = getRequiredValue(outcomes, envelope.commandId);
+    return {
+      ...outcome,
+      companyId,
+      version: takeVersion(),
+      userId: user.id,
+      deviceNumber: envelope.deviceNumber,
+      sequence: envelope.sequence,
+      type: envelope.type,
+      envelope: outcome.status === 'deferred' ? JSON.stringify(envelope) : null,
+      receivedAt,
+    };
+  });
+  await connection.insertInto('commandLog').values(entries).execute();
+}
+
+interface BatchResult extends Pick<PushResponse, 'deviceNumber' | 'outcomes'> {
+  isRevoked: boolean;
+}
+
 async function applyBatch(
   context: ServerContext,
   transaction: CompanyTransaction,
   caller: Caller,
   request: PushRequest,
-): Promise<Omit<PushResponse, 'historyToken'>> {
+): Promise<BatchResult> {
   const { connection, companyId, store } = transaction;
   await verifyHistoryToken(connection, companyId, request.historyToken);
   const device = await identifyPushingDevice(context, transaction, caller, request);
@@ -40,30 +82,13 @@ async function applyBatch(
   const receivedAt = context.clock.getTime().toISOString();
   const outcomes = await getStoredOutcomes(transaction, request);
 
-  const logEntries: CommandLogEntry[] = [];
-  for (const envelope of request.commands) {
-    const { commandId, deviceNumber, sequence, type } = envelope;
-    if (outcomes.has(commandId)) {
-      continue;
-    }
-    const outcome: CommandOutcome = device.isRevoked
-      ? { commandId, status: 'deferred', reason: 'awaiting_approval' }
-      : await applyCommand(context, transaction, { envelope, user, receivedAt });
-    outcomes.set(commandId, outcome);
-    logEntries.push({
-      ...outcome,
-      companyId,
-      version: transaction.takeVersion(),
-      userId: user.id,
-      deviceNumber,
-      sequence,
-      type,
-      envelope: outcome.status === 'deferred' ? JSON.stringify(envelope) : null,
-      receivedAt,
-    });
-  }
-  if (logEntries.length > 0) {
-    await connection.insertInto('commandLog').values(logEntries).execute();
+  const commands = listNewEnvelopes(request, outcomes).map((envelope) => ({ envelope, user, receivedAt }));
+  if (commands.length > 0) {
+    const newOutcomes = device.isRevoked
+      ? commands.map(buildHeldOutcome)
+      : await applyCommands(context, transaction, commands);
+    newOutcomes.forEach((outcome) => outcomes.set(outcome.commandId, outcome));
+    await logCommands(transaction, commands, outcomes);
   }
 
   for (const outcome of await retryDeferredCommands(context, transaction)) {
@@ -71,7 +96,7 @@ async function applyBatch(
   }
   await enqueueNewFiscalDocuments(context, transaction);
   return {
-    deviceNumber: device.deviceNumber,
+    ...device,
     outcomes: request.commands.map((command) => getRequiredValue(outcomes, command.commandId)),
   };
 }
@@ -82,9 +107,10 @@ export async function pushCommands(
   caller: Caller,
   request: PushRequest,
 ): Promise<PushResponse> {
-  const result = await writeCompanyData(context, caller.companyId, (transaction) =>
+  const { isRevoked, ...result } = await writeCompanyData(context, caller.companyId, (transaction) =>
     applyBatch(context, transaction, caller, request),
   );
-  const { historyToken } = await getCompanyHistory(context.database.connection, caller.companyId);
-  return { ...result, historyToken };
+  const page = request.pull && !isRevoked ? await pullChanges(context, caller, request.pull) : undefined;
+  const { historyToken } = page ?? (await getCompanyHistory(context.database.connection, caller.companyId));
+  return { ...result, historyToken, page };
 }

@@ -94,7 +94,7 @@ export async function verifyOrderLines(
     products,
     customer,
     preorderId,
-    truckId: null,
+    stock: null,
     businessDate,
   });
   const reference = { referenceId: id, referenceNumber: number, customerId };

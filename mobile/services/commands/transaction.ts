@@ -1,6 +1,7 @@
 import type { CommandEnvelope } from '@carreta/domain/api/sync';
 import type { Command } from '@carreta/domain/commands/command';
-import { ROWS_PER_STATEMENT, type Reader } from '@carreta/domain/database/store';
+import { createCachingStore } from '@carreta/domain/database/cachingStore';
+import { ROWS_PER_STATEMENT, type Reader, type Store } from '@carreta/domain/database/store';
 import type { Company } from '@carreta/domain/models/company';
 import type { BusinessDate, Instant } from '@carreta/domain/models/primitives';
 import type { User } from '@carreta/domain/models/user';
@@ -21,6 +22,8 @@ import type { Session } from '../session/session';
 export interface Transaction {
   database: LocalDatabase;
   reader: Reader;
+  /** Only submitCommand writes through it, because any other write would not reach the server. */
+  store: Store;
   user: User;
   company: Company;
   deviceNumber: number;
@@ -39,13 +42,14 @@ export async function runTransaction<Value>(
     if (deviceNumber === null || historyStartDate === null) {
       throw new Error('syncState.historyStartDate is null: commands need a completed first sync');
     }
-    const reader = createLocalStore(database);
-    const company = await getCompany(reader);
+    const store = createCachingStore(createLocalStore(database));
+    const company = await getCompany(store);
     const time = new Date(session.runtime.getTime().getTime() + clockOffsetMs);
     return run({
       database,
-      reader,
-      user: await reader.getRow('users', session.userId),
+      reader: store,
+      store,
+      user: await store.getRow('users', session.userId),
       company,
       deviceNumber,
       occurredAt: time.toISOString(),
@@ -70,7 +74,7 @@ export async function submitCommand<Payload>(
   const { database, user, deviceNumber, occurredAt, businessDate } = transaction;
   const commandId = transaction.createId();
   const writtenRows: UnconfirmedRow[] = [];
-  const store = trackWrites(createLocalStore(database), writtenRows);
+  const store = trackWrites(transaction.store, writtenRows);
   await command.execute(
     { store, user, commandId, occurredAt, businessDate, editedAt: occurredAt, flagForReview: ignoreFlag },
     payload,

@@ -13,7 +13,7 @@ import type { Tender } from '@carreta/domain/models/payment';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
 import { findCurrentFiscalDocument } from '@carreta/domain/queries/fiscalDocuments';
 import { listOrderLines } from '@carreta/domain/queries/orders';
-import { getStockByProductId } from '@carreta/domain/queries/stockLevels';
+import { getStockOfLines } from '@carreta/domain/queries/stockLevels';
 import { authorizeCredit, type CreditError } from '@carreta/domain/rules/credit';
 import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
 import type { DraftLine } from '@carreta/domain/rules/orderPricing';
@@ -85,11 +85,12 @@ export function issueInvoice(session: Session, input: InvoiceInput): Promise<Res
     const { reader, user, company } = transaction;
     const { customerId, truckId, terms, preorderId = null, note = null } = input;
     const customer = customerId === null ? null : await reader.getRow('customers', customerId);
-    const lines = await priceOrderDraft(transaction, { customer, preorderId, truckId, lines: input.lines });
+    const stock = await getStockOfLines(reader, truckId, input.lines);
+    const lines = await priceOrderDraft(transaction, { customer, preorderId, stock, lines: input.lines });
     if (!lines.ok) {
       return lines;
     }
-    const stockError = checkStock(lines.value, await getStockByProductId(reader, truckId));
+    const stockError = checkStock(lines.value, stock);
     if (stockError) {
       return createFailure(stockError);
     }

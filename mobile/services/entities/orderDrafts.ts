@@ -9,6 +9,7 @@ import {
   draftLineSchema,
   priceOrderLines,
   type DraftLine,
+  type OrderPricing,
   type OrderSizeError,
 } from '@carreta/domain/rules/orderPricing';
 import { z } from 'zod';
@@ -58,18 +59,16 @@ export type OrderDraftError =
   | { code: 'product_archived'; productName: string }
   | { code: 'preorder_closed' };
 
-interface OrderDraft {
+interface OrderDraft extends Pick<OrderPricing, 'stock'> {
   customer: Customer | null;
   preorderId: string | null;
-  /** Null for a pre-order, which stock does not limit. */
-  truckId: string | null;
   lines: readonly DraftLine[];
 }
 
 /** Prices a draft for saving, with the checks that invoices and pre-orders share. */
 export async function priceOrderDraft(
   { reader, user, businessDate }: Transaction,
-  { customer, preorderId, truckId, lines }: OrderDraft,
+  { customer, preorderId, stock, lines }: OrderDraft,
 ): Promise<Result<OrderLineFields[], OrderDraftError>> {
   if (preorderId !== null && (await reader.getRow('orders', preorderId)).status !== 'open') {
     return createFailure({ code: 'preorder_closed' });
@@ -82,7 +81,7 @@ export async function priceOrderDraft(
   if (archivedProduct) {
     return createFailure({ code: 'product_archived', productName: archivedProduct.name });
   }
-  const pricing = await getOrderPricing(reader, { products, customer, preorderId, truckId, businessDate });
+  const pricing = await getOrderPricing(reader, { products, customer, preorderId, stock, businessDate });
   const pricedLines = priceOrderLines(pricing, lines);
   const discountError = lines.map((line) => checkLineDiscount(pricing, user, line)).find(Boolean);
   const error = checkOrderSize(pricedLines) ?? discountError;

@@ -35,7 +35,7 @@ export function savePreorder(
     const lines = await priceOrderDraft(transaction, {
       customer,
       preorderId,
-      truckId: null,
+      stock: null,
       lines: input.lines,
     });
     if (!lines.ok) {

@@ -6,7 +6,7 @@ import {
 } from '@carreta/domain/commands/stock/transferStock';
 import type { Reader } from '@carreta/domain/database/store';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
-import { getStockByProductId } from '@carreta/domain/queries/stockLevels';
+import { getStockOfLines } from '@carreta/domain/queries/stockLevels';
 import { checkStock, type InsufficientStockError } from '@carreta/domain/rules/stockCheck';
 import { runTransaction, submitCommand } from '../commands/transaction';
 import type { Session } from '../session/session';
@@ -35,7 +35,8 @@ export function transferStock(
 ): Promise<Result<null, InsufficientStockError>> {
   return runTransaction(session, async (transaction) => {
     const { reader } = transaction;
-    const stockError = checkStock(transfer.lines, await getStockByProductId(reader, transfer.fromLocationId));
+    const stock = await getStockOfLines(reader, transfer.fromLocationId, transfer.lines);
+    const stockError = checkStock(transfer.lines, stock);
     if (stockError) {
       return createFailure(stockError);
     }

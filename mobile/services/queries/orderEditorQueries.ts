@@ -3,6 +3,7 @@ import type { Order } from '@carreta/domain/models/order';
 import type { Product } from '@carreta/domain/models/product';
 import { getCompany } from '@carreta/domain/queries/company';
 import { getOrderPricing } from '@carreta/domain/queries/orders';
+import { getStockByProductId } from '@carreta/domain/queries/stockLevels';
 import { indexById } from '@carreta/domain/utils/collections';
 import { getBusinessDate } from '@carreta/domain/utils/dates';
 import type { DraftLine, OrderPricing } from '@carreta/domain/rules/orderPricing';
@@ -40,7 +41,7 @@ export async function getOrderCatalog(
     products: indexById(products),
     customer,
     preorderId: preorderId ?? null,
-    truckId,
+    stock: truckId === null ? null : await getStockByProductId(reader, truckId),
     businessDate: getBusinessDate(runtime.getTime(), timeZone),
   });
   return { customer, products, pricing };

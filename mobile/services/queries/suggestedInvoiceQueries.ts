@@ -1,6 +1,7 @@
 import type { OrderLineFields } from '@carreta/domain/models/order';
 import type { BusinessDate } from '@carreta/domain/models/primitives';
 import { getOrderPricing } from '@carreta/domain/queries/orders';
+import { getStockOfLines } from '@carreta/domain/queries/stockLevels';
 import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
 import { priceOrderLines } from '@carreta/domain/rules/orderPricing';
 import {
@@ -36,7 +37,7 @@ export async function findSuggestedInvoice(
     products: await reader.getRows('products', productIds),
     customer: await reader.getRow('customers', customerId),
     preorderId: null,
-    truckId,
+    stock: await getStockOfLines(reader, truckId, invoices.flat()),
     businessDate: today,
   });
   const lines = buildSuggestedOrder({ invoices, pricing });

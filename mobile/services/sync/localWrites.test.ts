@@ -6,9 +6,7 @@ import { expect, vi } from 'vitest';
 async function listDownloadedTables(session) {
   const sendRequest = vi.spyOn(session.api, 'sendRequest');
   await synchronizeSessions(session);
-  return sendRequest.mock.settledResults
-    .flatMap(({ value }) => value.changes ?? [])
-    .map(({ table }) => table);
+  return sendRequest.mock.settledResults.flatMap(({ value }) => value.page.changes).map(({ table }) => table);
 }
 
 test('downloads none of the rows of its own sale', async ({ server }) => {

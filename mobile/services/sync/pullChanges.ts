@@ -1,16 +1,11 @@
-import { pullEndpoint, type PullResponse, type TableChanges } from '@carreta/domain/api/sync';
-import { getRequiredValue } from '@carreta/domain/utils/collections';
+import type { PullResponse } from '@carreta/domain/api/sync';
 import { readLocalWrites } from './localWrites';
 import { countCommands, deleteExpiredCommands } from './outbox';
+import { requestPage, type ReceivedPage } from './pageRequest';
 import { importFirstSyncPage, publishChanges, stageChanges } from './publishChanges';
 import { getSyncState, updateSyncState } from '../database/syncState';
-import type { LocalDatabase, SyncState } from '../database/tables';
+import type { LocalDatabase } from '../database/tables';
 import type { Session } from '../session/session';
-
-type PullState = Pick<SyncState, 'cursor' | 'historyToken' | 'deviceNumber' | 'clockOffsetMs'>;
-
-/** A page, and the state from which to request the next one. */
-type ReceivedPage = PullResponse & PullState;
 
 /** Returns true when the page completed the pull and the local data now equals the server's. */
 async function storePage(database: LocalDatabase, page: PullResponse): Promise<boolean> {
@@ -38,46 +33,6 @@ async function storePage(database: LocalDatabase, page: PullResponse): Promise<b
   return true;
 }
 
-/**
- * The server read its clock between the request's start and end. An offset that agrees with that is kept,
- * so that network delay does not move the corrected time back and forth.
- */
-function correctClockOffset(
-  offsetMs: number,
-  serverTime: number,
-  startTime: number,
-  endTime: number,
-): number {
-  return Math.min(Math.max(offsetMs, serverTime - endTime), serverTime - startTime);
-}
-
-async function requestPage(
-  { api, runtime }: Session,
-  state: PullState,
-  localWrites: ReadonlyMap<string, TableChanges> = new Map(),
-): Promise<ReceivedPage> {
-  const startTime = runtime.getTime().getTime();
-  const page = await api.sendRequest(pullEndpoint, {
-    since: state.cursor ?? undefined,
-    historyToken: state.historyToken ?? undefined,
-    deviceNumber: state.deviceNumber ?? undefined,
-    knownDigests: localWrites.size === 0 ? undefined : [...localWrites.keys()].join(),
-  });
-  const clockOffsetMs = correctClockOffset(
-    state.clockOffsetMs,
-    Date.parse(page.serverTime),
-    startTime,
-    runtime.getTime().getTime(),
-  );
-  const omittedChanges = (page.omittedDigests ?? []).map((digest) => getRequiredValue(localWrites, digest));
-  return {
-    ...page,
-    changes: [...page.changes, ...omittedChanges],
-    deviceNumber: state.deviceNumber,
-    clockOffsetMs,
-  };
-}
-
 function commitPage({ database }: Session, page: ReceivedPage): Promise<boolean> {
   return database.transaction().execute(async (transaction) => {
     await updateSyncState(transaction, { clockOffsetMs: page.clockOffsetMs });
@@ -94,8 +49,11 @@ function commitPage({ database }: Session, page: ReceivedPage): Promise<boolean>
 export async function pullChanges(
   session: Session,
   onProgress: (fraction: number) => void,
+  firstPage?: ReceivedPage,
 ): Promise<boolean> {
-  let page = await requestPage(session, await getSyncState(session.database), await readLocalWrites(session));
+  let page =
+    firstPage ??
+    (await requestPage(session, await getSyncState(session.database), await readLocalWrites(session)));
   onProgress(page.progress);
   while (page.hasMore) {
     // The next page downloads while SQLite stores this one.

@@ -4,7 +4,9 @@ import {
   pushEndpoint,
   type PushResponse,
 } from '@carreta/domain/api/sync';
-import { getRequiredValue } from '@carreta/domain/utils/collections';
+import { getItemAt, getRequiredValue, groupBy } from '@carreta/domain/utils/collections';
+import { readLocalWrites } from './localWrites';
+import { createPageRequest, type ReceivedPage } from './pageRequest';
 import { getSyncState, updateSyncState } from '../database/syncState';
 import type { LocalDatabase, OutboxEntry } from '../database/tables';
 import type { Session } from '../session/session';
@@ -14,27 +16,32 @@ const MAX_BATCH_LENGTH = 1_000_000;
 
 type BatchEntry = Pick<OutboxEntry, 'sequence' | 'commandId' | 'envelope'>;
 
+interface Batch {
+  entries: BatchEntry[];
+  isLast: boolean;
+}
+
 /** Deferred commands are sent again to learn whether the server has applied them since. */
-async function readBatch(database: LocalDatabase, afterSequence: number): Promise<BatchEntry[]> {
-  const entries = await database
+async function readBatch(database: LocalDatabase, afterSequence: number): Promise<Batch> {
+  const unsentEntries = await database
     .selectFrom('outbox')
     .select(['sequence', 'commandId', 'envelope'])
     .where('status', 'in', ['pending', 'deferred'])
     .where('sequence', '>', afterSequence)
     .orderBy('sequence')
-    .limit(MAX_COMMANDS_PER_PUSH)
+    .limit(MAX_COMMANDS_PER_PUSH + 1)
     .execute();
 
-  const batch: BatchEntry[] = [];
+  const entries: BatchEntry[] = [];
   let batchLength = 0;
-  for (const entry of entries) {
-    batch.push(entry);
+  for (const entry of unsentEntries.slice(0, MAX_COMMANDS_PER_PUSH)) {
+    entries.push(entry);
     batchLength += entry.envelope.length;
     if (batchLength >= MAX_BATCH_LENGTH) {
       break;
     }
   }
-  return batch;
+  return { entries, isLast: entries.length === unsentEntries.length };
 }
 
 async function storeOutcomes(
@@ -48,34 +55,54 @@ async function storeOutcomes(
     deviceNumber: response.deviceNumber,
     historyToken: response.historyToken,
   });
-  for (const entry of batch) {
-    const { status, reason } = getRequiredValue(outcomes, entry.commandId);
+  const answeredEntries = batch.map(({ sequence, commandId }) => ({
+    sequence,
+    ...getRequiredValue(outcomes, commandId),
+  }));
+  for (const entries of groupBy(answeredEntries, ({ status, reason }) => `${status} ${reason}`).values()) {
+    const { status, reason } = getItemAt(entries, 0);
     await database
       .updateTable('outbox')
       .set({ status, reason, acknowledgedAt })
-      .where('sequence', '=', entry.sequence)
+      .where(
+        'sequence',
+        'in',
+        entries.map((entry) => entry.sequence),
+      )
       .execute();
   }
 }
 
-export async function pushCommands(session: Session, initialDeviceNumber: number): Promise<void> {
+/** The last batch also requests the first page of the pull, which is returned. */
+export async function pushCommands(
+  session: Session,
+  initialDeviceNumber: number,
+): Promise<ReceivedPage | undefined> {
   const { database, api, runtime } = session;
   let deviceNumber = initialDeviceNumber;
+  let firstPage: ReceivedPage | undefined;
   let batch = await readBatch(database, 0);
-  while (batch.length > 0) {
-    const { historyToken, clockOffsetMs } = await getSyncState(database);
+  while (batch.entries.length > 0) {
+    const { entries, isLast } = batch;
+    const state = await getSyncState(database);
+    const pageRequest = isLast
+      ? createPageRequest(session, state, await readLocalWrites(session))
+      : undefined;
     const response = await api.sendRequest(pushEndpoint, {
       deviceNumber,
-      historyToken: historyToken ?? undefined,
-      commands: batch.map((entry) => commandEnvelopeSchema.parse(JSON.parse(entry.envelope))),
+      historyToken: state.historyToken ?? undefined,
+      commands: entries.map((entry) => commandEnvelopeSchema.parse(JSON.parse(entry.envelope))),
+      pull: pageRequest?.input,
     });
-    const acknowledgedAt = new Date(runtime.getTime().getTime() + clockOffsetMs).toISOString();
+    firstPage = response.page && pageRequest?.receivePage(response.page);
+    const acknowledgedAt = new Date(runtime.getTime().getTime() + state.clockOffsetMs).toISOString();
     await database
       .transaction()
-      .execute((transaction) => storeOutcomes(transaction, batch, response, acknowledgedAt));
+      .execute((transaction) => storeOutcomes(transaction, entries, response, acknowledgedAt));
     session.dataChanges.emit('sync');
 
     deviceNumber = response.deviceNumber;
-    batch = await readBatch(database, Math.max(...batch.map((entry) => entry.sequence)));
+    batch = await readBatch(database, Math.max(...entries.map((entry) => entry.sequence)));
   }
+  return firstPage && { ...firstPage, deviceNumber };
 }

@@ -78,7 +78,21 @@ test('needs no snapshot after a flagged sale', async ({ server }) => {
 
   await synchronizeSession(scenario.seller);
 
-  expect(sendRequest).toHaveLastResolvedWith(expect.objectContaining({ snapshot: null }));
+  expect(sendRequest.mock.settledResults).toMatchObject([{ value: { page: { snapshot: null } } }]);
+});
+
+test("receives another phone's change in the response to its push", async ({ server }) => {
+  const scenario = await createRouteScenario(server);
+  const { admin, seller, customerId } = scenario;
+  await updateCustomer(admin, customerId, { phone: '8888 0000' });
+  await synchronizeSession(admin);
+  await sellUnits(seller, scenario, 1);
+  const sendRequest = vi.spyOn(seller.api, 'sendRequest');
+
+  await synchronizeSession(seller);
+
+  expect(sendRequest).toHaveBeenCalledOnce();
+  expect((await seller.reader.getRow('customers', customerId)).phone).toBe('8888 0000');
 });
 
 test('syncs the valid invoices behind a rejected command', async ({ server }) => {
@@ -150,7 +164,7 @@ test('needs no snapshot after a seller adds a customer', async ({ server }) => {
 
   await synchronizeSession(seller);
 
-  expect(sendRequest).toHaveLastResolvedWith(expect.objectContaining({ snapshot: null }));
+  expect(sendRequest.mock.settledResults).toMatchObject([{ value: { page: { snapshot: null } } }]);
 });
 
 test('takes only the open invoices from beyond the history window', async ({ server }) => {

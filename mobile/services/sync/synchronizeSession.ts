@@ -26,8 +26,8 @@ export async function synchronizeSession(
   let isComplete = false;
   while (!isComplete) {
     try {
-      await pushCommands(session, await getOrRegisterDeviceNumber(session));
-      isComplete = await pullChanges(session, onProgress);
+      const firstPage = await pushCommands(session, await getOrRegisterDeviceNumber(session));
+      isComplete = await pullChanges(session, onProgress, firstPage);
     } catch (error) {
       if (!(error instanceof ApiError && error.code === 'history_mismatch')) {
         throw error;
