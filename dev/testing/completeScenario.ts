@@ -26,11 +26,14 @@ export interface CompleteScenario extends RouteScenario {
   expenseId: string;
 }
 
-/** A synced route scenario with one open document of every kind, made by its seller. */
-export async function createCompleteScenario(server: ServerHandle): Promise<CompleteScenario> {
-  const scenario = await createBillableScenario(server, {
-    customer: { creditLimitCents: 50_000_00, latitude: 10, longitude: -84.12 },
-  });
+/**
+ * Adds one open document of every kind, made by the seller, and syncs. amountCents is the opening cash and
+ * the amount of the payment, the expense and the credit override.
+ */
+export async function addEveryDocument(
+  scenario: RouteScenario,
+  amountCents: number,
+): Promise<CompleteScenario> {
   const { admin, seller, customerId } = scenario;
   const settlementId = await startScenarioRun(scenario);
   const cashInvoiceId = await sellUnits(seller, scenario, 2);
@@ -44,18 +47,25 @@ export async function createCompleteScenario(server: ServerHandle): Promise<Comp
       buildPromotionFields(scenario.productId, { offer: VOLUME_OFFER }),
     ),
     settlementId,
-    routeRunId: await startScenarioRun(scenario, { openingCashCents: 20_000_00 }),
+    routeRunId: await startScenarioRun(scenario, { openingCashCents: amountCents }),
     invoiceId: await sellUnits(seller, scenario, 3, 'credit'),
     preorderId: await preorderUnits(seller, scenario, 4, '2099-01-01'),
-    paymentId: await collectCents(seller, scenario, 1_000_00),
+    paymentId: await collectCents(seller, scenario, amountCents),
     creditNoteId: await returnUnits(seller, cashInvoiceId, 1),
     creditOverrideId: await createCreditOverride(seller, {
       customerId,
-      amountCents: 5_000_00,
+      amountCents,
       reason: 'Fiestas patronales',
     }),
-    expenseId: unwrapResult(await recordExpense(seller, buildExpenseInput(scenario))),
+    expenseId: unwrapResult(await recordExpense(seller, buildExpenseInput(scenario, { amountCents }))),
   };
   await synchronizeSessions(seller, admin, seller);
   return { ...scenario, ...ids };
+}
+
+export async function createCompleteScenario(server: ServerHandle): Promise<CompleteScenario> {
+  const scenario = await createBillableScenario(server, {
+    customer: { creditLimitCents: 50_000_00, latitude: 10, longitude: -84.12 },
+  });
+  return addEveryDocument(scenario, 1_000_00);
 }

@@ -1,3 +1,4 @@
+import type { NewCompany } from '@carreta/domain/api/auth';
 import type { CustomerFields } from '@carreta/domain/models/customer';
 import type { Terms } from '@carreta/domain/models/order';
 import { QUANTITY_SCALE, type Decimal } from '@carreta/domain/models/primitives';
@@ -26,6 +27,8 @@ export interface RouteScenario {
 }
 
 export interface ScenarioOptions {
+  company?: Partial<NewCompany>;
+  sellerName?: string;
   product?: Partial<ProductFields>;
   customer?: Partial<CustomerFields>;
   unitCost?: Decimal;
@@ -42,8 +45,8 @@ export async function createRouteScenario(
   options: ScenarioOptions = {},
 ): Promise<RouteScenario> {
   const { unitCost = '4', warehouseUnits = 50, truckUnits = 20 } = options;
-  const admin = await createTestCompany(server);
-  const seller = await addTestUser(server, admin);
+  const admin = await createTestCompany(server, options.company);
+  const seller = await addTestUser(server, admin, { name: options.sellerName });
   const sellerId = seller.userId;
 
   const productId = await createProduct(admin, buildProductFields(options.product), unitCost);

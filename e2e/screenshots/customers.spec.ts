@@ -21,7 +21,7 @@ test('a company without customers', async ({ phone, server }) => {
   await captureScreen(phone, 'customer-form-discard');
 });
 
-test('a customer with a long name and a large balance', async ({ phone, server }) => {
+test('editing a customer without signal', async ({ phone, server }) => {
   const { t } = phone;
   const scenario = await createRouteScenario(server, {
     product: { price: '123456789' },

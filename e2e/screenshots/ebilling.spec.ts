@@ -28,9 +28,7 @@ const INCOMPLETE_DATA = { product: { cabys: null }, customer: { taxIdNumber: '40
 test('e-billing setup', async ({ server, phone }) => {
   const { t } = phone;
   await openEBilling(phone, (await createBillableScenario(server)).admin.email);
-  await captureScreen(phone, 'ebilling-off');
   await phone.pressButton(t('eBilling.introduction.action'));
-  await captureScreen(phone, 'ebilling-setup');
   await phone.pressButton(t('eBilling.setup.submit'));
   await captureScreen(phone, 'ebilling-setup-invalid');
   await phone.pressButton(t('eBilling.lookup.action'));

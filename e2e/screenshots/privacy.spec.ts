@@ -3,14 +3,11 @@ import { createRouteScenario } from '@carreta/dev/testing/routeScenario';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
-test('privacy and deletion', async ({ phone, server }) => {
+test('deleting an account', async ({ phone, server }) => {
   const { t } = phone;
   const { admin, seller } = await createRouteScenario(server);
   await phone.signIn(admin.email);
   await phone.openMenuEntry('Settings');
-  await phone.pressRow(t('privacy.title'));
-  await captureScreen(phone, 'privacy');
-  await phone.goBack();
   await phone.pressRow(t('privacy.deletion.title'));
   await captureScreen(phone, 'delete-account-last-admin');
 

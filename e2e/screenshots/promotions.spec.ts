@@ -4,13 +4,11 @@ import { createPromotedCatalogScenario } from '../support/promotionScenario';
 import { enterQuantity, openCustomer, openInvoiceEditor, pressStepper, PRODUCT_NAME } from '../support/sales';
 import { captureScreen } from '../support/screenshots';
 
-test('the first promotion', async ({ phone, server }) => {
+test('an invalid promotion', async ({ phone, server }) => {
   const { t } = phone;
   await phone.signIn((await createTestCompany(server)).email);
   await phone.openMenuEntry('PromotionList');
-  await captureScreen(phone, 'promotion-list-empty');
   await phone.pressButton(t('promotions.add'));
-  await captureScreen(phone, 'promotion-form-new');
   await phone.pressButton(t('promotions.form.submit'));
   await captureScreen(phone, 'promotion-form-invalid');
 });
@@ -19,7 +17,6 @@ test('managing promotions', async ({ phone, server }) => {
   const { t } = phone;
   await phone.signIn((await createPromotedCatalogScenario(server)).admin.email);
   await phone.openMenuEntry('PromotionList');
-  await captureScreen(phone, 'promotion-list');
   await phone.pressRow('Docena de trece');
   await captureScreen(phone, 'promotion-detail-bonus');
   await phone.pressButton(t('common.archive.archive'));

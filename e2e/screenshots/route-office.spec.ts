@@ -8,13 +8,8 @@ import { expect, test } from '../support/fixtures';
 import { createRouteDayScenario, recordFirstStops } from '../support/routeDayScenario';
 import { captureScreen } from '../support/screenshots';
 
-test('a company without routes, expenses, closings or review items', async ({ phone, server }) => {
+test('an invalid route', async ({ phone, server }) => {
   await phone.signIn((await createTestCompany(server)).email);
-  for (const entity of ['Route', 'Expense', 'Settlement', 'Review']) {
-    await phone.openMenuEntry(`${entity}List`);
-    await captureScreen(phone, `${entity.toLowerCase()}-list-empty`);
-    await phone.goBack();
-  }
   await phone.openMenuEntry('RouteList');
   await phone.pressButton(phone.t('routes.add'));
   await phone.pressButton(phone.t('routes.form.submit'));
@@ -35,19 +30,16 @@ test('editing a route', async ({ phone, server }) => {
   await captureScreen(phone, 'today-administrator');
   await phone.goBack();
   await phone.openMenuEntry('RouteList');
-  await captureScreen(phone, 'route-list');
   await phone.fillField(t('common.search'), 'Cartago');
   await captureScreen(phone, 'route-list-no-results');
   await phone.pressButton(t('common.clearSearch'));
   await phone.pressRow('Barva y San Rafael');
-  await captureScreen(phone, 'route-detail');
   await phone.pressButton(t('common.archive.archive'));
   await captureScreen(phone, 'route-archive');
   await phone.pressButton(t('common.archive.archive'));
   await phone.pressButton(t('common.archive.restore'));
   await phone.pressButton(t('common.edit'));
   await expect(phone.getButton(t('routes.form.submit'))).toBeVisible();
-  await captureScreen(phone, 'route-form');
   await phone.pressButton('2. Minisúper San Josecito');
   await captureScreen(phone, 'route-form-stop-actions');
   await phone.pressRow(t('routes.form.moveUp'));

@@ -8,10 +8,6 @@ test('settings', async ({ phone, server }) => {
   await phone.openMenuEntry('Settings');
   await captureScreen(phone, 'settings');
 
-  await phone.pressRow(t('settings.company.title'));
-  await captureScreen(phone, 'company-form');
-
-  await phone.goBack();
   await phone.pressRow(t('printing.settings.title'));
   await phone.pressButton(t('printing.settings.search'));
   await phone.chooseOption('MTP-II');

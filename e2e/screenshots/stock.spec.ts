@@ -20,14 +20,8 @@ test('a company without locations', async ({ phone, server }) => {
   await createProduct(admin, buildProductFields(), '4');
   await synchronizeSessions(admin);
   await phone.signIn(admin.email);
-  await phone.openTab('Trucks');
-  await captureScreen(phone, 'truck-list-empty');
   await phone.openTab('Inventory');
-  await phone.pressButton(t('stock.moves.title'));
-  await captureScreen(phone, 'stock-moves-empty');
-  await phone.goBack();
   await phone.pressButton(t('stock.warehouses.title'));
-  await captureScreen(phone, 'warehouse-list-empty');
   await phone.pressButton(t('stock.warehouses.add'));
   await phone.pressButton(t('stock.warehouses.submit'));
   await captureScreen(phone, 'warehouse-form-invalid');
@@ -35,7 +29,6 @@ test('a company without locations', async ({ phone, server }) => {
   await phone.pressButton(t('stock.warehouses.submit'));
   await phone.pressRow('Bodega Heredia');
   await expect(phone.getText(t('stock.warehouses.saved'))).toBeHidden();
-  await captureScreen(phone, 'warehouse-detail-empty');
   await phone.pressButton(t('stock.actions.transfer'));
   await captureScreen(phone, 'stock-transfer-no-truck');
 });
@@ -45,15 +38,12 @@ test('a warehouse', async ({ phone, server }) => {
   await phone.signIn((await createInventoryScenario(server)).admin.email);
   await phone.openTab('Inventory');
   await phone.pressButton(t('stock.moves.title'));
-  await captureScreen(phone, 'stock-moves');
   await phone.pressButton(t('stock.moves.dates'));
   await captureScreen(phone, 'stock-moves-dates');
   await phone.pressButton(t('stock.moves.applyDates'));
   await phone.goBack();
   await phone.pressButton(t('stock.warehouses.title'));
-  await captureScreen(phone, 'warehouse-list');
   await phone.pressRow('Bodega Heredia');
-  await captureScreen(phone, 'warehouse-detail');
   await phone.pressButton(t('common.archive.archive'));
   await captureScreen(phone, 'warehouse-archive-blocked');
   await phone.pressButton(t('common.cancel'));
@@ -75,7 +65,6 @@ test('a truck', async ({ phone, server }) => {
   await captureScreen(phone, 'truck-list');
   await phone.goBack();
   await phone.pressRow('CL 284913');
-  await captureScreen(phone, 'truck-detail');
   await phone.pressButton(t('common.edit'));
   await captureScreen(phone, 'truck-form');
   await phone.goBack();

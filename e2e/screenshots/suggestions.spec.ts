@@ -4,7 +4,7 @@ import { openVisit, pressStepper, PRODUCT_NAME } from '../support/sales';
 import { captureScreen } from '../support/screenshots';
 import { createSuggestionScenario } from '../support/suggestionScenario';
 
-test('the suggested load and stop order', async ({ phone, server }) => {
+test('the suggested load', async ({ phone, server }) => {
   const { t } = phone;
   await phone.signIn((await createSuggestionScenario(server)).admin.email);
   await phone.openTab('Inventory');
@@ -14,8 +14,11 @@ test('the suggested load and stop order', async ({ phone, server }) => {
   await phone.pressRow(t('suggestions.load.apply', { date: '' }));
   await phone.pressButton(t('suggestions.load.pickList'));
   await captureScreen(phone, 'load-pick-list');
+});
 
-  await phone.launchApp();
+test('the suggested stop order', async ({ phone, server }) => {
+  const { t } = phone;
+  await phone.signIn((await createSuggestionScenario(server)).admin.email);
   await phone.openMenuEntry('RouteList');
   await phone.pressRow('Heredia Centro');
   await phone.pressButton(t('common.edit'));

@@ -17,7 +17,6 @@ test('inviting the first seller', async ({ phone, server }) => {
 
   await phone.pressButton(t('team.invite.submit'));
   await expect(phone.getButton(t('team.invite.share'))).toBeVisible();
-  await captureScreen(phone, 'invite-detail');
 
   await phone.pressButton(t('team.invite.revoke'));
   await captureScreen(phone, 'invite-revoke');

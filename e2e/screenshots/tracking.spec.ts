@@ -83,7 +83,6 @@ test('a tracked route', async ({ phone, server }) => {
   await recordFirstStops(scenario);
   await phone.signIn(scenario.seller.email);
   await phone.pressRow(t('tracking.stateTitles.off'));
-  await captureScreen(phone, 'tracking-disclosure');
   await acceptDisclosure(phone);
   await driveRoute(phone, WAYPOINTS);
   await captureScreen(phone, 'tracking-on');

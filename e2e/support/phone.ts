@@ -77,6 +77,10 @@ export class Phone {
     return this.page.getByRole('button').filter({ hasText: text }).first();
   }
 
+  getSkeletons() {
+    return this.page.getByRole('progressbar', { name: this.t('common.loading') });
+  }
+
   getField(label: string) {
     return this.page.getByRole('textbox', { name: label, exact: true }).last();
   }

@@ -1,22 +1,25 @@
-import { createCompleteScenario } from '@carreta/dev/testing/completeScenario';
 import { buildScreenSamples } from '@carreta/dev/testing/screenSamples';
-import { expect } from './fixtures';
+import type { Role } from '@carreta/domain/models/user';
 import type { Phone } from './phone';
+import { SCREEN_STATES, type ScreenState } from './screenStates';
 
-/** Signs in with the role, and calls inspectScreen on each of its registered screens once that has loaded. */
+/** Signs in with the role, and calls inspectScreen on each of its registered screens once it shows the state. */
 export async function visitScreens(
   phone: Phone,
-  role: 'admin' | 'seller',
+  role: Role,
+  state: ScreenState,
   inspectScreen: (name: string) => Promise<void>,
 ) {
-  const { page } = phone;
-  const scenario = await createCompleteScenario(phone.server);
+  const { createScenario, injectFault, includesScreen = () => true, expectState } = SCREEN_STATES[state];
+  const scenario = await createScenario(phone.server);
   const samples = buildScreenSamples(scenario);
   await phone.signIn(scenario[role].email);
+  await injectFault?.(phone);
 
-  for (const name of await page.evaluate((value) => window.screens.listScreenNames(value), role)) {
+  const names = await phone.page.evaluate((value) => window.screens.listScreenNames(value), role);
+  for (const name of names.filter(includesScreen)) {
     await phone.openScreen(name, samples[name]);
-    await expect(page.getByRole('progressbar', { name: phone.t('common.loading') })).toHaveCount(0);
+    await expectState(phone, name);
     await inspectScreen(name);
   }
 }

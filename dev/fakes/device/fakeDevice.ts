@@ -22,6 +22,8 @@ export interface DeviceControls extends CameraControls, LocationControls, Printe
   removeMap(): void;
   setConnected(isConnected: boolean): void;
   setDiskFault(fault: DiskFault): void;
+  /** Ends the session's sync and tracking until the app restarts. Resolves when neither reads the database. */
+  stopSync(): Promise<void>;
   pressBackButton(): void;
   openedUrls: string[];
   sharedTexts: string[];
@@ -62,11 +64,22 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
           : Promise.reject(new TypeError('Network request failed')),
     },
   };
+  const sessionManager = createSessionManager(runtime, host.storage, location.service);
+
+  async function stopSync(): Promise<void> {
+    const authState = sessionManager.authState.getValue();
+    if (authState.status === 'signed_in') {
+      authState.syncScheduler.stop();
+      // A request after stop only waits for the running sync.
+      await authState.syncScheduler.requestSync();
+      await authState.routeTracker.stop();
+    }
+  }
 
   return {
     services: {
       runtime,
-      sessionManager: createSessionManager(runtime, host.storage, location.service),
+      sessionManager,
       settingsStorage: host.storage,
       languageCode: host.languageCode,
       network: { isConnected: async () => connection.getValue(), subscribe: connection.subscribe },
@@ -98,6 +111,7 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
       removeMap: () => void (hasMap = false),
       setConnected: connection.setValue,
       setDiskFault: diskFault.setValue,
+      stopSync,
       pressBackButton: () => backButtonListeners.at(-1)?.(),
       openedUrls,
       sharedTexts,

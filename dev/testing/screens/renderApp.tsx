@@ -4,12 +4,8 @@ import { createFakeDevice, type DeviceControls } from '../../fakes/device/fakeDe
 import { createNodeRuntime, type ServerHandle } from '../../fakes/nodeRuntime';
 import { requestCredentials } from '../accounts';
 
-interface RenderedApp extends DeviceControls {
-  stopSync(): void;
-}
-
 /** Renders the whole app in English, signed in, and waits for its first sync. */
-export async function renderApp(server: ServerHandle, email: string): Promise<RenderedApp> {
+export async function renderApp(server: ServerHandle, email: string): Promise<DeviceControls> {
   const storedValues = new Map<string, string>();
   const { services, controls } = createFakeDevice({
     runtime: createNodeRuntime(server),
@@ -33,5 +29,5 @@ export async function renderApp(server: ServerHandle, email: string): Promise<Re
 
   await render(<App services={services} />);
   await screen.findByLabelText('More');
-  return { ...controls, stopSync: authState.syncScheduler.stop };
+  return controls;
 }

@@ -13,6 +13,11 @@ export const screenControls = {
       .map((screen) => screen.name);
   },
 
+  /** The screens of the mounted stack, which before sign-in are the signed-out ones. */
+  listStackScreenNames(): string[] {
+    return navigationRef.getRootState()?.routeNames ?? [];
+  },
+
   openScreen(name: string, params?: object): void {
     const isTab = TABS.some((tab) => tab.name === name);
     navigationRef.resetRoot({

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapScreen } from './MapScreen';
 import { buildPositionMarker, buildStopMarkers } from './markers';
+import { Banner } from '../../components/cards/Banner';
 import { QueryScreen } from '../../components/layout/QueryView';
 import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
@@ -14,6 +15,17 @@ import { fitRegionBelowControls } from '../../utils/mapRegions';
 import { findNextStop, NextStopCard } from '../routeRuns/NextStopCard';
 import { StopRow } from '../routeRuns/StopRow';
 import { TrackingBadge } from '../tracking/TrackingNotices';
+
+function NoStopsBanner(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      icon="map-marker-plus-outline"
+      title={t('routeRuns.noStopsTitle')}
+      message={t('tracking.map.noStopsMessage')}
+    />
+  );
+}
 
 function RouteMap({ day }: { day: RouteDay }): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +54,7 @@ function RouteMap({ day }: { day: RouteDay }): ReactElement {
       filters={<TrackingBadge />}
       title={route?.name ?? t('routeRuns.withoutRoute')}
       subtitle={counts.filter(Boolean).join(' · ')}
-      header={nextStop && <NextStopCard stop={nextStop} />}
+      header={stops.length === 0 ? <NoStopsBanner /> : nextStop && <NextStopCard stop={nextStop} />}
       items={stops}
       renderItem={(stop) => <StopRow stop={stop} isNext={stop === nextStop} />}
     />

@@ -30,7 +30,7 @@ export function ReviewListScreen(): ReactElement {
         <SegmentedControl<ReviewStatus>
           label={t('navigation.menu.ReviewList')}
           options={[
-            { value: 'open', label: t('reviews.openFilter', { total: openReviewCount }) },
+            { value: 'open', label: t('reviews.openFilter', { count: openReviewCount }) },
             { value: 'resolved', label: t('reviews.resolvedFilter') },
           ]}
           value={status}

@@ -44,7 +44,12 @@ export function useSessionLifecycle({ session, syncScheduler, routeTracker }: Ac
   }, [network, syncScheduler, routeTracker, queryClient]);
 
   const profileQuery = useQuery(
-    { queryKey: ['local', 'profile'], queryFn: () => findProfile(session), throwOnError: true },
+    {
+      queryKey: ['local', 'profile'],
+      queryFn: () => findProfile(session),
+      // A failed refresh keeps the previous profile, so that it does not close every screen.
+      throwOnError: (_error, query) => query.state.data === undefined,
+    },
     queryClient,
   );
   return { queryClient, profileQuery };

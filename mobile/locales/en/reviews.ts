@@ -1,5 +1,7 @@
 export const reviews = {
-  openFilter: 'Open {{total}}',
+  openFilter_zero: 'Open',
+  openFilter_one: 'Open {{count}}',
+  openFilter_other: 'Open {{count}}',
   resolvedFilter: 'Reviewed',
   allClearTitle: 'All clear',
   allClearMessage: 'Credit requests and anything unusual from the sellers’ phones appear here.',

@@ -44,6 +44,7 @@ export const tracking = {
     showAll: 'Show everything',
     resizeList: 'Expands or collapses the list',
     ownPosition: 'Your position',
+    noStopsMessage: 'Each customer that you add to the day appears on this map.',
     unavailableTitle: 'The map is not available',
     unavailableMessage: 'Everything else works as usual.',
   },

@@ -1,5 +1,7 @@
 export const reviews = {
-  openFilter: 'Pendientes {{total}}',
+  openFilter_zero: 'Pendientes',
+  openFilter_one: 'Pendientes {{count}}',
+  openFilter_other: 'Pendientes {{count}}',
   resolvedFilter: 'Revisados',
   allClearTitle: 'Todo en orden',
   allClearMessage: 'Aquí aparecen las solicitudes de crédito y todo lo inusual que llegue de los vendedores.',

@@ -44,6 +44,7 @@ export const tracking = {
     showAll: 'Mostrar todo',
     resizeList: 'Amplía o reduce la lista',
     ownPosition: 'Su posición',
+    noStopsMessage: 'Cada cliente que agregue al día aparece en este mapa.',
     unavailableTitle: 'El mapa no está disponible',
     unavailableMessage: 'Todo lo demás funciona como siempre.',
   },

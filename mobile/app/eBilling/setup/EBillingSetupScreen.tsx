@@ -5,6 +5,7 @@ import type { FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccessCards } from './AccessCards';
 import { AddressCard, TaxpayerCard } from './IssuerCards';
+import { OfflineBanner } from '../../../components/cards/Banner';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { QueryScreen } from '../../../components/layout/QueryView';
 import { useFeedback } from '../../../context/FeedbackContext';
@@ -70,6 +71,7 @@ function EBillingSetupForm({ settings }: { settings: EBillingSettings | null }):
       submitLabel={t('eBilling.setup.submit')}
       onSubmit={saveSetup}
     >
+      <OfflineBanner />
       <TaxpayerCard form={form} />
       <AddressCard form={form} />
       <AccessCards form={form} storedEnvironment={settings?.environment} />
