@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormCard } from './FormCard';
 import { FieldRow } from '../../../components/forms/FieldFrame';
-import { SelectField } from '../../../components/forms/Select';
+import { TaxIdFields } from '../../../components/forms/TaxIdFields';
 import { EmailField, TextField } from '../../../components/forms/TextField';
 import type { SetupForm } from '../../../hooks/eBilling/setupFormSchema';
 import { TaxpayerLookup } from '../TaxpayerLookup';
@@ -18,10 +18,6 @@ export function TaxpayerCard({ form }: { form: SetupForm }): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
   const taxIdText = useWatch({ control, name: 'issuer.taxId' });
-  const taxIdTypeOptions = issuerFieldsSchema.shape.taxIdType.options.map((type) => ({
-    value: type,
-    label: t(`common.taxIdTypes.${type}`),
-  }));
 
   function applyTaxpayer({ name, taxIdType }: Taxpayer): void {
     form.setValue('issuer.legalName', name, EDIT_OPTIONS);
@@ -32,18 +28,11 @@ export function TaxpayerCard({ form }: { form: SetupForm }): ReactElement {
 
   return (
     <FormCard icon="domain" title={t('eBilling.setup.taxpayer')} subtitle={t('eBilling.setup.taxpayerHint')}>
-      <SelectField
-        control={control}
-        name="issuer.taxIdType"
-        label={t('common.fields.taxIdType')}
-        options={taxIdTypeOptions}
-      />
-      <TextField
+      <TaxIdFields
         control={control}
         name="issuer.taxId"
-        label={t('common.fields.taxId')}
-        autoCapitalize="characters"
-        autoCorrect={false}
+        typeName="issuer.taxIdType"
+        types={issuerFieldsSchema.shape.taxIdType.options}
       />
       <TaxpayerLookup
         taxIdText={taxIdText}
