@@ -172,3 +172,12 @@ test('opens a rejected receipt from the Dashboard', async ({ server, phone }) =>
 
   await expect(phone.getText(/identificación del receptor no corresponde/)).toBeVisible();
 });
+
+test('leads from the Dashboard to a product without a CABYS code', async ({ server, phone }) => {
+  const { admin } = await createEBillingScenario(server, { product: { cabys: null } });
+  await phone.signIn(admin.email);
+
+  await phone.pressRow('1 product without a CABYS code');
+
+  await expect(phone.getRow(PRODUCT_NAME)).toContainText('No CABYS code');
+});

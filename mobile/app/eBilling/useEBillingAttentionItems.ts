@@ -7,7 +7,12 @@ import type { AttentionItem } from '../dashboard/useAttentionItems';
 export function useEBillingAttentionItems(): AttentionItem[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { rejected = [], overdue = [], certificateWarning } = useEBillingAlerts() ?? {};
+  const {
+    rejected = [],
+    overdue = [],
+    missingCabysCount = 0,
+    certificateWarning,
+  } = useEBillingAlerts() ?? {};
   const latestRejection = rejected.at(-1);
   const items: AttentionItem[] = [];
 
@@ -35,6 +40,16 @@ export function useEBillingAttentionItems(): AttentionItem[] {
       title: t('eBilling.alerts.overdue', { count: overdue.length }),
       subtitle: t('eBilling.alerts.overdueMessage'),
       onPress: () => navigation.navigate('FiscalDocumentList', { filter: 'pending' }),
+    });
+  }
+  if (missingCabysCount > 0) {
+    items.push({
+      count: missingCabysCount,
+      icon: 'tag-off-outline',
+      tone: 'warning',
+      title: t('eBilling.alerts.missingCabys', { count: missingCabysCount }),
+      subtitle: t('eBilling.alerts.missingCabysMessage'),
+      onPress: () => navigation.navigate('EBillingReadiness'),
     });
   }
   if (certificateWarning) {

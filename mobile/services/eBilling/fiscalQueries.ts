@@ -50,6 +50,18 @@ export interface EBillingAlerts {
   delayed: FiscalDocument[];
   pendingCount: number;
   certificateWarning: CertificateWarning | null;
+  /** Active products that cannot be invoiced for lack of a CABYS code. 0 while e-billing is off. */
+  missingCabysCount: number;
+}
+
+async function countProductsWithoutCabys({ reader }: Session): Promise<number> {
+  const { productCount } = await reader
+    .selectFrom('products')
+    .select(({ fn }) => fn.countAll<number>().as('productCount'))
+    .where('archivedAt', 'is', null)
+    .where('cabys', 'is', null)
+    .executeTakeFirstOrThrow();
+  return productCount;
 }
 
 export async function getEBillingAlerts(session: Session): Promise<EBillingAlerts> {
@@ -74,6 +86,7 @@ export async function getEBillingAlerts(session: Session): Promise<EBillingAlert
     ),
     pendingCount: documents.filter(isPending).length,
     certificateWarning: settings && findCertificateWarning(settings.certificateExpiresAt, now),
+    missingCabysCount: settings ? await countProductsWithoutCabys(session) : 0,
   };
 }
 
