@@ -10,7 +10,7 @@ export const dashboard = {
   trucksOnRoute: 'Trucks on route',
   stopsDone_one: '{{completed}} of {{count}} stop done',
   stopsDone_other: '{{completed}} of {{count}} stops done',
-  noStops: 'No stops yet today',
+  noStops: 'No visits yet',
   lowStock: 'Low stock',
   nothingOutOfStock: 'None out of stock',
   allReports: 'All reports',

@@ -11,7 +11,7 @@ export const customers = {
     overdue: 'Vencidos {{total}}',
     archived: 'En archivo {{total}}',
   },
-  status: { overdue: 'Vencido', due: 'Vence {{date}}', paidUp: 'Al día', inCredit: 'Saldo a favor' },
+  status: { overdue: 'Vencido', due: 'Vence {{date}}', paidUp: 'Sin saldo', inCredit: 'Saldo a favor' },
   noAddress: 'Sin dirección',
   noRoute: 'Sin ruta',
   balance: 'Saldo',

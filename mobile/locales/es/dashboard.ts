@@ -10,7 +10,7 @@ export const dashboard = {
   trucksOnRoute: 'En ruta',
   stopsDone_one: '{{completed}} de {{count}} parada',
   stopsDone_other: '{{completed}} de {{count}} paradas',
-  noStops: 'Sin paradas hoy',
+  noStops: 'Sin visitas todavía',
   lowStock: 'Por agotarse',
   nothingOutOfStock: 'Ninguno agotado',
   allReports: 'Todos los reportes',
