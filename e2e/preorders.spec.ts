@@ -1,9 +1,11 @@
 import { synchronizeSessions } from '@carreta/dev/testing/accounts';
+import { backdateSession } from '@carreta/dev/testing/routeRuns';
 import { createRouteScenario } from '@carreta/dev/testing/routeScenario';
 import { preorderUnits } from '@carreta/dev/testing/salesActions';
+import { getBusinessDate } from '@carreta/domain/utils/dates';
 import { updateProduct } from '@carreta/mobile/services/entities/productService';
 import { expect, test } from './support/fixtures';
-import { enterQuantity, openCustomer } from './support/sales';
+import { enterQuantity, openCustomer, openVisit } from './support/sales';
 
 /** Opens a pre-order of 5 units at 10, whose product has since gone up to 12. */
 async function openPreorder(phone, server) {
@@ -49,5 +51,20 @@ test('converts a pre-order to an invoice at its quoted price', async ({ phone, s
   await phone.pressButton('Done');
 
   await expect(phone.getRow('F03-000001')).toContainText('₡40.00');
+  await expect(phone.getButton('Deliver and invoice')).toBeHidden();
+});
+
+test('delivers a due pre-order from the visit', async ({ phone, server }) => {
+  const scenario = await createRouteScenario(server);
+  const today = getBusinessDate(new Date(), 'America/Costa_Rica');
+  await preorderUnits(backdateSession(scenario.seller, 1), scenario, 5, today);
+  await openVisit(phone, scenario);
+
+  await phone.pressButton('Deliver and invoice');
+  await phone.pressButton('Continue');
+  await phone.pressButton('Save invoice');
+  await phone.pressButton('Back to visit');
+
+  await expect(phone.getRow('F03-000001')).toContainText('₡50.00');
   await expect(phone.getButton('Deliver and invoice')).toBeHidden();
 });

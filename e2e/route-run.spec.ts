@@ -4,8 +4,7 @@ import { createRouteScenario, getStockUnits } from '@carreta/dev/testing/routeSc
 import { createCreditOverride } from '@carreta/mobile/services/entities/creditOverrideService';
 import { updateRoute } from '@carreta/mobile/services/entities/routeService';
 import { expect, test } from './support/fixtures';
-
-const CUSTOMER_NAME = 'Pulpería La Esquina';
+import { CUSTOMER_NAME, enterQuantity } from './support/sales';
 
 async function signInWithOpenRun(phone, server) {
   const scenario = await createRouteScenario(server);
@@ -26,6 +25,22 @@ test('an administrator starts their own route', async ({ phone, server }) => {
   await phone.pressButton('Agree and continue');
 
   await expect(phone.getText('Next · stop 1')).toBeVisible();
+});
+
+test('an administrator loads an empty truck while starting the route', async ({ phone, server }) => {
+  const { admin, routeId } = await createRouteScenario(server, { truckUnits: 0 });
+  await updateRoute(admin, routeId, { sellerId: admin.userId });
+  await synchronizeSessions(admin);
+  await phone.signIn(admin.email);
+  await phone.pressRow('Your route');
+  await phone.pressButton('Start route');
+
+  await phone.pressButton('Load truck');
+  await enterQuantity(phone, '12');
+  await phone.pressButton('Load Truck A');
+
+  await expect(phone.getButton('Confirm load and start')).toBeVisible();
+  await expect(phone.getText('12 units')).toBeVisible();
 });
 
 test("runs another weekday's route on a day without one", async ({ phone, server }) => {
@@ -170,7 +185,6 @@ test("after a whole offline day, one sync gives the administrator the seller's f
   await phone.fillField('Amount', '800');
   await phone.pressButton('Save expense');
   await phone.pressButton('Close the day');
-  await phone.pressButton('Continue');
   await phone.pressButton('Continue');
   await phone.fillField('Cash counted', '20600');
   await phone.pressButton('Continue');

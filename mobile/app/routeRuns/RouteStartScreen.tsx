@@ -17,6 +17,7 @@ import { EmptyState } from '../../components/lists/EmptyState';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useFormatters } from '../../hooks/core/useFormatters';
 import { useFormSubmission } from '../../hooks/core/useFormSubmission';
 import { useZodForm } from '../../hooks/core/useZodForm';
 import {
@@ -39,17 +40,21 @@ interface RouteStartFormProps {
   defaultTruckId: string;
 }
 
-function RouteStartForm({ options: { route, trucks }, defaultTruckId }: RouteStartFormProps): ReactElement {
+function RouteStartForm({ options, defaultTruckId }: RouteStartFormProps): ReactElement {
   const { t } = useTranslation();
+  const { isAdmin } = useProfile();
+  const { formatCentsInput } = useFormatters();
   const { showSuccess, showError } = useFeedback();
   const navigation = useAppNavigation();
   const startRouteRun = useStartRouteRun();
   const { isDisclosureDue } = useTrackingActions();
+  const { route, trucks, previousOpeningCashCents } = options;
   const { control, handleSubmit, formState } = useZodForm(startFormSchema, {
     truckId: defaultTruckId,
-    openingCashCents: '',
+    openingCashCents: previousOpeningCashCents === 0 ? '' : formatCentsInput(previousOpeningCashCents),
   });
-  const productsQuery = useCountableProducts(useWatch({ control, name: 'truckId' }));
+  const truckId = useWatch({ control, name: 'truckId' });
+  const productsQuery = useCountableProducts(truckId);
   // Null until the seller reports a difference.
   const [countedQuantities, setCountedQuantities] = useState<CountedQuantities | null>(null);
   const differenceCount = Object.keys(countedQuantities ?? {}).length;
@@ -88,6 +93,14 @@ function RouteStartForm({ options: { route, trucks }, defaultTruckId }: RouteSta
         />
       )}
       <SectionHeader title={t('routeRuns.start.load')} action={countAction} />
+      {isAdmin && !countedQuantities && (
+        <Button
+          variant="tonal"
+          icon="truck-plus-outline"
+          label={t('stock.transfer.titles.load')}
+          onPress={() => navigation.navigate('StockTransfer', { toLocationId: truckId })}
+        />
+      )}
     </>
   );
   const submitLabel =

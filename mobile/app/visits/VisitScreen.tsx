@@ -82,6 +82,36 @@ function HeaderActions({ customer, onSkip }: { customer: Customer; onSkip?(): vo
   );
 }
 
+/** A pre-order that is due makes its delivery the primary action. */
+function InvoiceButtons({
+  customerId,
+  duePreorderId,
+}: {
+  customerId: string;
+  duePreorderId?: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  function openEditor(preorderId?: string): void {
+    navigation.navigate('OrderEditor', { kind: 'invoice', customerId, preorderId });
+  }
+
+  if (duePreorderId === undefined) {
+    return <Button icon="plus" label={t('routeRuns.visit.newInvoice')} onPress={() => openEditor()} />;
+  }
+  return (
+    <>
+      <Button
+        icon="truck-check-outline"
+        label={t('orders.preorders.convert')}
+        onPress={() => openEditor(duePreorderId)}
+      />
+      <Button variant="text" label={t('routeRuns.visit.newInvoice')} onPress={() => openEditor()} />
+    </>
+  );
+}
+
 function VisitDetail({ visit }: { visit: VisitOverview }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -108,13 +138,7 @@ function VisitDetail({ visit }: { visit: VisitOverview }): ReactElement {
           onSkip={stop?.status === 'pending' ? () => setReasonStatus('skipped') : undefined}
         />
       }
-      footer={
-        <Button
-          icon="plus"
-          label={t('routeRuns.visit.newInvoice')}
-          onPress={() => navigation.navigate('OrderEditor', { kind: 'invoice', customerId })}
-        />
-      }
+      footer={<InvoiceButtons customerId={customerId} duePreorderId={duePreorders[0]?.id} />}
     >
       <RefreshableContent>
         <VisitStatusBanner visit={visit} />

@@ -14,9 +14,14 @@ export const cashCountSchema = z.object({
   note: allowEmpty(noteSchema),
 });
 
+type SettlementStep = SettlementDraft['step'];
+
 export interface SettlementFormState {
   preview: SettlementPreview;
   draft: SettlementDraft;
+  /** Without "stops" when no stop is pending. */
+  steps: SettlementStep[];
+  currentStep: SettlementStep;
   depositsCents: number;
   expectedCashCents: number;
   /** Null while the typed text is not an amount. */
@@ -40,9 +45,15 @@ export function useSettlementForm(preview: SettlementPreview): SettlementFormSta
   }, [draft, preview.routeRunId, storeDraft, showError, t]);
 
   const depositsCents = sumAmounts(draft.deposits);
+  const hasPendingStops = preview.stops.some((stop) => stop.status === 'pending');
+  const steps: SettlementStep[] = hasPendingStops
+    ? ['stops', 'stock', 'cash', 'confirm']
+    : ['stock', 'cash', 'confirm'];
   return {
     preview,
     draft,
+    steps,
+    currentStep: steps.includes(draft.step) ? draft.step : 'stock',
     depositsCents,
     expectedCashCents: calculateExpectedCash(preview.cashFlow, depositsCents),
     countedCashCents: cashCountSchema.shape.countedCashCents.safeParse(draft.countedCashText).data ?? null,

@@ -158,3 +158,14 @@ test.for(['routeRuns', 'stockCounts', 'visits'])(
     expect(await reader.selectFrom(table).select('id').execute()).toHaveLength(1);
   },
 );
+
+test("approves an administrator's settlement at closing", async ({ server }) => {
+  const scenario = await createRouteScenario(server);
+  const { admin } = scenario;
+  const runId = await startScenarioRun({ ...scenario, seller: admin });
+
+  await closeBalancedRun(admin, runId);
+  await synchronizeSessions(admin);
+
+  expect(await admin.reader.getRow('routeSettlements', runId)).toMatchObject({ approvedBy: admin.userId });
+});

@@ -9,7 +9,7 @@ import { buildStockCountLines, type CountedQuantities } from '@carreta/domain/ru
 import { getSettlementDraftKey } from './settlementDraft';
 import { listRunStops } from '../queries/stopQueries';
 import { takeDocumentNumber } from '../commands/documentNumbers';
-import { runTransaction, submitCommand } from '../commands/transaction';
+import { runTransaction, submitCommand, type Transaction } from '../commands/transaction';
 import { deleteDraft } from '../database/drafts';
 import type { Session } from '../session/session';
 
@@ -30,11 +30,16 @@ type ClosingResult = Result<
   { code: 'route_run_closed' } | { code: 'note_required'; differenceCents: number }
 >;
 
-/** The settlement takes the run's id. */
+async function submitApproval(transaction: Transaction, id: string): Promise<void> {
+  const { number } = await transaction.reader.getRow('routeSettlements', id);
+  await submitCommand(transaction, approveSettlementCommand, { id }, { subject: 'routeSettlement', number });
+}
+
+/** The settlement takes the run's id. An administrator's settlement is approved in the same transaction. */
 export function closeRouteRun(session: Session, input: SettlementInput): Promise<ClosingResult> {
   const { routeRunId, countedCashCents, note = null, deposits = [], countedQuantities = {} } = input;
   return runTransaction(session, async (transaction): Promise<ClosingResult> => {
-    const { reader, database } = transaction;
+    const { reader, database, user } = transaction;
     const run = await reader.getRow('routeRuns', routeRunId);
     if (run.closedAt !== null) {
       return createFailure({ code: 'route_run_closed' });
@@ -65,19 +70,14 @@ export function closeRouteRun(session: Session, input: SettlementInput): Promise
       },
       { subject: 'routeSettlement', number, amountCents: countedCashCents },
     );
+    if (user.role === 'admin') {
+      await submitApproval(transaction, routeRunId);
+    }
     await deleteDraft(database, getSettlementDraftKey(routeRunId));
     return createSuccess(null);
   });
 }
 
 export function approveSettlement(session: Session, id: string): Promise<void> {
-  return runTransaction(session, async (transaction) => {
-    const { number } = await transaction.reader.getRow('routeSettlements', id);
-    await submitCommand(
-      transaction,
-      approveSettlementCommand,
-      { id },
-      { subject: 'routeSettlement', number },
-    );
-  });
+  return runTransaction(session, (transaction) => submitApproval(transaction, id));
 }

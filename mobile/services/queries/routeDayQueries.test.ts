@@ -1,9 +1,9 @@
 import { test } from '@carreta/dev/testing/fixtures';
-import { startScenarioRun } from '@carreta/dev/testing/routeRuns';
+import { closeBalancedRun, startScenarioRun } from '@carreta/dev/testing/routeRuns';
 import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
 import { returnUnits } from '@carreta/dev/testing/salesActions';
 import { expect } from 'vitest';
-import { getRouteDay } from './routeDayQueries';
+import { getRouteDay, getRouteStartOptions } from './routeDayQueries';
 import { refundCreditNote } from '../entities/creditNoteService';
 
 const TODAY = '2027-01-12';
@@ -29,4 +29,13 @@ test('deducts a refund from the amount collected', async ({ server }) => {
   await refundCreditNote(seller, { creditNoteId });
 
   expect((await getRouteDay(seller, TODAY)).collectedCents).toBe(30_00);
+});
+
+test("offers the previous run's opening cash", async ({ server }) => {
+  const scenario = await createRouteScenario(server);
+  await closeBalancedRun(scenario.seller, await startScenarioRun(scenario, { openingCashCents: 20_000_00 }));
+
+  const options = await getRouteStartOptions(scenario.seller, scenario.routeId);
+
+  expect(options.previousOpeningCashCents).toBe(20_000_00);
 });

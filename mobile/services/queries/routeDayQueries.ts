@@ -150,6 +150,8 @@ export interface RouteStartOptions {
   trucks: NamedRow[];
   /** The route's truck, or else the user's own, or else the first. Null when the user has no truck. */
   defaultTruckId: string | null;
+  /** Of the user's latest run, or 0. */
+  previousOpeningCashCents: number;
 }
 
 export async function getRouteStartOptions(
@@ -163,5 +165,17 @@ export async function getRouteStartOptions(
     trucks.find(({ id }) => id === route?.truckId) ??
     trucks.find(({ id }) => id === origin.truckId) ??
     trucks[0];
-  return { route, trucks, defaultTruckId: defaultTruck?.id ?? null };
+  const previousRun = await session.reader
+    .selectFrom('routeRuns')
+    .select('openingCashCents')
+    .where('sellerId', '=', session.userId)
+    .orderBy('startedAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return {
+    route,
+    trucks,
+    defaultTruckId: defaultTruck?.id ?? null,
+    previousOpeningCashCents: previousRun?.openingCashCents ?? 0,
+  };
 }

@@ -10,6 +10,7 @@ import { Section } from '../../../components/layout/Section';
 import { AppText } from '../../../components/text/AppText';
 import { FittedText } from '../../../components/text/FittedText';
 import { useFeedback } from '../../../context/FeedbackContext';
+import { useProfile } from '../../../context/SessionContext';
 import { useAppNavigation } from '../../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../../hooks/core/useFormatters';
 import { cashCountSchema } from '../../../hooks/settlements/useSettlementForm';
@@ -23,6 +24,7 @@ export function ConfirmStep({
   countedCashCents,
 }: StepProps & { countedCashCents: number }): ReactElement {
   const { t } = useTranslation();
+  const { user } = useProfile();
   const { formatMoney } = useFormatters();
   const { showSuccess, showError } = useFeedback();
   const navigation = useAppNavigation();
@@ -85,7 +87,7 @@ export function ConfirmStep({
           <StopTotalsCard summary={{ ...preview, stops: finalStops }} />
         </Section>
         <AppText variant="caption" color="onSurfaceVariant" align="center">
-          {t('settlements.form.confirmHint')}
+          {t(`settlements.form.confirmHints.${user.role}`)}
         </AppText>
       </ScrollContent>
     </StepScreen>

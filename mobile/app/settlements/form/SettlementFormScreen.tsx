@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CashStep } from './CashStep';
 import { ConfirmStep } from './ConfirmStep';
-import { SETTLEMENT_STEPS } from './StepScreen';
 import { StockStep } from './StockStep';
 import { StopsStep } from './StopsStep';
 import { QueryScreen } from '../../../components/layout/QueryView';
@@ -18,8 +17,8 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 function SettlementForm({ preview }: { preview: SettlementPreview }): ReactElement {
   const navigation = useAppNavigation();
   const form = useSettlementForm(preview);
-  const { draft, countedCashCents, updateDraft } = form;
-  const previousStep = SETTLEMENT_STEPS[SETTLEMENT_STEPS.indexOf(draft.step) - 1];
+  const { steps, currentStep, countedCashCents, updateDraft } = form;
+  const previousStep = steps[steps.indexOf(currentStep) - 1];
 
   usePreventRemove(previousStep !== undefined, ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) {
@@ -29,13 +28,13 @@ function SettlementForm({ preview }: { preview: SettlementPreview }): ReactEleme
     }
   });
 
-  if (draft.step === 'stops') {
+  if (currentStep === 'stops') {
     return <StopsStep form={form} />;
   }
-  if (draft.step === 'stock') {
+  if (currentStep === 'stock') {
     return <StockStep form={form} />;
   }
-  if (draft.step === 'cash' || countedCashCents === null) {
+  if (currentStep === 'cash' || countedCashCents === null) {
     return <CashStep form={form} />;
   }
   return <ConfirmStep form={form} countedCashCents={countedCashCents} />;

@@ -6,12 +6,9 @@ import { Column, Row } from '../../../components/layout/Row';
 import { Screen } from '../../../components/layout/Screen';
 import { AppText } from '../../../components/text/AppText';
 import type { SettlementFormState } from '../../../hooks/settlements/useSettlementForm';
-import type { SettlementDraft } from '../../../services/entities/settlementDraft';
 import { useColors } from '../../../styles/theme';
 import { radius, SCREEN_MARGIN, spacing } from '../../../styles/tokens';
 import { formatAssignment } from '../../routeRuns/formatAssignment';
-
-export const SETTLEMENT_STEPS: SettlementDraft['step'][] = ['stops', 'stock', 'cash', 'confirm'];
 
 export interface StepProps {
   form: SettlementFormState;
@@ -19,13 +16,13 @@ export interface StepProps {
 
 /** The header, step indicator and primary button that the closing steps share. */
 export function StepScreen({
-  form: { preview, draft },
+  form: { preview, steps, currentStep },
   action,
   children,
 }: PropsWithChildren<StepProps & { action: ButtonAction }>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const currentIndex = SETTLEMENT_STEPS.indexOf(draft.step);
+  const currentIndex = steps.indexOf(currentStep);
   return (
     <Screen
       title={t('settlements.form.title')}
@@ -36,13 +33,13 @@ export function StepScreen({
         gap="xs"
         accessible
         role="progressbar"
-        aria-label={t(`settlements.form.steps.${draft.step}`)}
+        aria-label={t(`settlements.form.steps.${currentStep}`)}
         aria-valuemin={0}
-        aria-valuemax={SETTLEMENT_STEPS.length}
+        aria-valuemax={steps.length}
         aria-valuenow={currentIndex + 1}
         style={styles.steps}
       >
-        {SETTLEMENT_STEPS.map((step, index) => (
+        {steps.map((step, index) => (
           <Column key={step} gap="xs" isFlexible>
             <View
               style={[

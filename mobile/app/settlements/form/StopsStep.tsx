@@ -19,23 +19,19 @@ export function StopsStep({ form }: StepProps): ReactElement {
   const header = (
     <>
       <StopTotalsCard summary={preview} />
-      {pendingStops.length > 0 && (
-        <>
-          <Banner
-            tone="warning"
-            icon="map-marker-alert-outline"
-            title={t('settlements.form.pendingStops', { count: pendingStops.length })}
-            message={t('settlements.form.pendingStopsMessage')}
-          />
-          <Select
-            label={t('common.fields.reason')}
-            options={buildReasonOptions(t, 'skipped')}
-            value={draft.skipReason}
-            onChange={(skipReason) => updateDraft({ skipReason })}
-          />
-          <SectionHeader title={t('settlements.form.notVisited')} />
-        </>
-      )}
+      <Banner
+        tone="warning"
+        icon="map-marker-alert-outline"
+        title={t('settlements.form.pendingStops', { count: pendingStops.length })}
+        message={t('settlements.form.pendingStopsMessage')}
+      />
+      <Select
+        label={t('common.fields.reason')}
+        options={buildReasonOptions(t, 'skipped')}
+        value={draft.skipReason}
+        onChange={(skipReason) => updateDraft({ skipReason })}
+      />
+      <SectionHeader title={t('settlements.form.notVisited')} />
     </>
   );
   return (
@@ -46,6 +42,7 @@ export function StopsStep({ form }: StepProps): ReactElement {
       <VirtualList
         items={pendingStops}
         header={header}
+        emptyState={null}
         renderItem={(stop) => (
           <ListRow
             leading={<Avatar text={String(stop.stopNumber)} tone="neutral" />}
@@ -54,14 +51,6 @@ export function StopsStep({ form }: StepProps): ReactElement {
             onPress={() => navigation.navigate('Visit', { customerId: stop.id })}
           />
         )}
-        emptyState={
-          <Banner
-            tone="success"
-            icon="flag-checkered"
-            title={t('routeRuns.completeTitle')}
-            message={t('settlements.form.noPendingStopsMessage')}
-          />
-        }
       />
     </StepScreen>
   );
