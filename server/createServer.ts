@@ -48,7 +48,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   registerPrivacyRoutes(router, context);
   registerReportRoutes(router, context);
   registerStockRoutes(router, context);
-  registerSyncRoutes(router, context);
+  await registerSyncRoutes(router, context);
   registerTeamRoutes(router, context);
   registerTrackingRoutes(router, context);
 

@@ -1,10 +1,15 @@
 import { createSqliteDatabase } from '@carreta/mobile/services/database/sqliteDialect';
 import type { ServerDatabase } from '@carreta/server/database/serverDatabase';
 import type { ServerTables } from '@carreta/server/database/tables';
+import { sql } from 'kysely';
 import { openNodeSqlite } from './nodeSqlite';
 
 /** Its single connection runs one transaction at a time, so each one is a snapshot. */
 export function createMemoryDatabase(): ServerDatabase {
   const connection = createSqliteDatabase<ServerTables>(openNodeSqlite(':memory:'));
-  return { connection, readSnapshot: (read) => connection.transaction().execute(read) };
+  return {
+    connection,
+    buildJsonArray: (values) => sql`json_array(${sql.join(values)})`,
+    readSnapshot: (read) => connection.transaction().execute(read),
+  };
 }

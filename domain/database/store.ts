@@ -56,8 +56,8 @@ export interface Store extends Reader {
 export interface StoreColumns {
   /** Part of every row's primary key, beside its id. */
   key: Record<string, string>;
-  /** Called once for each written row. */
-  createWriteColumns(): Record<string, SqlValue>;
+  /** Called once for each written row, with the columns that are written. */
+  createWriteColumns(values: Record<string, unknown>): Record<string, SqlValue>;
 }
 
 type Database = Pick<Kysely<SyncedTables>, 'selectFrom'> & QueryExecutorProvider;
@@ -120,7 +120,7 @@ export function createStore(database: Database, { key, createWriteColumns }: Sto
       const records: Record<string, SqlValue>[] = chunk.map((row) => ({
         ...row,
         ...key,
-        ...createWriteColumns(),
+        ...createWriteColumns({ ...row }),
       }));
       const columns = Object.keys(records[0] ?? {});
       await executeRowStatement(
@@ -136,7 +136,7 @@ export function createStore(database: Database, { key, createWriteColumns }: Sto
     insertRows: (table, rows) => writeRows(table, rows, 'insert'),
     upsertRows: (table, rows) => writeRows(table, rows, 'upsert'),
     async updateRow(table, id, changes) {
-      const record: Record<string, unknown> = { ...changes, ...createWriteColumns() };
+      const record: Record<string, unknown> = { ...changes, ...createWriteColumns(changes) };
       const columns = Object.keys(record).filter((column) => record[column] !== undefined);
       await executeRowStatement(database, { kind: 'update', table, keyColumns, columns }, [
         ...columns.map((column) => record[column]),

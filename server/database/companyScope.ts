@@ -1,4 +1,10 @@
-import { createReader, createStore, type Reader, type Store } from '@carreta/domain/database/store';
+import {
+  createReader,
+  createStore,
+  type Reader,
+  type Store,
+  type StoreColumns,
+} from '@carreta/domain/database/store';
 import type { SyncedTables } from '@carreta/domain/database/tables';
 import {
   AliasNode,
@@ -68,10 +74,7 @@ export function createCompanyReader(connection: Connection, companyId: string): 
 export function createCompanyStore(
   connection: Connection,
   companyId: string,
-  takeVersion: () => number,
+  createWriteColumns: StoreColumns['createWriteColumns'],
 ): Store {
-  return createStore(restrictToCompany(connection, companyId), {
-    key: { companyId },
-    createWriteColumns: () => ({ version: takeVersion() }),
-  });
+  return createStore(restrictToCompany(connection, companyId), { key: { companyId }, createWriteColumns });
 }

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { createCachingStore, type CachingStore } from '@carreta/domain/database/cachingStore';
+import { listBusinessDates, recordBusinessDateVersion } from './businessDateVersions';
 import { createCompanyStore } from './companyScope';
 import type { Connection } from './serverDatabase';
 import type { ServerContext } from '../serverContext';
@@ -33,7 +34,13 @@ export async function lockCompany<Value>(
 
   let version = startVersion;
   const takeVersion = (): number => ++version;
-  const store = createCachingStore(createCompanyStore(connection, companyId, takeVersion));
+  const writtenDates = new Set<string>();
+  const store = createCachingStore(
+    createCompanyStore(connection, companyId, (values) => {
+      listBusinessDates(values).forEach((date) => writtenDates.add(date));
+      return { version: takeVersion() };
+    }),
+  );
   const value = await write({ companyId, connection, store, startVersion, takeVersion });
 
   if (version !== startVersion) {
@@ -41,6 +48,10 @@ export async function lockCompany<Value>(
     await counters.set({ version, historyToken: token }).execute();
     const createdAt = context.clock.getTime().toISOString();
     await connection.insertInto('historyTokens').values({ companyId, token, createdAt }).execute();
+  }
+  const businessDate = [...writtenDates].sort().at(-1);
+  if (businessDate !== undefined) {
+    await recordBusinessDateVersion(connection, { companyId, businessDate, previousVersion: startVersion });
   }
   return value;
 }

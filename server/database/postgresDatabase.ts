@@ -30,6 +30,7 @@ export function createPostgresDatabase(connectionString: string): ServerDatabase
   });
   return {
     connection,
+    buildJsonArray: (values) => sql`json_build_array(${sql.join(values)})::text`,
     readSnapshot: (read) =>
       connection
         .transaction()

@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import type { Kysely, RawBuilder } from 'kysely';
 import type { ServerTables } from './tables';
 
 /** Unscoped access to all companies, or a transaction on it. */
@@ -6,6 +6,8 @@ export type Connection = Kysely<ServerTables>;
 
 export interface ServerDatabase {
   connection: Connection;
+  /** An SQL expression for the text of a JSON array of the values. */
+  buildJsonArray(values: RawBuilder<unknown>[]): RawBuilder<string>;
   /** Runs read in a transaction in which all queries see the same committed state. */
   readSnapshot<Value>(read: (connection: Connection) => Promise<Value>): Promise<Value>;
 }

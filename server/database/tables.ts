@@ -20,6 +20,13 @@ interface HistoryToken {
   createdAt: Instant;
 }
 
+/** The company's version before the first transaction whose latest written date was businessDate. */
+interface BusinessDateVersion {
+  companyId: string;
+  businessDate: BusinessDate;
+  previousVersion: number;
+}
+
 /** One email can have an account in several companies. The password tells them apart. */
 export interface Account {
   userId: string;
@@ -105,6 +112,7 @@ type VersionedTables = {
 
 export interface ServerTables extends VersionedTables {
   accounts: Account;
+  businessDateVersions: BusinessDateVersion;
   commandLog: CommandLogEntry;
   companyCounters: CompanyCounters;
   devices: Device;

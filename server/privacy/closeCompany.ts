@@ -9,6 +9,7 @@ import { HttpError } from '../http/errors';
 const DELETED_TABLE_NAMES: (keyof ServerTables)[] = [
   ...SYNCED_TABLE_NAMES,
   'accounts',
+  'businessDateVersions',
   'commandLog',
   'companyCounters',
   'devices',

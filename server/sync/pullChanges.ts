@@ -8,10 +8,10 @@ import { formatCursor, parseCursor, type Cursor, type SnapshotWindow } from './c
 import { bindSessionToDevice, findDevice } from './devices';
 import { getCompanyHistory, verifyHistoryToken } from './history';
 import { omitKnownChanges } from './omitKnownChanges';
+import type { SyncContext } from './syncContext';
 import { createAccessRevokedError, type Caller } from '../auth/authentication';
 import { createCompanyReader } from '../database/companyScope';
 import type { Connection } from '../database/serverDatabase';
-import type { ServerContext } from '../serverContext';
 
 const SNAPSHOT_HISTORY_DAYS = 35;
 
@@ -25,11 +25,12 @@ async function createSnapshotWindow(
 }
 
 async function readPage(
+  { clock, encodeRows }: SyncContext,
   connection: Connection,
   caller: Caller,
   request: PullRequest,
-  now: Date,
 ): Promise<PullResponse> {
+  const now = clock.getTime();
   const { version: companyVersion, historyToken } = await getCompanyHistory(connection, caller.companyId);
   if (request.historyToken !== historyToken) {
     await verifyHistoryToken(connection, caller.companyId, request.historyToken);
@@ -48,7 +49,7 @@ async function readPage(
     ? requestCursor
     : { version: 0, scopeToken, window: await createSnapshotWindow(reader, now, companyVersion) };
 
-  const { changes, lastVersion } = await readChangePage(connection, caller, filters, cursor);
+  const { changes, lastVersion } = await readChangePage(connection, encodeRows, caller, filters, cursor);
   const hasMore = lastVersion < companyVersion;
   const nextCursor = hasMore
     ? { ...cursor, version: lastVersion }
@@ -83,13 +84,13 @@ async function verifyDevice(
 }
 
 export async function pullChanges(
-  { database, clock }: ServerContext,
+  context: SyncContext,
   caller: Caller,
   request: PullRequest,
 ): Promise<PullResponse> {
-  await verifyDevice(database.connection, caller, request.deviceNumber);
-  const page = await database.readSnapshot((connection) =>
-    readPage(connection, caller, request, clock.getTime()),
+  await verifyDevice(context.database.connection, caller, request.deviceNumber);
+  const page = await context.database.readSnapshot((connection) =>
+    readPage(context, connection, caller, request),
   );
   return request.knownDigests ? omitKnownChanges(page, request.knownDigests.split(',')) : page;
 }

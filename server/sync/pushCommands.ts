@@ -5,6 +5,7 @@ import { retryDeferredCommands } from './deferredCommands';
 import { identifyPushingDevice } from './devices';
 import { getCompanyHistory, verifyHistoryToken } from './history';
 import { pullChanges } from './pullChanges';
+import type { SyncContext } from './syncContext';
 import type { Caller } from '../auth/authentication';
 import { writeCompanyData, type CompanyTransaction } from '../database/companyTransaction';
 import type { CommandLogEntry } from '../database/tables';
@@ -103,7 +104,7 @@ async function applyBatch(
 
 /** Applies each command once. A command id that was already received gets its stored outcome. */
 export async function pushCommands(
-  context: ServerContext,
+  context: SyncContext,
   caller: Caller,
   request: PushRequest,
 ): Promise<PushResponse> {

@@ -1,9 +1,9 @@
 import type { TableChanges } from '@carreta/domain/api/sync';
 import type { Reader } from '@carreta/domain/database/store';
-import { SYNCED_TABLE_NAMES, type SqlValue } from '@carreta/domain/database/tables';
+import { SYNCED_TABLE_NAMES } from '@carreta/domain/database/tables';
 import { sql, type SqlBool } from 'kysely';
 import { getCallerScope, type RowFilters } from './callerScope';
-import { readTableChanges } from './changePage';
+import type { RowEncoder } from './rowEncoder';
 import type { Caller } from '../auth/authentication';
 import { createCompanyReader } from '../database/companyScope';
 import type { Connection } from '../database/serverDatabase';
@@ -45,6 +45,7 @@ function buildSubjectFilters(reader: Reader, subjectId: string): RowFilters {
 
 export async function readHistory(
   connection: Connection,
+  encodeRows: RowEncoder,
   caller: Caller,
   id: string,
 ): Promise<TableChanges[]> {
@@ -52,11 +53,9 @@ export async function readHistory(
   const subjectFilters = buildSubjectFilters(reader, await resolveSubjectId(reader, id));
   const { filters: scopeFilters } = await getCallerScope(reader, caller);
 
-  const changes: TableChanges[] = [];
-  for (const table of SYNCED_TABLE_NAMES.filter((name) => name in subjectFilters)) {
-    const query = sql<Record<string, SqlValue>>`select * from ${sql.table(table)}
-      where company_id = ${caller.companyId} and ${subjectFilters[table]} and ${scopeFilters[table] ?? sql`true`}`;
-    changes.push(...(await readTableChanges(connection, caller, table, query)));
-  }
+  const { changes } = await encodeRows(connection, caller, {
+    tables: SYNCED_TABLE_NAMES.filter((table) => table in subjectFilters),
+    buildCondition: (table) => sql`${subjectFilters[table]} and ${scopeFilters[table] ?? sql`true`}`,
+  });
   return changes;
 }

@@ -2,8 +2,8 @@ import type { SyncedTableName } from '@carreta/domain/database/tables';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 /**
- * Holds when the parent row that table.column refers to meets condition. PostgreSQL can answer this form
- * through the primary key, whereas "column in (select …)" reads every parent that the company ever had.
+ * Holds when the parent row that table.column refers to meets condition. PostgreSQL answers a scalar subquery
+ * through the primary key, whereas for IN or EXISTS it may read every parent that the company ever had.
  */
 export function buildParentCondition(
   table: SyncedTableName,
@@ -11,8 +11,8 @@ export function buildParentCondition(
   parentTable: SyncedTableName,
   condition: RawBuilder<SqlBool>,
 ): RawBuilder<SqlBool> {
-  return sql`exists (select 1 from ${sql.table(parentTable)} as parent
-    where parent.id = ${sql.id(table, column)} and parent.company_id = ${sql.id(table, 'companyId')} and ${condition})`;
+  return sql`(select ${condition} from ${sql.table(parentTable)} as parent
+    where parent.id = ${sql.id(table, column)} and parent.company_id = ${sql.id(table, 'companyId')})`;
 }
 
 /** Escaped literals, because the lists of one query can exceed the limit on parameters. */

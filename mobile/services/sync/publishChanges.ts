@@ -61,12 +61,6 @@ async function overwriteRows(database: LocalDatabase, encodedRows: EncodedRows):
     .execute();
 }
 
-async function overwritePage(database: LocalDatabase, changes: readonly TableChanges[]): Promise<void> {
-  for (const { table, columns, rows } of changes) {
-    await overwriteRows(database, { table, columns, rowsJson: sql.val(rows) });
-  }
-}
-
 /** Empties the synced tables for a snapshot. The outbox, drafts and counters stay. */
 async function deleteSyncedRows(database: LocalDatabase): Promise<void> {
   for (const table of SYNCED_TABLE_NAMES) {
@@ -88,7 +82,9 @@ export async function importFirstSyncPage(database: LocalDatabase, page: PullRes
   if (page.snapshot) {
     await deleteSyncedRows(database);
   }
-  await overwritePage(database, page.changes);
+  for (const { table, columns, rows } of page.changes) {
+    await importRows(database, { table, columns, rowsJson: sql.val(rows) }, 'replace');
+  }
   if (!page.hasMore) {
     await completeSnapshot(database);
   }
@@ -114,7 +110,9 @@ export async function publishChanges(
     await overwriteRows(database, { table: tableName, columns: columns.split(','), rowsJson });
   }
   await database.deleteFrom('stagedChanges').execute();
-  await overwritePage(database, lastPage);
+  for (const { table, columns, rows } of lastPage) {
+    await overwriteRows(database, { table, columns, rowsJson: sql.val(rows) });
+  }
 }
 
 /** Safe while commands are pending, because they cannot have written a row that the phone lacks. */

@@ -11,8 +11,9 @@ import { Migrator } from 'kysely/migration';
 import { createSyncTables } from './001-server-sync';
 import { createPhotoTable } from './002-server-photos';
 import { createTeamTables } from './003-server-team';
-import { createEBillingServerTables } from './007-server-e-billing';
 import { createTrackPointTable } from './005-server-tracking';
+import { createEBillingServerTables } from './007-server-e-billing';
+import { createSnapshotIndexes } from './010-server-snapshots';
 import type { ServerDatabase } from '../serverDatabase';
 
 function createSchemaBuilder({ schema }: Kysely<unknown>): SyncedSchemaBuilder {
@@ -40,8 +41,9 @@ const MIGRATIONS: Migrations = {
   '001-server-sync': createSyncTables,
   '002-server-photos': createPhotoTable,
   '003-server-team': createTeamTables,
-  '007-server-e-billing': createEBillingServerTables,
   '005-server-tracking': createTrackPointTable,
+  '007-server-e-billing': createEBillingServerTables,
+  '010-server-snapshots': createSnapshotIndexes,
 };
 
 /** Runs the pending migrations. On PostgreSQL they share one transaction and an advisory lock. */
