@@ -32,15 +32,16 @@ interface FactColumns<Name extends string> {
 
 export type FactSum = Figures & { rowId: string | null; breakdownId: string | null };
 export type DocumentRow = ReportRow & { document: ReportDocument };
+type DocumentTime = Pick<ReportDocument, 'businessDate' | 'occurredAt'>;
 type DocumentSum = Figures & Omit<ReportDocument, 'type'> & { rowId: string; name: string | null };
 
 /** One kind of dated row that a report adds up, such as invoice lines or expenses. */
 export interface FactSource {
   measures: Measure[];
-  /** One sum per value of grouping and of the breakdown. A null grouping yields only the breakdown. */
+  /** At least one sum per value of grouping and of the breakdown. A null grouping yields only the breakdown. */
   sumFacts(request: ReportRequest, grouping: Grouping | null): Promise<FactSum[]>;
-  /** Newest first. */
-  listDocuments(request: ReportRequest, limit: number): Promise<DocumentRow[]>;
+  /** Unsorted: the documents at the time of the request's cursor, and at least the next minimumCount. */
+  listDocuments(request: ReportRequest, minimumCount: number): Promise<DocumentRow[]>;
 }
 
 export function buildColumn(column: Column | undefined): RawBuilder<string | null> {
@@ -90,36 +91,67 @@ export function createFactSource<Tables, Table extends keyof Tables>(
   const measures = MEASURES.filter((measure) => columns.measures[measure] !== undefined);
   const { groupings, breakdown, documentType } = columns;
   const aggregates = measures.map((measure) => sql`${columns.measures[measure]}`.as(measure));
+  const occurredAt = buildColumn(columns.document.occurredAt);
 
-  function selectSums(
-    { startDate, endDate, filters }: ReportRequest,
-    grouping: Grouping | null,
-  ): SelectQueryBuilder<Tables, Table, object> {
+  function buildTimeCondition(operator: '<' | '<=' | '>=', time?: DocumentTime): RawBuilder<SqlBool> {
+    return time
+      ? sql`(${sql.ref(groupings.day)}, ${occurredAt}) ${sql.raw(operator)} (${time.businessDate}, ${time.occurredAt})`
+      : sql`true`;
+  }
+
+  function selectFacts({ startDate, endDate, filters }: ReportRequest): typeof query {
     return query
       .where(sql<SqlBool>`${sql.ref(groupings.day)} between ${startDate} and ${endDate}`)
-      .where(buildFilterCondition(groupings, filters))
-      .select([buildColumn(grouping === null ? undefined : groupings[grouping]).as('rowId'), ...aggregates]);
+      .where(buildFilterCondition(groupings, filters));
+  }
+
+  function selectSums(request: ReportRequest, grouping: Grouping | null): typeof query {
+    const rowId = buildColumn(grouping === null ? undefined : groupings[grouping]).as('rowId');
+    return selectFacts(request).select([rowId, ...aggregates]);
+  }
+
+  /** Undefined when fewer than documentCount documents are older than the request's cursor. */
+  function findPageEnd(request: ReportRequest, documentCount: number): Promise<DocumentTime | undefined> {
+    return selectFacts(request)
+      .select([
+        sql.ref(groupings.day).as('businessDate'),
+        occurredAt.as('occurredAt'),
+        sql.ref(groupings.document).as('rowId'),
+      ])
+      .distinct()
+      .where(buildTimeCondition('<', request.cursor))
+      .orderBy(sql.ref('businessDate'), 'desc')
+      .orderBy(sql.ref('occurredAt'), 'desc')
+      .offset(documentCount - 1)
+      .limit(1)
+      .$castTo<DocumentTime>()
+      .executeTakeFirst();
   }
 
   return {
     measures,
     sumFacts(request, grouping) {
-      const keys = breakdown ? ['rowId', 'breakdownId'] : ['rowId'];
+      // SQLite would sort the facts even by a constant rowId, whereas an index yields them by day.
+      const rowKey = (grouping && groupings[grouping]) ?? groupings.day;
+      const keys = breakdown ? [rowKey, 'breakdownId'] : [rowKey];
       return selectSums(request, grouping)
         .groupBy(keys.map((key) => sql.ref(key)))
         .select(buildColumn(breakdown).as('breakdownId'))
         .$castTo<FactSum>()
         .execute();
     },
-    async listDocuments(request, limit) {
+    async listDocuments(request, minimumCount) {
+      const endDate = request.cursor?.businessDate ?? request.endDate;
+      // With a LIMIT on the sums instead, both databases would first add up every document of the range.
+      const pageEnd = await findPageEnd({ ...request, endDate }, minimumCount);
+      const startDate = pageEnd?.businessDate ?? request.startDate;
       const header = Object.entries({ ...columns.document, businessDate: groupings.day });
-      const sums = await selectSums(request, 'document')
+      const sums = await selectSums({ ...request, startDate, endDate }, 'document')
         .select(header.map(([alias, column]) => sql`max(${buildColumn(column)})`.as(alias)))
+        .where(buildTimeCondition('<=', request.cursor))
+        .where(buildTimeCondition('>=', pageEnd))
         // Grouped by id alone, SQLite would scan the primary key instead of the range of dates.
         .groupBy([sql.ref(groupings.day), sql.ref('rowId')])
-        .orderBy(sql.ref('occurredAt'), 'desc')
-        .orderBy(sql.ref('reference'), 'desc')
-        .limit(limit)
         .$castTo<DocumentSum>()
         .execute();
       return sums.map(({ rowId, name, targetId, reference, businessDate, occurredAt, ...figures }) => ({

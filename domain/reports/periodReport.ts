@@ -1,4 +1,5 @@
-import type { DocumentRow, FactSource, FactSum } from './factSource';
+import { getDocumentPage } from './documentPage';
+import type { FactSource, FactSum } from './factSource';
 import { sumFigures, type Figures, type Measure } from './figures';
 import type { Report, ReportRow } from './report';
 import type { Grouping, ReportRequest } from './reportRequest';
@@ -22,32 +23,20 @@ async function sumSources(
   return (await Promise.all(sources.map((source) => source.sumFacts(request, grouping)))).flat();
 }
 
-/** Reads one document beyond documentLimit, which tells whether there are more. */
-async function listDocumentRows(sources: FactSource[], request: ReportRequest): Promise<DocumentRow[]> {
-  const rows = await Promise.all(
-    sources.map((source) => source.listDocuments(request, request.documentLimit + 1)),
-  );
-  return rows
-    .flat()
-    .sort(
-      ({ document: first }, { document: second }) =>
-        compareText(second.occurredAt, first.occurredAt) ||
-        compareText(second.reference ?? '', first.reference ?? ''),
-    );
-}
-
 /** Adds up the facts that are dated within the request's range. */
 export async function buildPeriodReport(
   reader: Reader,
   request: ReportRequest,
   { sources, hasOverlappingRows, deriveFigures, sortMeasure }: PeriodReportDefinition,
 ): Promise<Report> {
-  const { grouping, documentLimit } = request;
+  const { grouping } = request;
   const measures = [...new Set(sources.flatMap((source) => source.measures))];
   const completeFigures = (figures: Figures): Figures => ({ ...figures, ...deriveFigures?.(figures) });
   const completeRow = (row: ReportRow): ReportRow => ({ ...row, figures: completeFigures(row.figures) });
 
-  const sums = await sumSources(sources, request, grouping === 'document' ? null : grouping);
+  const sums = request.cursor
+    ? []
+    : await sumSources(sources, request, grouping === 'document' ? null : grouping);
   const totalSums = hasOverlappingRows ? await sumSources(sources, request, null) : sums;
   const breakdownSums = totalSums.filter((sum) => sum.breakdownId !== null);
   const breakdown = sumIntoRows(breakdownSums, (sum) => sum.breakdownId, measures);
@@ -57,9 +46,8 @@ export async function buildPeriodReport(
   };
 
   if (grouping === 'document') {
-    const documents = await listDocumentRows(sources, request);
-    const rows = documents.slice(0, documentLimit).map(completeRow);
-    return { ...summary, rows, hasMoreRows: documents.length > documentLimit };
+    const page = await getDocumentPage(sources, request);
+    return { ...summary, ...page, rows: page.rows.map(completeRow) };
   }
   const groups = sumIntoRows(sums, (sum) => sum.rowId, measures).map(completeRow);
   const rows =

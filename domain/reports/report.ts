@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { figuresSchema } from './figures';
+import { documentCursorSchema } from './reportRequest';
 import { unitSchema } from '../models/product';
 
 const reportDocumentSchema = z.object({
@@ -31,5 +32,7 @@ export const reportSchema = z.object({
   rows: z.array(reportRowSchema),
   /** More documents match than the request's documentLimit. */
   hasMoreRows: z.boolean(),
+  /** Requests those documents. Absent in aged receivables, which has a single page. */
+  nextCursor: documentCursorSchema.optional(),
 });
 export type Report = z.infer<typeof reportSchema>;

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { businessDateSchema, idSchema, percentSchema, type BusinessDate } from '../models/primitives';
+import {
+  businessDateSchema,
+  idSchema,
+  instantSchema,
+  percentSchema,
+  type BusinessDate,
+} from '../models/primitives';
 import type { Role } from '../models/user';
 import { countDaysBetween } from '../utils/dates';
 
@@ -72,6 +78,15 @@ export function isValidReportRange({ startDate, endDate }: DateRange): boolean {
   return startDate <= endDate && countDaysBetween(startDate, endDate) < MAX_REPORT_DAYS;
 }
 
+/** The sort key of a row of the "document" grouping. */
+export const documentCursorSchema = z.object({
+  businessDate: businessDateSchema,
+  occurredAt: instantSchema,
+  reference: z.string().nullable(),
+  id: z.string(),
+});
+export type DocumentCursor = z.infer<typeof documentCursorSchema>;
+
 export const reportRequestSchema = z
   .object({
     kind: reportKindSchema,
@@ -82,11 +97,17 @@ export const reportRequestSchema = z
     filters: z.partialRecord(dimensionSchema, idSchema.or(percentSchema).optional()),
     /** The maximum number of rows of the "document" grouping. Totals cover all documents. */
     documentLimit: z.int().min(1).max(MAX_DOCUMENT_ROWS),
+    /** The nextCursor of the previous page. Only the first page has totals and a breakdown. */
+    cursor: documentCursorSchema.optional(),
   })
   .refine(isValidReportRange, `startDate to endDate must span 1 to ${MAX_REPORT_DAYS} days`)
   .refine(
     ({ kind, grouping }) => REPORT_DEFINITIONS[kind].groupings.includes(grouping),
     'grouping must be one of the groupings of kind',
+  )
+  .refine(
+    ({ cursor, grouping, endDate }) => !cursor || (grouping === 'document' && cursor.businessDate <= endDate),
+    'cursor needs the "document" grouping and a businessDate up to endDate',
   );
 export type ReportRequest = z.infer<typeof reportRequestSchema>;
 export type ReportFilters = ReportRequest['filters'];

@@ -3,6 +3,9 @@ import { QUANTITY_SCALE, type Decimal, type Quantity } from '../models/primitive
 
 const UNIT_AMOUNT_DECIMALS = 5;
 
+/** The value of a quantity of 1 at a unit amount of 1. big.js multiplies much faster than it divides. */
+const CENTS_PER_QUANTITY_STEP = new Big(100).div(QUANTITY_SCALE);
+
 /** The only rounding rule: half away from zero. */
 export function roundDecimal(value: Big.BigSource, decimalPlaces: number): Big {
   return new Big(value).round(decimalPlaces, Big.roundHalfUp);
@@ -29,7 +32,7 @@ export function convertDecimalToQuantity(units: Big.BigSource): Quantity {
 }
 
 export function calculateValueCents(quantity: Quantity, unitAmount: Decimal): number {
-  return roundToCents(new Big(unitAmount).times(quantity).div(QUANTITY_SCALE));
+  return roundDecimal(CENTS_PER_QUANTITY_STEP.times(unitAmount).times(quantity), 0).toNumber();
 }
 
 export function addTax(price: Decimal, taxPercent: Decimal): Decimal {

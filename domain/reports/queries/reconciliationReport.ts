@@ -49,7 +49,10 @@ async function listMoveEntries(
     .select('id')
     .unionAll(selectActivity(reader, 'creditNotes', request).select('id'));
   const groupColumn = request.grouping === 'product' ? 'productId' : 'businessDate';
-  const moves = await selectMoveSums(reader, truckIds, groupColumn)
+  // With every truck selected, it is cheaper to drop the warehouses' sums than to test each move.
+  const isFiltered = hasActivityFilter(request.filters) || request.filters.truck !== undefined;
+  const truckIdSet = new Set(truckIds);
+  const moves = await selectMoveSums(reader, isFiltered ? truckIds : null, groupColumn)
     .where('businessDate', '>=', startDate)
     .where('businessDate', '<=', endDate)
     .$if(hasActivityFilter(request.filters), (sums) =>
@@ -63,7 +66,7 @@ async function listMoveEntries(
     .execute();
   return moves.flatMap((move) =>
     listLevelChanges(move)
-      .filter((change) => truckIds.includes(change.locationId))
+      .filter((change) => truckIdSet.has(change.locationId))
       .map((change) => ({
         truckId: change.locationId,
         productId: change.productId,

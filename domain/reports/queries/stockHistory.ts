@@ -7,7 +7,7 @@ import { selectSellerTruckIds } from '../../queries/sellerScope';
 import { NULL_ROW_ID, type ReportFilters } from '../reportRequest';
 
 type MoveSum = Pick<StockMove, 'fromLocationId' | 'toLocationId' | 'productId' | 'kind' | 'quantity'>;
-export type LocatedQuantity = Omit<StockLevel, 'id'>;
+export type LocatedQuantity = Pick<StockLevel, 'locationId' | 'productId' | 'quantity'>;
 
 /**
  * A null locationIds selects the moves of all locations. A sum per day covers all products and has NULL_ROW_ID
@@ -61,11 +61,16 @@ export async function listStockLevelsAt(
     .selectFrom('stockLevels')
     .select(['locationId', 'productId', 'quantity'])
     .where('quantity', '!=', 0)
+    .$call((levels) => (locationIds === null ? levels : levels.where('locationId', 'in', locationIds)))
     .execute();
+  const laterChanges = await listChangesAfter(reader, date, locationIds);
+  if (laterChanges.length === 0) {
+    return currentLevels;
+  }
   const levels = new Map(
     currentLevels.map((level) => [getStockLevelId(level.locationId, level.productId), level]),
   );
-  for (const change of await listChangesAfter(reader, date, locationIds)) {
+  for (const change of laterChanges) {
     const id = getStockLevelId(change.locationId, change.productId);
     levels.set(id, { ...change, quantity: (levels.get(id)?.quantity ?? 0) - change.quantity });
   }

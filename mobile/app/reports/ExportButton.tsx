@@ -5,15 +5,17 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Touchable } from '../../components/buttons/Touchable';
 import { AppText } from '../../components/text/AppText';
 import { Icon } from '../../components/text/Icon';
+import { useFormatters } from '../../hooks/core/useFormatters';
 import { usePressHandler } from '../../hooks/core/usePressHandler';
-import { useExportReport } from '../../hooks/reports/useReports';
+import { useReportExport } from '../../hooks/reports/useReportExport';
 import { useColors } from '../../styles/theme';
 import { spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens';
 
 export function ExportButton({ request }: { request: ReportRequest }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const exportReport = useExportReport();
+  const { formatPercent } = useFormatters();
+  const { progressPercent, exportReport } = useReportExport();
   const { isBusy, handlePress } = usePressHandler(() => exportReport(request));
   return (
     <Touchable
@@ -27,8 +29,8 @@ export function ExportButton({ request }: { request: ReportRequest }): ReactElem
       ) : (
         <Icon name="tray-arrow-up" size={20} color="onPrimaryContainer" />
       )}
-      <AppText variant="label" color="onPrimaryContainer">
-        {t('reports.csv.format')}
+      <AppText variant="label" color="onPrimaryContainer" isNumeric>
+        {progressPercent === null ? t('reports.csv.format') : formatPercent(progressPercent)}
       </AppText>
     </Touchable>
   );

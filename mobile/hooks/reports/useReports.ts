@@ -1,11 +1,6 @@
 import { MAX_DOCUMENT_ROWS, type ReportRequest } from '@carreta/domain/reports/reportRequest';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFeedback } from '../../context/FeedbackContext';
-import { usePreferences } from '../../context/PreferencesContext';
-import { useServices } from '../../context/ServicesContext';
-import { buildReportCsv } from '../../services/reports/reportCsv';
 import { isCustomerOnPhone, loadReport, type LoadedReport } from '../../services/reports/reportService';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
@@ -24,23 +19,6 @@ export function useReport(request: ReportRequest): { query: UseQueryResult<Loade
         setDocumentLimit(Math.min(documentLimit * 2, MAX_DOCUMENT_ROWS));
       }
     },
-  };
-}
-
-/** Shares every row of the report, also those that the screen has not loaded. */
-export function useExportReport(): (request: ReportRequest) => Promise<void> {
-  const { t } = useTranslation();
-  const { language } = usePreferences();
-  const { files } = useServices();
-  const { showError } = useFeedback();
-  const loadSessionReport = useSessionAction(loadReport);
-  return async (request) => {
-    const report = await loadSessionReport({ ...request, documentLimit: MAX_DOCUMENT_ROWS });
-    if (report.hasMoreRows) {
-      showError(t('reports.csv.tooManyRows'));
-      return;
-    }
-    await files.shareFile(buildReportCsv({ t, language }, request, report));
   };
 }
 

@@ -252,7 +252,8 @@ export const reports = {
   csv: {
     format: 'CSV',
     export: 'Export as CSV',
-    tooManyRows: 'There are too many rows for one file. Choose fewer days.',
+    dataChanged: 'The figures changed during the export. Export again.',
+    tooManyRows: 'There are too many rows for one file. Choose a seller or a route.',
     reference: 'Reference',
     sku: 'SKU',
     unit: 'Unit',

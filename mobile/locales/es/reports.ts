@@ -252,7 +252,8 @@ export const reports = {
   csv: {
     format: 'CSV',
     export: 'Exportar como CSV',
-    tooManyRows: 'Son demasiadas filas para un archivo. Elija menos días.',
+    dataChanged: 'Las cifras cambiaron durante la exportación. Exporte de nuevo.',
+    tooManyRows: 'Son demasiadas filas para un archivo. Elija un vendedor o una ruta.',
     reference: 'Referencia',
     sku: 'Código',
     unit: 'Unidad',

@@ -15,7 +15,8 @@ import type { SharedFile } from '../device/deviceServices';
 import { BYTE_ORDER_MARK, CSV_FORMATS, formatCsvRows, LINE_BREAK } from '../files/csvFormat';
 
 const ROWS_PER_CHUNK = 500;
-interface CsvLocale {
+
+export interface CsvLocale {
   t: TFunction;
   language: Language;
 }
@@ -77,8 +78,13 @@ function buildFileName(t: TFunction, { kind, startDate, endDate }: ReportRequest
   return `${t(`reports.kinds.${kind}.fileName`)}_${dates}.csv`;
 }
 
-/** The rows, their total, and then the breakdown as a second table. */
-export function buildReportCsv(locale: CsvLocale, request: ReportRequest, report: Report): SharedFile {
+/** The rows, their total, and then the breakdown as a second table. readNextRows yields none at the end. */
+export function buildReportCsv(
+  locale: CsvLocale,
+  request: ReportRequest,
+  report: Report,
+  readNextRows: () => Promise<ReportRow[]>,
+): SharedFile {
   const { t, language } = locale;
   const formatHeader = (columns: CsvColumn[]): string =>
     formatCsvRows([columns.map((column) => column.header)], language);
@@ -97,11 +103,13 @@ export function buildReportCsv(locale: CsvLocale, request: ReportRequest, report
   return {
     name: buildFileName(t, request),
     mimeType: 'text/csv',
-    writeContent(write) {
+    async writeContent(write) {
       const columns = [...labelColumns, ...rowMeasures.map((measure) => buildMeasureColumn(locale, measure))];
       write(BYTE_ORDER_MARK + formatHeader(columns));
-      for (const rows of splitIntoChunks(report.rows, ROWS_PER_CHUNK)) {
-        write(formatRows(columns, rows));
+      for (let rows = report.rows; rows.length > 0; rows = await readNextRows()) {
+        for (const chunk of splitIntoChunks(rows, ROWS_PER_CHUNK)) {
+          write(formatRows(columns, chunk));
+        }
       }
       if (totalMeasures.length > 0) {
         const totalColumns = rowMeasures.map((measure) =>
