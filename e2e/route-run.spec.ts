@@ -123,7 +123,7 @@ test('approving a closing adjusts the stock of the truck', async ({ phone, serve
   await phone.signIn(admin.email);
   await phone.openMenuEntry('SettlementList');
 
-  await phone.pressRow('Awaiting approval');
+  await phone.pressRow('Heredia Centro');
   await phone.pressButton('Approve closing');
   await phone.pressButton('Approve');
 

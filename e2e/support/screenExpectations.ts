@@ -67,7 +67,7 @@ export const NEW_COMPANY_TEXT_KEYS = {
   StockReceipt: 'stock.warehouses.emptyTitle',
   StockTransfer: 'stock.warehouses.emptyTitle',
   SyncStatus: 'sync.explanations.synced',
-  TeamList: 'auth.roles.admin',
+  TeamList: 'team.routeCount_zero',
   TeamMember: 'team.discount.title',
   Truck: 'trucks.unassignedTitle',
   TruckForm: 'trucks.form.newTitle',

@@ -89,7 +89,7 @@ export function CategoryListScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('catalog.categories.title')}>
-      <QueryView query={useCategoryList()} skeleton="rows">
+      <QueryView query={useCategoryList()} skeleton="searchRows">
         {(categories) => <CategoryList categories={categories} />}
       </QueryView>
     </Screen>

@@ -122,7 +122,11 @@ function CreditNoteView({ detail }: { detail: CreditNoteDetail }): ReactElement 
 export function CreditNoteDetailScreen({ route }: ScreenProps<'CreditNoteDetail'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('orders.kinds.return')} query={useCreditNoteDetail(route.params.creditNoteId)}>
+    <QueryScreen
+      title={t('orders.kinds.return')}
+      query={useCreditNoteDetail(route.params.creditNoteId)}
+      skeleton="document"
+    >
       {(detail) => <CreditNoteView detail={detail} />}
     </QueryScreen>
   );

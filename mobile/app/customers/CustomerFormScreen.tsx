@@ -130,7 +130,11 @@ export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>): Reac
   const { t } = useTranslation();
   const { customerId, routeId = '', pickedPin } = route.params;
   return (
-    <QueryScreen title={t('customers.customer')} query={useOptionalRow('customers', customerId)}>
+    <QueryScreen
+      title={t('customers.customer')}
+      query={useOptionalRow('customers', customerId)}
+      skeleton="longForm"
+    >
       {(customer) => <CustomerForm customer={customer} routeId={routeId} pickedPin={pickedPin} />}
     </QueryScreen>
   );

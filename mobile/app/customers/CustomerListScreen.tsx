@@ -84,7 +84,7 @@ export function CustomerListScreen(): ReactElement {
   );
   return (
     <Screen title={t('customers.title')} actions={mapButton}>
-      <QueryView query={useCustomerCounts()} skeleton="cards">
+      <QueryView query={useCustomerCounts()} skeleton="searchCards">
         {(counts) =>
           counts.active + counts.archived === 0 ? (
             <EmptyState

@@ -13,11 +13,11 @@ import { useProfile } from '../../context/SessionContext';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useOpenReport } from '../../hooks/reports/useOpenReport';
 
-/** dashboard is undefined while it loads. */
+/** dashboard is undefined while it loads and after a failed load. */
 export function DashboardHeader({ dashboard }: { dashboard?: Dashboard }): ReactElement {
   const { t } = useTranslation();
   const { company, today } = useProfile();
-  const { formatShortMoney, formatPercent, formatWeekday } = useFormatters();
+  const { formatShortMoney, formatPercent, formatWeekday, formatLongDate } = useFormatters();
   const openReport = useOpenReport();
 
   function formatCaption({ sales: { invoiceCount = 0 }, salesChangePercent }: Dashboard): string {
@@ -57,7 +57,7 @@ export function DashboardHeader({ dashboard }: { dashboard?: Dashboard }): React
           <Icon name="chevron-right" color="onHero" />
         </Row>
         <AppText variant="caption" color="onHero">
-          {dashboard ? formatCaption(dashboard) : t('common.loading')}
+          {dashboard ? formatCaption(dashboard) : formatLongDate(today)}
         </AppText>
       </Touchable>
     </HeroHeader>

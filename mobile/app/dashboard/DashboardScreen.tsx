@@ -23,7 +23,7 @@ export function DashboardScreen(): ReactElement {
   return (
     <ScreenFrame>
       <DashboardHeader dashboard={query.data} />
-      <QueryView query={query} skeleton="tiles">
+      <QueryView query={query} skeleton="dashboard">
         {(dashboard) => (
           <RefreshableContent isBelowHero>
             {routeDay && <OwnRouteCard day={routeDay} />}

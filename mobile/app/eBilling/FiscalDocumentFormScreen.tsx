@@ -124,7 +124,7 @@ function FiscalDocumentForm({
 export function FiscalDocumentFormScreen({ route }: ScreenProps<'FiscalDocumentForm'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('eBilling.issue.first')} query={useFiscalDraft(route.params)}>
+    <QueryScreen title={t('eBilling.issue.first')} query={useFiscalDraft(route.params)} skeleton="rows">
       {(draft) => <FiscalDocumentForm source={route.params} draft={draft} />}
     </QueryScreen>
   );

@@ -100,7 +100,11 @@ function ExpenseDetail({ expense }: { expense: ExpenseDetails }): ReactElement {
 export function ExpenseDetailScreen({ route }: ScreenProps<'ExpenseDetail'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('sync.subjects.expense')} query={useExpenseDetails(route.params.expenseId)}>
+    <QueryScreen
+      title={t('sync.subjects.expense')}
+      query={useExpenseDetails(route.params.expenseId)}
+      skeleton="document"
+    >
       {(expense) => <ExpenseDetail expense={expense} />}
     </QueryScreen>
   );

@@ -127,7 +127,7 @@ function ExpenseForm({ origin }: { origin: DocumentOrigin }): ReactElement {
 export function ExpenseFormScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('expenses.form.title')} query={useExpenseOrigin()}>
+    <QueryScreen title={t('expenses.form.title')} query={useExpenseOrigin()} skeleton="amountForm">
       {(origin) => <ExpenseForm origin={origin} />}
     </QueryScreen>
   );

@@ -5,7 +5,6 @@ import { ExpenseRow } from './ExpenseRow';
 import { AddButton } from '../../components/buttons/AddButton';
 import { ChipRow } from '../../components/buttons/Chip';
 import { FilterChip } from '../../components/buttons/FilterChip';
-import { Banner } from '../../components/cards/Banner';
 import { QueryView } from '../../components/layout/QueryView';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState, NoResults } from '../../components/lists/EmptyState';
@@ -19,8 +18,15 @@ import {
   useRecentExpenseTotal,
 } from '../../hooks/expenses/useExpenses';
 import type { ExpenseFilter } from '../../services/queries/expenseQueries';
+import { BreakdownCard } from '../reports/BreakdownCard';
 
 const NO_FILTER: ExpenseFilter = { category: null, truckId: null, routeId: null };
+const CATEGORY_COLORS = {
+  fuel: 'primary',
+  maintenance: 'markYellow',
+  toll: 'success',
+  other: 'markOrange',
+} as const;
 
 function ExpenseFilters({
   filter,
@@ -30,20 +36,14 @@ function ExpenseFilters({
   onChange(filter: ExpenseFilter): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatShortMoney } = useFormatters();
   const truckOptions = useNamedRowOptions('trucks');
   const routeOptions = useNamedRowOptions('routes');
-  const { data: totalCents = 0 } = useRecentExpenseTotal(filter);
   const categoryOptions = expenseCategorySchema.options.map((value) => ({
     value,
     label: t(`expenses.categories.${value}`),
   }));
   return (
     <ListControls>
-      <Banner
-        title={t('expenses.recentTotal', { dayCount: EXPENSE_TOTAL_DAY_COUNT })}
-        value={formatShortMoney(totalCents)}
-      />
       <ChipRow>
         <FilterChip
           label={t('expenses.category')}
@@ -74,15 +74,24 @@ function ExpenseFilters({
 
 export function ExpenseListScreen(): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatMonth } = useFormatters();
   const navigation = useAppNavigation();
   const [filter, setFilter] = useState(NO_FILTER);
+  const totalQuery = useRecentExpenseTotal(filter);
   const { query, loadMore } = useExpenseList(filter);
   const isUnfiltered = !query.isPlaceholderData && Object.values(filter).every((value) => value === null);
   const addAction = { label: t('expenses.add'), onPress: (): void => navigation.navigate('ExpenseForm') };
+  const totalCard = (
+    <BreakdownCard
+      label={t('expenses.recentTotal', { dayCount: EXPENSE_TOTAL_DAY_COUNT })}
+      query={totalQuery}
+      colors={CATEGORY_COLORS}
+      getSubtotalLabel={(category) => t(`expenses.categories.${category}`)}
+    />
+  );
   return (
     <Screen title={t('navigation.menu.ExpenseList')}>
-      <QueryView query={query} skeleton="rows">
+      <QueryView query={query}>
         {(expenses) =>
           expenses.length === 0 && isUnfiltered ? (
             <EmptyState
@@ -97,6 +106,8 @@ export function ExpenseListScreen(): ReactElement {
               <VirtualList
                 items={expenses}
                 onEndReached={loadMore}
+                header={expenses.length > 0 && totalCard}
+                getSectionTitle={(expense) => formatMonth(expense.businessDate)}
                 renderItem={(expense) => (
                   <ExpenseRow
                     expense={expense}

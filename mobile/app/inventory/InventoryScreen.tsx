@@ -152,7 +152,7 @@ export function InventoryScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('navigation.tabs.Inventory')} actions={<InventoryMenu />}>
-      <QueryView query={useStockedProducts(null)} skeleton="rows">
+      <QueryView query={useStockedProducts(null)} skeleton="searchRows">
         {(products) => (products.length === 0 ? <ProductEmptyState /> : <ProductList products={products} />)}
       </QueryView>
     </Screen>

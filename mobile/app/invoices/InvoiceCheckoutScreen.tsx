@@ -98,7 +98,11 @@ function InvoiceCheckout({
 export function InvoiceCheckoutScreen({ route }: ScreenProps<'InvoiceCheckout'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('orders.checkout.title')} query={useOrderCatalog(route.params)}>
+    <QueryScreen
+      title={t('orders.checkout.title')}
+      query={useOrderCatalog(route.params)}
+      skeleton="amountForm"
+    >
       {(catalog) => <InvoiceCheckout catalog={catalog} sale={route.params} />}
     </QueryScreen>
   );

@@ -165,7 +165,11 @@ function InvoiceDetail({ detail }: InvoiceProps): ReactElement {
 export function InvoiceDetailScreen({ route }: ScreenProps<'InvoiceDetail'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('orders.kinds.invoice')} query={useOrderDetail(route.params.orderId)}>
+    <QueryScreen
+      title={t('orders.kinds.invoice')}
+      query={useOrderDetail(route.params.orderId)}
+      skeleton="document"
+    >
       {(detail) => <InvoiceDetail detail={detail} />}
     </QueryScreen>
   );

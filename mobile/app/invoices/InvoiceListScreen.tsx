@@ -1,25 +1,30 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/cards/Banner';
+import { SummaryCard } from '../../components/cards/SummaryCard';
 import { Screen } from '../../components/layout/Screen';
 import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
+import { useOpenReport } from '../../hooks/reports/useOpenReport';
 import { useInvoicedToday, useInvoiceList } from '../../hooks/salesDocuments/useSalesDocuments';
 import type { DocumentFilter, InvoiceStatusFilter } from '../../services/queries/salesListQueries';
 import { DocumentList, NO_DOCUMENT_FILTER } from '../salesDocuments/DocumentList';
 
 const STATUS_FILTERS: InvoiceStatusFilter[] = ['today', 'unpaid', 'overdue', 'voided'];
 
-function InvoicedTodayBanner(): ReactNode {
+function InvoicedTodayCard(): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { invoiceCount = 0, totalCents = 0 } = useInvoicedToday().data ?? {};
+  const openReport = useOpenReport();
+  const { data: total, isPending } = useInvoicedToday();
   return (
-    <Banner
-      icon="chart-line"
-      title={formatMoney(totalCents)}
-      message={t('orders.invoices.invoicedToday', { count: invoiceCount })}
+    <SummaryCard
+      label={
+        total ? t('orders.invoices.invoicedToday', { count: total.invoiceCount }) : t('dashboard.todaySales')
+      }
+      value={total && formatMoney(total.totalCents)}
+      isLoading={isPending}
+      onPress={() => openReport('sales', 'today', 'product')}
     />
   );
 }
@@ -40,7 +45,7 @@ export function InvoiceListScreen(): ReactElement {
           value,
           label: t(`orders.invoices.filters.${value}`),
         }))}
-        header={<InvoicedTodayBanner />}
+        header={<InvoicedTodayCard />}
         emptyState={{
           icon: 'receipt-text-outline',
           title: t('orders.invoices.emptyTitle'),

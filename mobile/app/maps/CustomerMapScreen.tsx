@@ -100,7 +100,7 @@ function CustomerMap({ pins, unpinnedCount }: CustomerPins): ReactElement {
 export function CustomerMapScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('customers.title')} query={useCustomerPins()}>
+    <QueryScreen title={t('customers.title')} query={useCustomerPins()} skeleton="map">
       {(customerPins) => <CustomerMap {...customerPins} />}
     </QueryScreen>
   );

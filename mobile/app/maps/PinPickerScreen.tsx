@@ -84,7 +84,7 @@ export function PinPickerScreen({ route }: ScreenProps<'PinPicker'>): ReactEleme
     </Screen>
   );
   return (
-    <QueryScreen title={title} query={useCustomerPins()}>
+    <QueryScreen title={title} query={useCustomerPins()} skeleton="map">
       {({ pins }) => (
         <MapBoundary fallback={fallback}>
           {(MapView) => <PinPicker initialPoints={pin ? [pin] : pins} MapView={MapView} />}

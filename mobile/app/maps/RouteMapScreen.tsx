@@ -64,7 +64,7 @@ function RouteMap({ day }: { day: RouteDay }): ReactElement {
 export function RouteMapScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('tracking.map.title')} query={useRouteDay()}>
+    <QueryScreen title={t('tracking.map.title')} query={useRouteDay()} skeleton="map">
       {(day) => <RouteMap day={day} />}
     </QueryScreen>
   );

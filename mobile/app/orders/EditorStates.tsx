@@ -45,7 +45,13 @@ export function NoTruckState(): ReactElement {
   );
 }
 
-export function EmptyTruckState({ truckId }: { truckId: string }): ReactElement {
+export function EmptyTruckState({
+  truckId,
+  customerId,
+}: {
+  truckId: string;
+  customerId: string | null;
+}): ReactElement {
   const { t } = useTranslation();
   const { user, isAdmin } = useProfile();
   const navigation = useAppNavigation();
@@ -53,12 +59,17 @@ export function EmptyTruckState({ truckId }: { truckId: string }): ReactElement 
     label: t('orders.editor.emptyTruck.action'),
     onPress: (): void => navigation.navigate('StockTransfer', { toLocationId: truckId }),
   };
+  const preorderAction = {
+    label: t('orders.start.preorder'),
+    onPress: (): void => navigation.replace('OrderEditor', { kind: 'preorder', customerId }),
+  };
   return (
     <EmptyState
       icon="truck-outline"
       title={t('orders.editor.emptyTruck.title')}
       message={t(`orders.editor.emptyTruck.${user.role}`)}
       action={isAdmin ? action : undefined}
+      secondaryAction={customerId === null ? undefined : preorderAction}
     />
   );
 }

@@ -72,7 +72,9 @@ function renderPrecondition({ data, onPickTruck }: OrderEditorProps): ReactNode 
     );
   }
   const hasStock = products.some((product) => (pricing.stock?.get(product.id) ?? 0) > 0);
-  return hasStock || initialLines.length > 0 ? null : <EmptyTruckState truckId={truckId} />;
+  return hasStock || initialLines.length > 0 ? null : (
+    <EmptyTruckState truckId={truckId} customerId={target.customerId} />
+  );
 }
 
 function OrderEditor(props: OrderEditorProps): ReactElement {
@@ -117,7 +119,7 @@ export function OrderEditorScreen({ route }: ScreenProps<'OrderEditor'>): ReactE
     <QueryScreen
       title={useEditorTitle(target)}
       query={useOrderEditorData(target, pickedTruckId)}
-      skeleton="rows"
+      skeleton="searchRows"
     >
       {(data) => (
         <OrderEditor data={data} startsWithSuggestion={startsWithSuggestion} onPickTruck={setPickedTruckId} />

@@ -56,7 +56,11 @@ function OrderResult({
 export function OrderResultScreen({ route }: ScreenProps<'OrderResult'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('orders.result.title')} query={useOrderDetail(route.params.orderId)}>
+    <QueryScreen
+      title={t('orders.result.title')}
+      query={useOrderDetail(route.params.orderId)}
+      skeleton="result"
+    >
       {(detail) => <OrderResult detail={detail} />}
     </QueryScreen>
   );

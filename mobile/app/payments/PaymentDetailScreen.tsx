@@ -81,7 +81,11 @@ function PaymentView({
 export function PaymentDetailScreen({ route }: ScreenProps<'PaymentDetail'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('orders.kinds.collection')} query={usePaymentDetail(route.params.paymentId)}>
+    <QueryScreen
+      title={t('orders.kinds.collection')}
+      query={usePaymentDetail(route.params.paymentId)}
+      skeleton="document"
+    >
       {(detail) => <PaymentView detail={detail} />}
     </QueryScreen>
   );

@@ -92,8 +92,13 @@ function CollectionForm({ account }: { account: CustomerAccount }): ReactElement
 
 export function PaymentFormScreen({ route }: ScreenProps<'PaymentForm'>): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   return (
-    <QueryScreen title={t('orders.start.payment')} query={useCustomerAccount(route.params.customerId)}>
+    <QueryScreen
+      title={t('orders.start.payment')}
+      query={useCustomerAccount(route.params.customerId)}
+      skeleton="amountForm"
+    >
       {(account) =>
         account.customer.balanceCents > 0 ? (
           <CollectionForm account={account} />
@@ -104,6 +109,7 @@ export function PaymentFormScreen({ route }: ScreenProps<'PaymentForm'>): ReactE
               tone="success"
               title={t('payments.nothingDueTitle')}
               message={t('payments.nothingDueMessage')}
+              secondaryAction={{ label: t('common.done'), onPress: () => navigation.goBack() }}
             />
           </Screen>
         )

@@ -14,7 +14,11 @@ export function PaymentResultScreen({ route }: ScreenProps<'PaymentResult'>): Re
   const { t } = useTranslation();
   const { formatShortMoney } = useFormatters();
   return (
-    <QueryScreen title={t('orders.result.title')} query={usePaymentDetail(route.params.paymentId)}>
+    <QueryScreen
+      title={t('orders.result.title')}
+      query={usePaymentDetail(route.params.paymentId)}
+      skeleton="result"
+    >
       {({ payment, appliedTo, customerBalanceCents }) => (
         <ResultLayout
           title={t('payments.saved', { number: payment.number })}

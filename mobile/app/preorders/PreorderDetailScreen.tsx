@@ -90,7 +90,11 @@ function PreorderDetail({
 export function PreorderDetailScreen({ route }: ScreenProps<'PreorderDetail'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('orders.kinds.preorder')} query={useOrderDetail(route.params.orderId)}>
+    <QueryScreen
+      title={t('orders.kinds.preorder')}
+      query={useOrderDetail(route.params.orderId)}
+      skeleton="document"
+    >
       {(detail) => <PreorderDetail detail={detail} />}
     </QueryScreen>
   );

@@ -130,7 +130,7 @@ export function PriceListDetailScreen({ route }: ScreenProps<'PriceListDetail'>)
     <QueryScreen
       title={t('catalog.priceLists.priceList')}
       query={usePriceListContent(route.params.priceListId)}
-      skeleton="rows"
+      skeleton="searchRows"
     >
       {({ priceList, products }) => (
         <Screen

@@ -68,7 +68,7 @@ export function PriceListListScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('catalog.priceLists.title')}>
-      <QueryView query={usePriceLists()} skeleton="rows">
+      <QueryView query={usePriceLists()} skeleton="searchRows">
         {(priceLists) => <PriceListList priceLists={priceLists} />}
       </QueryView>
     </Screen>

@@ -144,7 +144,7 @@ function DeleteAccountForm({ users }: { users: readonly User[] }): ReactElement 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('privacy.deletion.title')} query={useUsers()}>
+    <QueryScreen title={t('privacy.deletion.title')} query={useUsers()} skeleton="cards">
       {(users) => <DeleteAccountForm users={users} />}
     </QueryScreen>
   );

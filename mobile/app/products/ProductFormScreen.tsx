@@ -133,7 +133,7 @@ export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>): ReactE
   const { t } = useTranslation();
   const { productId, barcode } = route.params;
   return (
-    <QueryScreen title={t('catalog.product')} query={useOptionalProduct(productId)}>
+    <QueryScreen title={t('catalog.product')} query={useOptionalProduct(productId)} skeleton="longForm">
       {(product) => <ProductForm product={product} barcode={barcode} />}
     </QueryScreen>
   );

@@ -71,7 +71,11 @@ function PromotionEditor({ promotion }: { promotion: PromotionWithTarget | null 
 export function PromotionFormScreen({ route }: ScreenProps<'PromotionForm'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('sync.subjects.promotion')} query={useOptionalPromotion(route.params.promotionId)}>
+    <QueryScreen
+      title={t('sync.subjects.promotion')}
+      query={useOptionalPromotion(route.params.promotionId)}
+      skeleton="longForm"
+    >
       {(promotion) => <PromotionEditor promotion={promotion} />}
     </QueryScreen>
   );

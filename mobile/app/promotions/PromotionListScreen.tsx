@@ -47,7 +47,7 @@ export function PromotionListScreen(): ReactElement {
   };
   return (
     <Screen title={t('promotions.title')}>
-      <QueryView query={usePromotions()} skeleton="cards">
+      <QueryView query={usePromotions()} skeleton="searchCards">
         {(promotions) => (
           <ArchivableList
             items={promotions}

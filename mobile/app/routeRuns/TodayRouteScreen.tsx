@@ -110,7 +110,9 @@ export function TodayRouteScreen(): ReactElement {
     return (
       <ScreenFrame>
         <RouteHeader />
-        <QueryView query={query}>{() => null}</QueryView>
+        <QueryView query={query} skeleton="route">
+          {() => null}
+        </QueryView>
       </ScreenFrame>
     );
   }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ButtonAction } from '../../components/buttons/Button';
 import { SearchField } from '../../components/forms/SearchField';
 import { EmptyState, NoResults } from '../../components/lists/EmptyState';
 import { ListControls, PagedList } from '../../components/lists/VirtualList';
@@ -9,7 +10,10 @@ import type { CustomerListItem } from '../../services/queries/customerQueries';
 /** A search field above the active customers, for the screens that add stops. */
 export function CustomerSearchList({
   renderCustomer,
+  emptyAction,
 }: {
+  /** Offered when the company has no customer. */
+  emptyAction?: ButtonAction;
   renderCustomer(customer: CustomerListItem): ReactElement;
 }): ReactElement {
   const { t } = useTranslation();
@@ -28,6 +32,7 @@ export function CustomerSearchList({
               icon="storefront-outline"
               title={t('customers.emptyTitle')}
               message={t('customers.emptyMessage')}
+              action={emptyAction}
             />
           ) : (
             <NoResults onClear={() => setQuery('')} />

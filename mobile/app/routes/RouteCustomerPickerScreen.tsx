@@ -72,7 +72,14 @@ export function RouteCustomerPickerScreen({ route }: ScreenProps<'RouteCustomerP
   );
   return (
     <Screen title={t('routes.form.addCustomers')} subtitle={t('routes.picker.hint')} footer={footer}>
-      <CustomerSearchList renderCustomer={renderCustomer} />
+      <CustomerSearchList
+        renderCustomer={renderCustomer}
+        emptyAction={{
+          icon: 'plus',
+          label: t('customers.add'),
+          onPress: () => navigation.navigate('CustomerForm', {}),
+        }}
+      />
     </Screen>
   );
 }

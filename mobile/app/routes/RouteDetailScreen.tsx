@@ -1,27 +1,62 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatWeekdays } from './weekdays';
+import { WeekdayStrip } from './WeekdayStrip';
+import { Button } from '../../components/buttons/Button';
+import { Chip, ChipGroup } from '../../components/buttons/Chip';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Avatar } from '../../components/cards/Avatar';
+import { Banner } from '../../components/cards/Banner';
+import { Card } from '../../components/cards/Card';
 import { ArchiveButton } from '../../components/dialogs/ArchiveButton';
 import { QueryScreen } from '../../components/layout/QueryView';
 import { Screen } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/Section';
 import { EmptyState } from '../../components/lists/EmptyState';
 import { ListRow } from '../../components/lists/ListRow';
-import { RowGroup } from '../../components/lists/RowGroup';
 import { VirtualList } from '../../components/lists/VirtualList';
+import { AppText } from '../../components/text/AppText';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useRouteWithStops, useUpdateRoute } from '../../hooks/routes/useRoutes';
 import type { RouteWithStops } from '../../services/queries/routeQueries';
 import type { ScreenProps } from '../navigation/types';
-import { Banner } from '../../components/cards/Banner';
+import { RecentSalesCard } from '../reports/RecentSalesCard';
+
+/** A chip opens its seller or truck, or the form that assigns a missing one. */
+function AssignmentCard({ route }: { route: RouteWithStops }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { id: routeId, sellerId, truckId } = route;
+  const openForm = (): void => navigation.navigate('RouteForm', { routeId });
+  return (
+    <Card>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {route.weekdays === '' ? t('routes.noWeekdays') : t('routes.form.weekdays')}
+      </AppText>
+      <WeekdayStrip weekdays={route.weekdays} />
+      <ChipGroup>
+        <Chip
+          icon="account-outline"
+          label={route.sellerName ?? t('routes.noSeller')}
+          onPress={
+            sellerId === null ? openForm : () => navigation.navigate('TeamMember', { userId: sellerId })
+          }
+        />
+        <Chip
+          icon="truck-outline"
+          label={route.truckName ?? t('routes.noTruck')}
+          onPress={truckId === null ? openForm : () => navigation.navigate('TruckDetail', { truckId })}
+        />
+      </ChipGroup>
+    </Card>
+  );
+}
 
 function RouteDetail({ route }: { route: RouteWithStops }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const updateRoute = useUpdateRoute();
-  const { id: routeId, truckId, customers } = route;
+  const { id: routeId, customers } = route;
+  const hasStops = customers.length > 0;
   const openForm = (): void => navigation.navigate('RouteForm', { routeId });
 
   const actions = (
@@ -45,34 +80,19 @@ function RouteDetail({ route }: { route: RouteWithStops }): ReactElement {
           onPress={openForm}
         />
       )}
-      <RowGroup>
-        <ListRow
-          icon="calendar-outline"
-          title={formatWeekdays(t, route.weekdays)}
-          subtitle={t('routes.form.weekdays')}
-        />
-        <ListRow
-          icon="account-outline"
-          title={route.sellerName ?? t('common.none')}
-          subtitle={t('common.fields.seller')}
-        />
-        <ListRow
-          icon="truck-outline"
-          title={route.truckName ?? t('common.none')}
-          subtitle={t('common.fields.truck')}
-          onPress={truckId === null ? undefined : () => navigation.navigate('TruckDetail', { truckId })}
-        />
-      </RowGroup>
-      {customers.length > 0 && (
-        <SectionHeader
-          title={t('routes.stopCount', { count: customers.length })}
-          action={{ label: t('routes.editStops'), onPress: openForm }}
-        />
-      )}
+      {hasStops && <RecentSalesCard dimension="route" id={routeId} />}
+      <AssignmentCard route={route} />
+      {hasStops && <SectionHeader title={t('routes.stopCount', { count: customers.length })} />}
     </>
   );
+  const footer = hasStops && <Button icon="playlist-edit" label={t('routes.editStops')} onPress={openForm} />;
   return (
-    <Screen title={route.name} subtitle={route.archivedAt && t('common.archive.badge')} actions={actions}>
+    <Screen
+      title={route.name}
+      subtitle={route.archivedAt && t('common.archive.badge')}
+      actions={actions}
+      footer={footer}
+    >
       <VirtualList
         items={customers}
         header={header}

@@ -137,7 +137,11 @@ function RouteForm({ data, addedCustomers }: RouteFormProps): ReactElement {
 export function RouteFormScreen({ route: { params } }: ScreenProps<'RouteForm'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('common.fields.route')} query={useRouteFormData(params.routeId)}>
+    <QueryScreen
+      title={t('common.fields.route')}
+      query={useRouteFormData(params.routeId)}
+      skeleton="longForm"
+    >
       {(data) => <RouteForm data={data} addedCustomers={params.addedCustomers} />}
     </QueryScreen>
   );

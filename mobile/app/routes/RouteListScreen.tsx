@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatWeekdays } from './weekdays';
+import { WeekdayStrip } from './WeekdayStrip';
 import { Badge } from '../../components/cards/Badge';
 import { Card } from '../../components/cards/Card';
 import { QueryView } from '../../components/layout/QueryView';
@@ -29,12 +29,12 @@ function RouteCard({ route }: { route: RouteListItem }): ReactElement {
             label={t('routes.stopCount', { count: route.stopCount })}
           />
         </Row>
-        <IconText icon="calendar-outline" text={formatWeekdays(t, route.weekdays)} />
         <Row>
           <IconText icon="account-outline" text={route.sellerName ?? t('routes.noSeller')} isFlexible />
           <IconText icon="truck-outline" text={route.truckName ?? t('routes.noTruck')} isFlexible />
         </Row>
       </Column>
+      <WeekdayStrip weekdays={route.weekdays} />
     </Card>
   );
 }
@@ -45,7 +45,7 @@ export function RouteListScreen(): ReactElement {
   const addAction = { label: t('routes.add'), onPress: (): void => navigation.navigate('RouteForm', {}) };
   return (
     <Screen title={t('navigation.menu.RouteList')}>
-      <QueryView query={useRouteList()} skeleton="cards">
+      <QueryView query={useRouteList()} skeleton="searchCards">
         {(routes) => (
           <ArchivableList
             items={routes}

@@ -2,41 +2,43 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonAction } from '../../components/buttons/Button';
 import { Badge } from '../../components/cards/Badge';
-import { Card } from '../../components/cards/Card';
-import { Column, Row } from '../../components/layout/Row';
 import { Section } from '../../components/layout/Section';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
-import { AppText } from '../../components/text/AppText';
-import { IconText } from '../../components/text/IconText';
 import { useFormatters } from '../../hooks/core/useFormatters';
+import { useIsNarrowLayout } from '../../hooks/core/useIsNarrowLayout';
 import { useDocumentSummary } from '../../hooks/salesDocuments/useDocumentSummary';
 import type { LinkedDocument } from '../../services/queries/salesDetailQueries';
 import type { SalesDocument } from '../../services/queries/salesListQueries';
+import { joinDetails } from '../../utils/joinDetails';
 
-/** For a list that spans customers. */
-export function DocumentCard({ document }: { document: SalesDocument }): ReactElement {
+/** These are exceptions in their lists, so their rows name the kind instead of the time. */
+const NAMED_KINDS: SalesDocument['kind'][] = ['opening_balance', 'refund', 'cancellation'];
+const MIN_WIDTH_WITH_TIME = 380;
+
+/** For a list that spans customers, whose sections name the date. */
+export function CustomerDocumentRow({ document }: { document: SalesDocument }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatDateTime } = useFormatters();
-  const { icon, badge, amountCents, openDetail } = useDocumentSummary(document);
+  const { formatMoney, formatTime } = useFormatters();
+  const { badge, amountCents, openDetail } = useDocumentSummary(document);
+  const { kind, number, occurredAt } = document;
+  const isNarrow = useIsNarrowLayout(MIN_WIDTH_WITH_TIME);
+
+  function formatSubtitle(): string {
+    if (NAMED_KINDS.includes(kind)) {
+      return joinDetails(number, t(`orders.kinds.${kind}`));
+    }
+    return isNarrow || kind === 'preorder' ? number : joinDetails(number, formatTime(occurredAt));
+  }
+
   return (
-    <Card onPress={openDetail}>
-      <Column gap="xs">
-        <Row align="flex-start">
-          <AppText variant="bodyStrong" numberOfLines={2} isFlexible>
-            {document.customerName ?? t('common.walkInCustomer')}
-          </AppText>
-          <Badge {...badge} />
-        </Row>
-        <IconText icon={icon} text={`${t(`orders.kinds.${document.kind}`)} ${document.number}`} />
-        <Row>
-          <IconText icon="clock-outline" text={formatDateTime(document.occurredAt)} isFlexible />
-          <AppText variant="bodyStrong" isNumeric>
-            {formatMoney(amountCents)}
-          </AppText>
-        </Row>
-      </Column>
-    </Card>
+    <ListRow
+      title={document.customerName ?? t('common.walkInCustomer')}
+      subtitle={formatSubtitle()}
+      value={formatMoney(amountCents)}
+      trailing={<Badge {...badge} />}
+      onPress={openDetail}
+    />
   );
 }
 
@@ -52,7 +54,7 @@ export function DocumentRow({
   return (
     <ListRow
       title={document.number}
-      subtitle={`${t(`orders.kinds.${document.kind}`)} · ${formatDate(document.businessDate)}`}
+      subtitle={joinDetails(t(`orders.kinds.${document.kind}`), formatDate(document.businessDate))}
       value={formatMoney(amountCents ?? summary.amountCents)}
       trailing={<Badge {...summary.badge} />}
       onPress={onPress ?? summary.openDetail}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DocumentCard } from './DocumentItems';
+import { CustomerDocumentRow } from './DocumentItems';
 import { AddButton } from '../../components/buttons/AddButton';
 import { Chip, ChipRow } from '../../components/buttons/Chip';
 import { FilterChip } from '../../components/buttons/FilterChip';
@@ -9,6 +9,7 @@ import type { Option } from '../../components/forms/Select';
 import { EmptyState, NoResults } from '../../components/lists/EmptyState';
 import { ListControls, PagedList } from '../../components/lists/VirtualList';
 import type { IconName } from '../../components/text/Icon';
+import { useDayTitle } from '../../hooks/core/useDayTitle';
 import type { PagedQuery } from '../../hooks/core/useLocalQuery';
 import { useNamedRowOptions } from '../../hooks/core/useNamedRows';
 import type { DocumentFilter, SalesDocument } from '../../services/queries/salesListQueries';
@@ -20,6 +21,8 @@ interface DocumentListProps<Status extends string> {
   filter: DocumentFilter<Status>;
   statusOptions: readonly Option<Status>[];
   header?: ReactNode;
+  /** By default, the document's date. */
+  getSectionTitle?(document: SalesDocument): string;
   emptyState: { icon: IconName; title: string; message: string };
   addAction: { label: string; onPress(): void };
   onFilterChange(filter: DocumentFilter<Status>): void;
@@ -31,11 +34,13 @@ export function DocumentList<Status extends string>({
   filter,
   statusOptions,
   header,
+  getSectionTitle,
   emptyState,
   addAction,
   onFilterChange,
 }: DocumentListProps<Status>): ReactElement {
   const { t } = useTranslation();
+  const formatDayTitle = useDayTitle();
   const routeOptions = useNamedRowOptions('routes');
   const options: Option<Status | 'all'>[] = [{ value: 'all', label: t('common.all') }, ...statusOptions];
   const isUnfiltered = filter.query === '' && filter.status === 'all' && filter.routeId === null;
@@ -71,9 +76,10 @@ export function DocumentList<Status extends string>({
       </ListControls>
       <PagedList
         list={list}
-        layout="cards"
+        skeleton={header ? 'detail' : 'rows'}
+        getSectionTitle={getSectionTitle ?? ((document) => formatDayTitle(document.businessDate))}
         header={isUnfiltered && header}
-        renderItem={(document) => <DocumentCard document={document} />}
+        renderItem={(document) => <CustomerDocumentRow document={document} />}
         emptyState={<NoResults onClear={() => onFilterChange(NO_DOCUMENT_FILTER)} />}
       />
       <AddButton {...addAction} />

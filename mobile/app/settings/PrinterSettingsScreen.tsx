@@ -1,19 +1,43 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PrinterIllustration } from './PrinterIllustration';
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/cards/Banner';
+import { Card } from '../../components/cards/Card';
 import { FieldMessage } from '../../components/forms/FieldFrame';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
+import { Column } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Section } from '../../components/layout/Section';
 import { OptionList } from '../../components/lists/OptionList';
 import { PrinterFailureNotice } from '../../components/printing/PrinterFailureNotice';
+import { AppText } from '../../components/text/AppText';
 import { usePreferences } from '../../context/PreferencesContext';
 import { usePrinting } from '../../hooks/printing/usePrinting';
 import type { BluetoothPrinter, PrinterFailure } from '../../services/device/printerService';
 
 const PAPER_WIDTHS = ['58', '80'] as const;
+
+function CurrentPrinterCard(): ReactElement {
+  const { t } = useTranslation();
+  const { printer, paperWidth } = usePreferences().preferences;
+  return (
+    <Card>
+      <Column gap="sm" align="center">
+        <PrinterIllustration />
+        <AppText variant="figure" align="center">
+          {printer?.name ?? t('printing.settings.introductionTitle')}
+        </AppText>
+        <AppText variant="caption" color="onSurfaceVariant" align="center">
+          {printer
+            ? t('printing.settings.selectedMessage', { paperWidth })
+            : t('printing.settings.introductionMessage')}
+        </AppText>
+      </Column>
+    </Card>
+  );
+}
 
 function PrinterOptions({ foundPrinters }: { foundPrinters: readonly BluetoothPrinter[] }): ReactElement {
   const { t } = useTranslation();
@@ -64,12 +88,21 @@ export function PrinterSettingsScreen(): ReactElement {
   }
 
   const footer = (
-    <Button
-      icon="printer-outline"
-      label={t('printing.settings.testPrint')}
-      failureMessage={t('printing.outputFailed')}
-      onPress={printTestPage}
-    />
+    <>
+      <Button
+        variant={preferences.printer ? 'tonal' : 'primary'}
+        icon="bluetooth"
+        label={t('printing.settings.search')}
+        onPress={searchForPrinters}
+      />
+      <Button
+        variant={preferences.printer ? 'primary' : 'tonal'}
+        icon="printer-outline"
+        label={t('printing.settings.testPrint')}
+        failureMessage={t('printing.outputFailed')}
+        onPress={printTestPage}
+      />
+    </>
   );
   return (
     <Screen title={t('printing.settings.title')} footer={footer}>
@@ -83,13 +116,11 @@ export function PrinterSettingsScreen(): ReactElement {
             message={t('printing.failures.unreachable.message')}
           />
         )}
-        <PrinterOptions foundPrinters={foundPrinters ?? []} />
-        <Button
-          variant="tonal"
-          icon="bluetooth"
-          label={t('printing.settings.search')}
-          onPress={searchForPrinters}
-        />
+        {/* The result of a search needs the card's room on a small phone. */}
+        {foundPrinters === null && failure === null && <CurrentPrinterCard />}
+        <Section title={t('printing.settings.printWith')}>
+          <PrinterOptions foundPrinters={foundPrinters ?? []} />
+        </Section>
         <FieldMessage hint={t('printing.settings.searchHint')} />
         {preferences.printer && (
           <Section title={t('printing.settings.paperWidth')}>

@@ -14,7 +14,7 @@ import type { Tone } from '../../styles/colors';
 
 type CashCount = Pick<RouteSettlement, 'expectedCashCents' | 'countedCashCents'>;
 
-function useCashResult(cash: CashCount): { label: string; tone: Tone; icon: IconName } {
+export function useCashResult(cash: CashCount): { label: string; tone: Tone; icon: IconName } {
   const { t } = useTranslation();
   const differenceCents = calculateCashDifference(cash);
   const amount = useFormatters().formatMoney(Math.abs(differenceCents));

@@ -1,54 +1,96 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SettlementBadges } from './CashSummary';
-import { Card } from '../../components/cards/Card';
-import { Column, Row } from '../../components/layout/Row';
+import { useCashResult } from './CashSummary';
+import { Badge } from '../../components/cards/Badge';
+import { SummaryCard } from '../../components/cards/SummaryCard';
+import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/lists/EmptyState';
+import { ListRow } from '../../components/lists/ListRow';
 import { PagedList } from '../../components/lists/VirtualList';
 import { AppText } from '../../components/text/AppText';
-import { IconText } from '../../components/text/IconText';
+import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
-import { useSettlementList } from '../../hooks/settlements/useSettlements';
+import { useSettlementList, useUnapprovedCash } from '../../hooks/settlements/useSettlements';
 import type { SettlementListItem } from '../../services/queries/settlementQueries';
-import { formatAssignment } from '../routeRuns/formatAssignment';
+import type { UnapprovedCash } from '../../services/queries/summaryQueries';
+import { tones } from '../../styles/colors';
+import { joinDetails } from '../../utils/joinDetails';
 
-function SettlementCard({ settlement }: { settlement: SettlementListItem }): ReactElement {
+function UnapprovedCashCard({ cash }: { cash: UnapprovedCash }): ReactElement {
   const { t } = useTranslation();
-  const { formatLongDate, formatShortMoney } = useFormatters();
-  const navigation = useAppNavigation();
+  const { formatMoney } = useFormatters();
+  const { settlementCount, countedCents, shortageCents, overageCents } = cash;
   return (
-    <Card onPress={() => navigation.navigate('SettlementDetail', { settlementId: settlement.id })}>
-      <Column gap="xs">
-        <Row align="flex-start">
-          <AppText variant="bodyStrong" isFlexible>
-            {formatLongDate(settlement.businessDate)}
-          </AppText>
-          <AppText variant="bodyStrong" isNumeric>
-            {formatShortMoney(settlement.countedCashCents)}
-          </AppText>
-        </Row>
-        <IconText
-          icon="account-outline"
-          text={[settlement.sellerName, settlement.number].filter(Boolean).join(' · ')}
-        />
-        <IconText icon="map-marker-path" text={formatAssignment(t, settlement)} />
-      </Column>
-      <SettlementBadges settlement={settlement} />
-    </Card>
+    <SummaryCard
+      label={t('settlements.cash.counted')}
+      value={formatMoney(countedCents)}
+      caption={t('reviews.settlementsToApprove', { count: settlementCount })}
+    >
+      <Row isWrapping>
+        {shortageCents > 0 && (
+          <Badge
+            tone="warning"
+            icon="alert-outline"
+            label={t('settlements.cash.short', { amount: formatMoney(shortageCents) })}
+          />
+        )}
+        {overageCents > 0 && (
+          <Badge
+            tone="warning"
+            icon="alert-outline"
+            label={t('settlements.cash.over', { amount: formatMoney(overageCents) })}
+          />
+        )}
+        {shortageCents === 0 && overageCents === 0 && (
+          <Badge tone="success" icon="check-circle-outline" label={t('settlements.cash.balanced')} />
+        )}
+      </Row>
+    </SummaryCard>
+  );
+}
+
+function SettlementRow({ settlement }: { settlement: SettlementListItem }): ReactElement {
+  const { t } = useTranslation();
+  const { isAdmin } = useProfile();
+  const { formatDate, formatShortMoney } = useFormatters();
+  const navigation = useAppNavigation();
+  const { label, tone } = useCashResult(settlement);
+  const details = [
+    isAdmin && settlement.sellerName,
+    joinDetails(formatDate(settlement.businessDate), settlement.number),
+  ];
+  return (
+    <ListRow
+      title={settlement.routeName ?? t('routeRuns.withoutRoute')}
+      subtitle={details.filter(Boolean).join('\n')}
+      value={formatShortMoney(settlement.countedCashCents)}
+      trailing={
+        <AppText variant="smallStrong" color={tones[tone].foreground}>
+          {label}
+        </AppText>
+      }
+      onPress={() => navigation.navigate('SettlementDetail', { settlementId: settlement.id })}
+    />
   );
 }
 
 export function SettlementListScreen(): ReactElement {
   const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
   const navigation = useAppNavigation();
+  const { data: cash } = useUnapprovedCash();
   return (
     <Screen title={t('navigation.menu.SettlementList')}>
       <PagedList
         list={useSettlementList()}
-        layout="cards"
-        renderItem={(settlement) => <SettlementCard settlement={settlement} />}
+        skeleton="detail"
+        header={cash && cash.settlementCount > 0 && <UnapprovedCashCard cash={cash} />}
+        getSectionTitle={({ approvedAt, businessDate }) =>
+          approvedAt === null ? t('settlements.awaitingApproval') : formatMonth(businessDate)
+        }
+        renderItem={(settlement) => <SettlementRow settlement={settlement} />}
         emptyState={
           <EmptyState
             icon="scale-balance"

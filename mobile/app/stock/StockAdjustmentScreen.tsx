@@ -144,7 +144,11 @@ export function StockAdjustmentScreen({ route }: ScreenProps<'StockAdjustment'>)
   const { t } = useTranslation();
   const { locationId, productId } = route.params;
   return (
-    <QueryScreen title={t('stock.adjustment.title')} query={useStockedProducts(locationId)} skeleton="rows">
+    <QueryScreen
+      title={t('stock.adjustment.title')}
+      query={useStockedProducts(locationId)}
+      skeleton="searchRows"
+    >
       {(products) => (
         <AdjustmentForm locationId={locationId} products={products} initialProductId={productId} />
       )}

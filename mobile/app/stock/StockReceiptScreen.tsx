@@ -114,7 +114,7 @@ function Receipt(props: Omit<ReceiptFormProps, 'products'>): ReactElement {
     <QueryScreen
       title={t('stock.receipt.title')}
       query={useStockedProducts(props.warehouse.id)}
-      skeleton="rows"
+      skeleton="searchRows"
     >
       {(products) => <ReceiptForm {...props} products={products} />}
     </QueryScreen>
@@ -148,7 +148,7 @@ export function StockReceiptScreen({ route }: ScreenProps<'StockReceipt'>): Reac
   }
 
   return (
-    <QueryScreen title={t('stock.receipt.title')} query={useStockLocations()} skeleton="rows">
+    <QueryScreen title={t('stock.receipt.title')} query={useStockLocations()} skeleton="searchRows">
       {renderReceipt}
     </QueryScreen>
   );

@@ -160,7 +160,7 @@ function Transfer(props: Omit<TransferFormProps, 'products'>): ReactElement {
     <QueryScreen
       title={t(`stock.transfer.titles.${kind}`)}
       query={useStockedProducts(props.source.id)}
-      skeleton="rows"
+      skeleton="searchRows"
     >
       {(products) => <TransferForm {...props} products={products} />}
     </QueryScreen>
@@ -189,7 +189,7 @@ export function StockTransferScreen({ route }: ScreenProps<'StockTransfer'>): Re
   }
 
   return (
-    <QueryScreen title={title} query={useStockLocations()} skeleton="rows">
+    <QueryScreen title={title} query={useStockLocations()} skeleton="searchRows">
       {renderTransfer}
     </QueryScreen>
   );

@@ -2,47 +2,94 @@ import type { Device } from '@carreta/domain/api/devices';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkButton } from '../../components/buttons/LinkButton';
-import { Badge } from '../../components/cards/Badge';
-import { Card } from '../../components/cards/Card';
+import { Avatar } from '../../components/cards/Avatar';
+import { SummaryCard } from '../../components/cards/SummaryCard';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { QueryView } from '../../components/layout/QueryView';
-import { Column, Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
+import { ListRow } from '../../components/lists/ListRow';
 import { VirtualList } from '../../components/lists/VirtualList';
-import { AppText } from '../../components/text/AppText';
-import { IconText } from '../../components/text/IconText';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatters } from '../../hooks/core/useFormatters';
+import { useIsNarrowLayout } from '../../hooks/core/useIsNarrowLayout';
 import { useDevices, useRevokeDevice } from '../../hooks/team/useDevices';
 
-function DeviceCard({ device, onRevoke }: { device: Device; onRevoke(): void }): ReactElement {
+const MIN_WIDTH_WITH_ICON = 380;
+/** In the order of the list's sections. */
+const STATUSES = ['current', 'signedIn', 'signedOut', 'revoked'] as const;
+const STATUS_TONES = {
+  current: 'success',
+  signedIn: 'info',
+  signedOut: 'neutral',
+  revoked: 'error',
+} as const;
+
+function getStatus({ isCurrent, revokedAt, lastUsedAt }: Device): (typeof STATUSES)[number] {
+  if (revokedAt !== null) {
+    return 'revoked';
+  }
+  if (isCurrent) {
+    return 'current';
+  }
+  return lastUsedAt === null ? 'signedOut' : 'signedIn';
+}
+
+function DeviceRow({ device, onRevoke }: { device: Device; onRevoke(): void }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const isNarrow = useIsNarrowLayout(MIN_WIDTH_WITH_ICON);
   const { deviceNumber, name, userName, lastUsedAt, revokedAt, isCurrent } = device;
-  const lastUse =
-    lastUsedAt === null
-      ? t('team.devices.signedOut')
-      : t('team.devices.lastUsed', { time: formatDateTime(lastUsedAt) });
+  const details = [
+    [t('team.devices.number', { deviceNumber }), name].filter(Boolean).join(' · '),
+    lastUsedAt && t('team.devices.lastUsed', { time: formatDateTime(lastUsedAt) }),
+  ];
   return (
-    <Card>
-      <Column gap="xs">
-        <Row>
-          <AppText variant="bodyStrong" numberOfLines={2} isFlexible>
-            {userName}
-          </AppText>
-          {isCurrent && <Badge tone="info" label={t('team.devices.current')} />}
-          {revokedAt !== null && <Badge tone="error" label={t('team.devices.revoked')} />}
-          {!isCurrent && revokedAt === null && (
-            <LinkButton label={t('team.devices.revoke')} onPress={onRevoke} />
-          )}
-        </Row>
-        <IconText
-          icon="cellphone"
-          text={[name, t('team.devices.number', { deviceNumber })].filter(Boolean).join(' · ')}
+    <ListRow
+      leading={
+        !isNarrow && (
+          <Avatar
+            icon={revokedAt === null ? 'cellphone' : 'cellphone-lock'}
+            tone={STATUS_TONES[getStatus(device)]}
+          />
+        )
+      }
+      title={userName}
+      subtitle={details.filter(Boolean).join('\n')}
+      trailing={
+        !isCurrent && revokedAt === null && <LinkButton label={t('team.devices.revoke')} onPress={onRevoke} />
+      }
+    />
+  );
+}
+
+function DeviceList({
+  devices,
+  onRevoke,
+}: {
+  devices: readonly Device[];
+  onRevoke(device: Device): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const signedInCount = devices.filter((device) =>
+    ['current', 'signedIn'].includes(getStatus(device)),
+  ).length;
+  const sortedDevices = STATUSES.flatMap((status) =>
+    devices.filter((device) => getStatus(device) === status),
+  );
+  return (
+    <VirtualList
+      items={sortedDevices.map((device) => ({ ...device, id: String(device.deviceNumber) }))}
+      header={
+        <SummaryCard
+          label={t('team.devices.withAccess')}
+          value={t('team.devices.count', { count: signedInCount })}
+          caption={t('team.devices.hint')}
         />
-        <IconText icon="clock-outline" text={lastUse} />
-      </Column>
-    </Card>
+      }
+      getSectionTitle={(device) => t(`team.devices.sections.${getStatus(device)}`)}
+      renderItem={(device) => <DeviceRow device={device} onRevoke={() => onRevoke(device)} />}
+      emptyState={null}
+    />
   );
 }
 
@@ -59,16 +106,9 @@ export function DeviceListScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('team.devices.title')} subtitle={t('team.devices.subtitle')}>
-      <QueryView query={useDevices()} skeleton="cards">
-        {(devices) => (
-          <VirtualList
-            items={devices.map((device) => ({ ...device, id: String(device.deviceNumber) }))}
-            layout="cards"
-            renderItem={(device) => <DeviceCard device={device} onRevoke={() => setSelectedDevice(device)} />}
-            emptyState={null}
-          />
-        )}
+    <Screen title={t('team.devices.title')}>
+      <QueryView query={useDevices()}>
+        {(devices) => <DeviceList devices={devices} onRevoke={setSelectedDevice} />}
       </QueryView>
       {selectedDevice && (
         <ConfirmDialog

@@ -1,87 +1,48 @@
-import type { User } from '@carreta/domain/models/user';
 import { buildSearchText, filterBySearch } from '@carreta/domain/utils/search';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AddButton } from '../../components/buttons/AddButton';
+import { InviteSection } from './InviteSection';
+import { MemberRow } from './MemberRow';
 import { Button } from '../../components/buttons/Button';
-import { Avatar, getInitials } from '../../components/cards/Avatar';
-import { Badge } from '../../components/cards/Badge';
-import { Banner } from '../../components/cards/Banner';
+import { SummaryCard } from '../../components/cards/SummaryCard';
+import { SegmentBar } from '../../components/charts/SegmentBar';
 import { SearchField } from '../../components/forms/SearchField';
 import { QueryView } from '../../components/layout/QueryView';
 import { Screen } from '../../components/layout/Screen';
-import { Section } from '../../components/layout/Section';
 import { EmptyState, NoResults } from '../../components/lists/EmptyState';
-import { ListRow } from '../../components/lists/ListRow';
-import { RowGroup } from '../../components/lists/RowGroup';
 import { Skeleton } from '../../components/lists/Skeleton';
 import { ListControls, VirtualList } from '../../components/lists/VirtualList';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
-import { useHeldCommands, useInvites, useUsers } from '../../hooks/team/useTeam';
+import { useHeldCommands, useInvites, useTeamList } from '../../hooks/team/useTeam';
+import type { TeamListItem } from '../../services/queries/teamQueries';
 
-function InviteSection(): ReactNode {
+function SellersOnRouteCard({ sellers }: { sellers: readonly TeamListItem[] }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { data: invites = [], isError, refetch } = useInvites();
-  if (isError) {
-    return (
-      <Banner
-        tone="warning"
-        icon="cloud-off-outline"
-        title={t('team.invitesUnavailable')}
-        message={t('common.retry')}
-        onPress={() => refetch()}
+  const onRouteCount = sellers.filter((seller) => seller.isOnRoute).length;
+  return (
+    <SummaryCard
+      label={t('team.sellersOnRoute')}
+      value={t('team.onRouteCount', { onRouteCount, total: sellers.length })}
+    >
+      <SegmentBar
+        segments={[
+          { value: onRouteCount, color: 'success' },
+          { value: sellers.length - onRouteCount, color: 'outlineVariant' },
+        ]}
       />
-    );
-  }
-  if (invites.length === 0) {
-    return null;
-  }
-  return (
-    <Section title={t('team.openInvites')}>
-      <RowGroup>
-        {invites.map((invite) => (
-          <ListRow
-            key={invite.id}
-            leading={<Avatar icon="email-outline" tone="warning" />}
-            title={invite.email}
-            subtitle={`${t(`auth.roles.${invite.role}`)} · ${invite.code}`}
-            onPress={() => navigation.navigate('InviteDetail', { invite })}
-          />
-        ))}
-      </RowGroup>
-    </Section>
+    </SummaryCard>
   );
 }
 
-function MemberRow({ user, hasHeldCommands }: { user: User; hasHeldCommands: boolean }): ReactElement {
+function TeamList({ users }: { users: readonly TeamListItem[] }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const isActive = user.deactivatedAt === null;
-  return (
-    <ListRow
-      leading={<Avatar text={getInitials(user.name)} tone={isActive ? 'info' : 'neutral'} />}
-      title={user.name}
-      subtitle={isActive ? t(`auth.roles.${user.role}`) : t('team.deactivated')}
-      trailing={hasHeldCommands && <Badge tone="warning" label={t('team.held.badge')} />}
-      onPress={() => navigation.navigate('TeamMember', { userId: user.id })}
-    />
-  );
-}
-
-function TeamList({ users }: { users: readonly User[] }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const invitesQuery = useInvites();
   const heldCommands = useHeldCommands();
   const [query, setQuery] = useState('');
-  const inviteAction = {
-    label: t('team.invite.title'),
-    onPress: (): void => navigation.navigate('InviteForm'),
-  };
+  const sellers = users.filter((user) => user.role === 'seller' && user.deactivatedAt === null);
 
   if (users.length === 1 && invitesQuery.isPending) {
-    return <Skeleton layout="rows" />;
+    return <Skeleton layout="searchDetail" />;
   }
   if (users.length === 1 && invitesQuery.data?.length === 0) {
     return (
@@ -89,7 +50,6 @@ function TeamList({ users }: { users: readonly User[] }): ReactElement {
         icon="account-group-outline"
         title={t('team.emptyTitle')}
         message={t('team.emptyMessage')}
-        action={{ ...inviteAction, icon: 'plus' }}
       />
     );
   }
@@ -100,13 +60,16 @@ function TeamList({ users }: { users: readonly User[] }): ReactElement {
       </ListControls>
       <VirtualList
         items={filterBySearch(users, query, (user) => buildSearchText([user.name, user.email]))}
+        header={query === '' && sellers.length > 0 && <SellersOnRouteCard sellers={sellers} />}
+        getSectionTitle={(user) =>
+          user.deactivatedAt === null ? t(`team.sections.${user.role}`) : t('team.deactivated')
+        }
         renderItem={(user) => (
           <MemberRow user={user} hasHeldCommands={heldCommands.some(({ userId }) => userId === user.id)} />
         )}
         footer={query === '' && <InviteSection />}
         emptyState={<NoResults onClear={() => setQuery('')} />}
       />
-      <AddButton {...inviteAction} />
     </>
   );
 }
@@ -122,9 +85,16 @@ export function TeamListScreen(): ReactElement {
       onPress={() => navigation.navigate('DeviceList')}
     />
   );
+  const inviteButton = (
+    <Button
+      icon="account-plus-outline"
+      label={t('team.invite.title')}
+      onPress={() => navigation.navigate('InviteForm')}
+    />
+  );
   return (
-    <Screen title={t('team.title')} actions={devicesButton}>
-      <QueryView query={useUsers()} skeleton="rows">
+    <Screen title={t('team.title')} actions={devicesButton} footer={inviteButton}>
+      <QueryView query={useTeamList()} skeleton="searchDetail">
         {(users) => <TeamList users={users} />}
       </QueryView>
     </Screen>

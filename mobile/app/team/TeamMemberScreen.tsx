@@ -147,7 +147,7 @@ function MemberDetail({ member: { user, routeNames, truckNames } }: { member: Te
 export function TeamMemberScreen({ route }: ScreenProps<'TeamMember'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('team.member')} query={useTeamMember(route.params.userId)}>
+    <QueryScreen title={t('team.member')} query={useTeamMember(route.params.userId)} skeleton="result">
       {(member) => <MemberDetail member={member} />}
     </QueryScreen>
   );

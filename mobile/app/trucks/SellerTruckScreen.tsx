@@ -11,7 +11,7 @@ export function SellerTruckScreen(): ReactElement {
   const { t } = useTranslation();
   const title = t('navigation.tabs.Truck');
   return (
-    <QueryScreen title={title} query={useCurrentTruck()}>
+    <QueryScreen title={title} query={useCurrentTruck()} skeleton="searchDetail">
       {(truck) =>
         truck ? (
           <Screen title={truck.name} subtitle={truck.plate}>

@@ -72,7 +72,11 @@ function TruckDetail({ truck }: { truck: TruckWithSeller }): ReactElement {
 export function TruckDetailScreen({ route }: ScreenProps<'TruckDetail'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('common.fields.truck')} query={useTruck(route.params.truckId)}>
+    <QueryScreen
+      title={t('common.fields.truck')}
+      query={useTruck(route.params.truckId)}
+      skeleton="searchDetail"
+    >
       {(truck) => <TruckDetail truck={truck} />}
     </QueryScreen>
   );

@@ -68,7 +68,11 @@ function TruckForm({ truck }: { truck: Truck | null }): ReactElement {
 export function TruckFormScreen({ route }: ScreenProps<'TruckForm'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('common.fields.truck')} query={useOptionalRow('trucks', route.params.truckId)}>
+    <QueryScreen
+      title={t('common.fields.truck')}
+      query={useOptionalRow('trucks', route.params.truckId)}
+      skeleton="form"
+    >
       {(truck) => <TruckForm truck={truck} />}
     </QueryScreen>
   );

@@ -13,7 +13,7 @@ export function TruckListScreen(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Screen title={t('trucks.title')}>
-      <QueryView query={useTruckList()} skeleton="cards">
+      <QueryView query={useTruckList()} skeleton="searchCards">
         {(trucks) => (
           <ArchivableList
             items={trucks}

@@ -75,7 +75,11 @@ function WarehouseDetail({ warehouse }: { warehouse: Warehouse }): ReactElement 
 export function WarehouseDetailScreen({ route }: ScreenProps<'WarehouseDetail'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('stock.warehouses.warehouse')} query={useWarehouse(route.params.warehouseId)}>
+    <QueryScreen
+      title={t('stock.warehouses.warehouse')}
+      query={useWarehouse(route.params.warehouseId)}
+      skeleton="searchDetail"
+    >
       {(warehouse) => <WarehouseDetail warehouse={warehouse} />}
     </QueryScreen>
   );

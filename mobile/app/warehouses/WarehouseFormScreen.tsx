@@ -61,6 +61,7 @@ export function WarehouseFormScreen({ route }: ScreenProps<'WarehouseForm'>): Re
     <QueryScreen
       title={t('stock.warehouses.warehouse')}
       query={useOptionalRow('warehouses', route.params.warehouseId)}
+      skeleton="form"
     >
       {(warehouse) => <WarehouseForm warehouse={warehouse} />}
     </QueryScreen>

@@ -13,7 +13,7 @@ export function WarehouseListScreen(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Screen title={t('stock.warehouses.title')}>
-      <QueryView query={useWarehouseList()} skeleton="cards">
+      <QueryView query={useWarehouseList()} skeleton="searchCards">
         {(warehouses) => (
           <ArchivableList
             items={warehouses}

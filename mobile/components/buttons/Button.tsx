@@ -61,7 +61,7 @@ export function Button({
     >
       {showsProgress && <ActivityIndicator size={18} color={colors[foreground]} aria-hidden />}
       {icon && !showsProgress && <Icon name={icon} size={20} color={foreground} />}
-      <AppText variant="bodyStrong" color={foreground} align="center" style={styles.label}>
+      <AppText variant="bodyStrong" color={foreground} align="center" numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   chip: {
     minHeight: CHIP_HEIGHT,
-    maxWidth: 260,
+    maxWidth: 250,
     paddingHorizontal: 14,
     borderRadius: radius.full,
     borderWidth: 1,

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../styles/colors';
-import { Row } from '../layout/Row';
+import { Column, Row } from '../layout/Row';
 import { AppText } from '../text/AppText';
+
+/** A longer value goes below its label, where it has the card's whole width. */
+const MAX_INLINE_VALUE_LENGTH = 32;
 
 interface DetailRowProps {
   label: string;
@@ -13,6 +16,16 @@ interface DetailRowProps {
 
 /** A labelled value in a Card. */
 export function DetailRow({ label, value, valueColor, isTotal }: DetailRowProps): ReactElement {
+  if (value.length > MAX_INLINE_VALUE_LENGTH) {
+    return (
+      <Column gap="none">
+        <AppText color="onSurfaceVariant">{label}</AppText>
+        <AppText variant="bodyMedium" color={valueColor}>
+          {value}
+        </AppText>
+      </Column>
+    );
+  }
   return (
     <Row gap="lg" align="baseline">
       <AppText

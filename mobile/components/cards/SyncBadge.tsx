@@ -1,18 +1,19 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from './Badge';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
 import { TOUCH_TARGET_SIZE } from '../../styles/tokens';
 import { Touchable } from '../buttons/Touchable';
 
-export function SyncBadge({ isOnHero }: { isOnHero?: boolean }): ReactNode {
+export function SyncBadge({ isOnHero }: { isOnHero?: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const summary = useSyncSummary();
   if (!summary) {
-    return null;
+    // Keeps the header at its final height.
+    return <View style={styles.target} />;
   }
   return (
     <Touchable

@@ -1,9 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   useContext,
-  useEffect,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -13,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenHeader, TabHeader, type HeaderProps } from './ScreenHeader';
-import { useFeedback } from '../../context/FeedbackContext';
+import { useRaisedMessages } from '../../hooks/core/useRaisedMessages';
 import { useColors } from '../../styles/theme';
 import { SCREEN_MARGIN, spacing } from '../../styles/tokens';
 
@@ -31,17 +29,10 @@ function Footer({
 }: PropsWithChildren<{ onHeightChange(height: number): void }>): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
-  const { raiseMessages } = useFeedback();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const distanceFromBottom = tabBarHeight ?? insets.bottom;
-  const messageOffset = distanceFromBottom - insets.bottom + useContext(FooterHeightContext);
-
-  useEffect(
-    () => (isFocused ? raiseMessages(messageOffset) : undefined),
-    [isFocused, raiseMessages, messageOffset],
-  );
+  useRaisedMessages(useContext(FooterHeightContext));
 
   return (
     <KeyboardStickyView offset={{ opened: distanceFromBottom }}>

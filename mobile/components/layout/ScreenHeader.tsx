@@ -21,7 +21,7 @@ function Heading({
   variant,
 }: HeaderProps & { variant: 'title' | 'headline' }): ReactElement {
   return (
-    <Column gap="none" isFlexible>
+    <Column gap="none" isFlexible style={styles.heading}>
       <AppText variant={variant} role="heading" numberOfLines={variant === 'title' && !subtitle ? 2 : 1}>
         {title}
       </AppText>
@@ -58,5 +58,6 @@ export function TabHeader({ title, subtitle, actions }: HeaderProps): ReactEleme
 
 const styles = StyleSheet.create({
   header: { minHeight: 64, padding: spacing.xs },
+  heading: { paddingRight: spacing.sm },
   tabHeader: { paddingHorizontal: SCREEN_MARGIN },
 });

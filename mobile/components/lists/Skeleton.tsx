@@ -1,94 +1,84 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
-import { RowGroup } from './RowGroup';
-import { useColors } from '../../styles/theme';
-import { radius, SCREEN_MARGIN, spacing } from '../../styles/tokens';
+import { StyleSheet } from 'react-native';
+import {
+  SkeletonBar,
+  SkeletonCard,
+  SkeletonCards,
+  SkeletonChart,
+  SkeletonField,
+  SkeletonFields,
+  SkeletonMap,
+  SkeletonRows,
+  SkeletonTileRow,
+  SkeletonValues,
+} from './SkeletonParts';
+import { SCREEN_MARGIN, spacing, textVariants } from '../../styles/tokens';
 import { Card } from '../cards/Card';
-import { Column, Row } from '../layout/Row';
+import { Column } from '../layout/Row';
 
-export type SkeletonLayout = 'rows' | 'cards' | 'detail' | 'tiles' | 'chart';
-
-const TITLE_WIDTHS: DimensionValue[] = ['70%', '55%', '80%', '60%', '72%'];
-
-function Bar({ width, height = 12 }: { width: DimensionValue; height?: number }): ReactElement {
+function SkeletonDashboard(): ReactElement {
   return (
-    <View style={{ width, height, borderRadius: radius.full, backgroundColor: useColors().surfaceVariant }} />
+    <Column style={styles.belowHero}>
+      <SkeletonTileRow />
+      <SkeletonTileRow />
+      <Card>
+        <SkeletonChart />
+      </Card>
+    </Column>
   );
 }
 
-function SkeletonCard({ titleWidth }: { titleWidth: DimensionValue }): ReactElement {
+function SkeletonRoute(): ReactElement {
   return (
-    <Card style={styles.card}>
-      <Bar width={titleWidth} height={20} />
-      <Bar width="45%" />
-      <Bar width="30%" />
-    </Card>
+    <Column style={styles.belowHero}>
+      <SkeletonCard />
+      <SkeletonRows />
+    </Column>
   );
 }
 
-function SkeletonRows(): ReactElement {
+function SkeletonResultHeading(): ReactElement {
   return (
-    <RowGroup>
-      {TITLE_WIDTHS.map((width, index) => (
-        <Row key={index} gap="md" style={styles.row}>
-          <Bar width={36} height={36} />
-          <Column gap="sm" isFlexible>
-            <Bar width={width} height={14} />
-            <Bar width="35%" />
-          </Column>
-        </Row>
-      ))}
-    </RowGroup>
+    <Column align="center">
+      <SkeletonBar width={64} height={64} />
+      <SkeletonBar width="65%" height={16} />
+      <SkeletonBar width="50%" height={32} />
+    </Column>
   );
 }
 
-function SkeletonChart(): ReactElement {
-  return <View style={[styles.chart, { backgroundColor: useColors().surfaceVariant }]} />;
-}
-
-function SkeletonTileRow(): ReactElement {
+function SkeletonFigure(): ReactElement {
   return (
-    <Row gap="md">
-      <Column isFlexible>
-        <SkeletonCard titleWidth="70%" />
-      </Column>
-      <Column isFlexible>
-        <SkeletonCard titleWidth="70%" />
-      </Column>
-    </Row>
+    <Column justify="center" style={styles.figure}>
+      <SkeletonBar width="60%" height={24} />
+    </Column>
   );
 }
 
-function SkeletonContent({ layout }: { layout: SkeletonLayout }): ReactNode {
-  switch (layout) {
-    case 'rows':
-      return <SkeletonRows />;
-    case 'cards':
-      return TITLE_WIDTHS.map((width, index) => <SkeletonCard key={index} titleWidth={width} />);
-    case 'detail':
-      return (
-        <>
-          <SkeletonCard titleWidth="60%" />
-          <SkeletonRows />
-        </>
-      );
-    case 'tiles':
-      return (
-        <Column style={styles.tiles}>
-          <SkeletonTileRow />
-          <SkeletonTileRow />
-          <Card>
-            <SkeletonChart />
-          </Card>
-        </Column>
-      );
-    case 'chart':
-      return <SkeletonChart />;
-  }
-}
+/** The parts of each layout, from top to bottom. */
+const LAYOUT_PARTS = {
+  rows: [SkeletonRows],
+  cards: [SkeletonCards],
+  detail: [SkeletonCard, SkeletonRows],
+  searchRows: [SkeletonField, SkeletonRows],
+  searchCards: [SkeletonField, SkeletonCards],
+  searchDetail: [SkeletonField, SkeletonCard, SkeletonRows],
+  document: [SkeletonCard, SkeletonValues, SkeletonValues],
+  result: [SkeletonResultHeading, SkeletonValues],
+  form: [SkeletonFields],
+  longForm: [SkeletonFields, SkeletonFields],
+  amountForm: [SkeletonCard, SkeletonFields],
+  map: [SkeletonMap, SkeletonRows],
+  dashboard: [SkeletonDashboard],
+  route: [SkeletonRoute],
+  chart: [SkeletonChart],
+  figure: [SkeletonFigure],
+} satisfies Record<string, ComponentType[]>;
 
-/** The "chart" layout goes inside a card. The others fill a screen. */
+export type SkeletonLayout = keyof typeof LAYOUT_PARTS;
+
+/** The "chart" and "figure" layouts go inside a card. The others fill a screen. */
 export function Skeleton({ layout }: { layout: SkeletonLayout }): ReactElement {
   const { t } = useTranslation();
   return (
@@ -96,17 +86,23 @@ export function Skeleton({ layout }: { layout: SkeletonLayout }): ReactElement {
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={layout !== 'chart' && styles.skeleton}
+      style={layout !== 'chart' && layout !== 'figure' && styles.skeleton}
     >
-      <SkeletonContent layout={layout} />
+      {LAYOUT_PARTS[layout].map((Part, index) => (
+        <Part key={index} />
+      ))}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flexShrink: 1, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.xs, overflow: 'hidden' },
-  tiles: { paddingTop: spacing.sm },
-  chart: { height: 148, marginTop: spacing.sm, borderRadius: radius.control },
-  card: { gap: spacing.md },
-  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  skeleton: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: spacing.xs,
+    overflow: 'hidden',
+  },
+  figure: { height: textVariants.display.lineHeight },
+  belowHero: { paddingTop: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SkeletonLayout } from './Skeleton';
 import type { PagedQuery } from '../../hooks/core/useLocalQuery';
 import { useSyncRefresh } from '../../hooks/sync/useSyncStatus';
 import { useColors } from '../../styles/theme';
@@ -8,6 +9,7 @@ import { radius, SCREEN_MARGIN, spacing } from '../../styles/tokens';
 import { KeyboardScrollView } from '../layout/KeyboardScrollView';
 import { QueryView } from '../layout/QueryView';
 import { Column } from '../layout/Row';
+import { SectionHeader } from '../layout/Section';
 
 const ADD_BUTTON_CLEARANCE = 88;
 
@@ -16,6 +18,8 @@ interface VirtualListProps<Item> {
   renderItem(item: Item, index: number): ReactElement;
   /** "rows" joins the items into one card; "cards" spaces items that are cards themselves. */
   layout?: 'rows' | 'cards';
+  /** Consecutive items with the same title form a section. */
+  getSectionTitle?(item: Item): string;
   /** Scrolls with the items. */
   header?: ReactNode;
   /** Adds the margin above the header that a standard screen header already includes. */
@@ -34,14 +38,28 @@ export function VirtualList<Item extends { id: string }>(props: VirtualListProps
     return emptyState;
   }
 
+  const sectionTitles = props.getSectionTitle ? items.map(props.getSectionTitle) : [];
+
   function renderCell({ item, index }: { item: Item; index: number }): ReactElement {
+    const sectionTitle = sectionTitles[index];
+    const isFirst = index === 0 || sectionTitle !== sectionTitles[index - 1];
+    const isLast = index === items.length - 1 || sectionTitle !== sectionTitles[index + 1];
     const rowStyle = [
       styles.row,
       { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-      index === 0 && styles.firstRow,
-      index === items.length - 1 && styles.lastRow,
+      isFirst && styles.firstRow,
+      isLast && styles.lastRow,
     ];
-    return <View style={layout === 'rows' ? rowStyle : styles.card}>{renderItem(item, index)}</View>;
+    return (
+      <View>
+        {isFirst && sectionTitle !== undefined && (
+          <View style={[styles.sectionHeader, index === 0 && styles.firstSectionHeader]}>
+            <SectionHeader title={sectionTitle} />
+          </View>
+        )}
+        <View style={layout === 'rows' ? rowStyle : styles.card}>{renderItem(item, index)}</View>
+      </View>
+    );
   }
 
   return (
@@ -66,14 +84,17 @@ export function VirtualList<Item extends { id: string }>(props: VirtualListProps
 
 type PagedListProps<Item> = Omit<VirtualListProps<Item>, 'items' | 'onEndReached'> & {
   list: PagedQuery<Item>;
+  /** By default, that of the items' layout. */
+  skeleton?: SkeletonLayout;
 };
 
 export function PagedList<Item extends { id: string }>({
   list,
+  skeleton,
   ...props
 }: PagedListProps<Item>): ReactElement {
   return (
-    <QueryView query={list.query} skeleton={props.layout ?? 'rows'}>
+    <QueryView query={list.query} skeleton={skeleton ?? props.layout ?? 'rows'}>
       {(items) => <VirtualList items={items} onEndReached={list.loadMore} {...props} />}
     </QueryView>
   );
@@ -90,6 +111,8 @@ const styles = StyleSheet.create({
   header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   belowHero: { paddingTop: spacing.md },
   footer: { paddingTop: spacing.md },
+  sectionHeader: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  firstSectionHeader: { paddingTop: spacing.xs },
   card: { paddingBottom: spacing.md },
   row: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.control, borderTopRightRadius: radius.control },

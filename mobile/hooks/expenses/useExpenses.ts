@@ -1,4 +1,5 @@
 import type { DocumentOrigin } from '@carreta/domain/models/document';
+import type { ExpenseCategory } from '@carreta/domain/models/expense';
 import { addDays } from '@carreta/domain/utils/dates';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useProfile } from '../../context/SessionContext';
@@ -11,6 +12,7 @@ import {
   type ExpenseFilter,
   type ExpenseListItem,
 } from '../../services/queries/expenseQueries';
+import type { Breakdown } from '../../services/queries/summaryQueries';
 import { recordExpense, voidExpense } from '../../services/entities/expenseService';
 import { useLocalQuery, usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
@@ -22,7 +24,7 @@ export function useExpenseList(filter: ExpenseFilter): PagedQuery<ExpenseListIte
   return usePagedQuery(['expenses', filter], (session, limit) => listExpenses(session, filter, limit));
 }
 
-export function useRecentExpenseTotal(filter: ExpenseFilter): UseQueryResult<number> {
+export function useRecentExpenseTotal(filter: ExpenseFilter): UseQueryResult<Breakdown<ExpenseCategory>> {
   const startDate = addDays(useProfile().today, 1 - EXPENSE_TOTAL_DAY_COUNT);
   return useLocalQuery(['expenseTotal', filter, startDate], (session) =>
     sumExpensesSince(session, filter, startDate),

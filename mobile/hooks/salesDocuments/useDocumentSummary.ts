@@ -4,7 +4,6 @@ import type { BusinessDate } from '@carreta/domain/models/primitives';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { BadgeProps } from '../../components/cards/Badge';
-import type { IconName } from '../../components/text/Icon';
 import { useProfile } from '../../context/SessionContext';
 import type { ListedOrder, SalesDocument } from '../../services/queries/salesListQueries';
 import type { Formatters } from '../../utils/formatters';
@@ -61,7 +60,6 @@ function getCreditNoteBadge({ t }: BadgeContext, { status }: CreditNote): BadgeP
 }
 
 interface DocumentSummary {
-  icon: IconName;
   badge: BadgeProps;
   amountCents: number;
   openDetail(): void;
@@ -76,14 +74,12 @@ export function useDocumentSummary(document: SalesDocument): DocumentSummary {
     case 'invoice':
     case 'opening_balance':
       return {
-        icon: 'receipt-text-outline',
         badge: getInvoiceBadge(context, document),
         amountCents: document.totalCents,
         openDetail: () => navigation.push('InvoiceDetail', { orderId: document.id }),
       };
     case 'preorder':
       return {
-        icon: 'clipboard-text-clock-outline',
         badge: getPreorderBadge(context, document),
         amountCents: document.totalCents,
         openDetail: () => navigation.push('PreorderDetail', { orderId: document.id }),
@@ -92,7 +88,6 @@ export function useDocumentSummary(document: SalesDocument): DocumentSummary {
     case 'collection':
     case 'refund':
       return {
-        icon: document.kind === 'refund' ? 'cash-refund' : 'cash-multiple',
         badge: getPaymentBadge(context, document),
         amountCents: document.amountCents,
         openDetail: () => navigation.push('PaymentDetail', { paymentId: document.id }),
@@ -100,7 +95,6 @@ export function useDocumentSummary(document: SalesDocument): DocumentSummary {
     case 'return':
     case 'cancellation':
       return {
-        icon: 'keyboard-return',
         badge: getCreditNoteBadge(context, document),
         amountCents: document.totalCents,
         openDetail: () => navigation.push('CreditNoteDetail', { creditNoteId: document.id }),

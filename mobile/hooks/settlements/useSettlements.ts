@@ -7,6 +7,7 @@ import {
   type SettlementListItem,
   type SettlementPreview,
 } from '../../services/queries/settlementQueries';
+import { sumUnapprovedCash, type UnapprovedCash } from '../../services/queries/summaryQueries';
 import { approveSettlement, closeRouteRun } from '../../services/entities/settlementService';
 import { useLocalQuery, usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
@@ -14,6 +15,10 @@ import { useDocumentQuery } from '../sync/useHistory';
 
 export function useSettlementList(): PagedQuery<SettlementListItem> {
   return usePagedQuery(['settlements'], listSettlements);
+}
+
+export function useUnapprovedCash(): UseQueryResult<UnapprovedCash> {
+  return useLocalQuery(['unapprovedCash'], sumUnapprovedCash);
 }
 
 export function useSettlementDetails(settlementId: string): UseQueryResult<SettlementDetails> {

@@ -14,6 +14,7 @@ import {
 import type { Result } from '@carreta/domain/models/result';
 import type { User } from '@carreta/domain/models/user';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useProfile } from '../../context/SessionContext';
 import {
   getTeamMember,
   listUsers,
@@ -21,6 +22,7 @@ import {
   type TeamMember,
 } from '../../services/entities/teamService';
 import { catchRefusal } from '../../services/http/catchRefusal';
+import { listTeam, type TeamListItem } from '../../services/queries/teamQueries';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useServerQuery } from '../core/useServerQuery';
 import { useServerRequest } from '../core/useServerRequest';
@@ -28,6 +30,11 @@ import { useSessionAction, type SessionAction } from '../core/useSessionAction';
 
 export function useUsers(): UseQueryResult<User[]> {
   return useLocalQuery(['teamUsers'], listUsers);
+}
+
+export function useTeamList(): UseQueryResult<TeamListItem[]> {
+  const { today } = useProfile();
+  return useLocalQuery(['teamList', today], (session) => listTeam(session, today));
 }
 
 export function useTeamMember(userId: string): UseQueryResult<TeamMember> {

@@ -1,6 +1,7 @@
 export const payments = {
   collect: 'Collect',
   collectAmount: 'Collect {{amount}}',
+  weekTotal: 'Payments in the last 7 days',
   amount: 'Amount',
   method: 'Method',
   reference: 'Reference',

@@ -19,6 +19,10 @@ export const printing = {
   settings: {
     title: 'Printer',
     system: 'The phone’s printing',
+    introductionTitle: 'Print receipts on the route',
+    introductionMessage: 'Connect a Bluetooth receipt printer with 58 or 80 mm paper.',
+    selectedMessage: 'Your receipts print here, on {{paperWidth}} mm paper.',
+    printWith: 'Print with',
     systemDescription: 'Office printers and PDF',
     transports: { classic: 'Paired Bluetooth device', lowEnergy: 'Nearby Bluetooth device' },
     search: 'Find Bluetooth printers',

@@ -21,6 +21,7 @@ export const returns = {
   title: 'Credit note {{number}}',
   status: { open: 'Open', applied: 'Applied', voided: 'Voided' },
   filters: { open: 'Open', applied: 'Applied', voided: 'Voided' },
+  unappliedTotal: 'Left to apply or refund',
   emptyTitle: 'Add your first return',
   emptyMessage: 'Each return makes a credit note, to apply to an invoice or refund in cash.',
   remaining: 'Credit left',

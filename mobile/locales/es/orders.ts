@@ -156,6 +156,9 @@ export const orders = {
     emptyTitle: 'Agregue su primera preventa',
     emptyMessage: 'Tome el pedido hoy y factúrelo al entregar, con los precios que ofreció.',
     delivery: 'Entrega',
+    openTotal: 'Total por entregar',
+    periods: { late: 'Atrasadas', today: 'Para hoy', upcoming: 'Próximos días' },
+    closedSection: 'Facturadas o anuladas',
     deliveryDate: 'Fecha de entrega',
     tomorrow: 'Mañana',
     nextWeek: 'En una semana',
@@ -170,6 +173,7 @@ export const orders = {
     title: 'Historial',
     recent: 'Actividad reciente',
     pending: 'Por entregar o aplicar',
+    recentSales: 'Ventas de los últimos 30 días',
     statement: 'Estado de cuenta',
     coverage:
       'Este teléfono guarda todo desde el {{date}} y los documentos anteriores que siguen pendientes.',

@@ -1,6 +1,7 @@
 export const payments = {
   collect: 'Cobrar',
   collectAmount: 'Cobrar {{amount}}',
+  weekTotal: 'Abonos de los últimos 7 días',
   amount: 'Monto',
   method: 'Medio de pago',
   reference: 'Referencia',

@@ -19,6 +19,10 @@ export const printing = {
   settings: {
     title: 'Impresora',
     system: 'Impresión del teléfono',
+    introductionTitle: 'Imprima en la ruta',
+    introductionMessage: 'Conecte una impresora térmica Bluetooth con papel de 58 u 80 mm.',
+    selectedMessage: 'Sus documentos salen aquí, en papel de {{paperWidth}} mm.',
+    printWith: 'Imprimir con',
     systemDescription: 'Impresoras de oficina y PDF',
     transports: { classic: 'Dispositivo Bluetooth vinculado', lowEnergy: 'Dispositivo Bluetooth cercano' },
     search: 'Buscar impresoras',

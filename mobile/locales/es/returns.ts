@@ -21,6 +21,7 @@ export const returns = {
   title: 'Nota {{number}}',
   status: { open: 'Por aplicar', applied: 'Aplicada', voided: 'Anulada' },
   filters: { open: 'Por aplicar', applied: 'Aplicadas', voided: 'Anuladas' },
+  unappliedTotal: 'Por aplicar o reembolsar',
   emptyTitle: 'Agregue su primera devolución',
   emptyMessage:
     'Cada devolución crea una nota de crédito, para aplicarla a una factura o reembolsarla en efectivo.',

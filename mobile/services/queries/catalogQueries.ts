@@ -91,8 +91,8 @@ export async function getProductOverview(session: Session, productId: string): P
   };
 }
 
-export function listCategories({ reader }: Session): Promise<CategoryListItem[]> {
-  return reader
+export async function listCategories({ reader }: Session): Promise<CategoryListItem[]> {
+  const categories = await reader
     .selectFrom('categories')
     .leftJoin('products', (join) =>
       join.onRef('products.categoryId', '=', 'categories.id').on('products.archivedAt', 'is', null),
@@ -100,6 +100,7 @@ export function listCategories({ reader }: Session): Promise<CategoryListItem[]>
     .selectAll('categories')
     .select((eb) => eb.fn.count<number>('products.id').as('productCount'))
     .groupBy('categories.id')
-    .orderBy('categories.name')
     .execute();
+  // SQLite's ordering puts accented letters after z.
+  return categories.sort((first, second) => first.name.localeCompare(second.name));
 }

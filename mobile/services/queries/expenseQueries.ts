@@ -3,6 +3,7 @@ import type { TableQuery } from '@carreta/domain/database/tables';
 import type { Expense, ExpenseCategory } from '@carreta/domain/models/expense';
 import type { BusinessDate } from '@carreta/domain/models/primitives';
 import { addAssignmentNames, getAssignmentNames, type AssignmentNames } from './assignmentNames';
+import { buildBreakdown, type Breakdown } from './summaryQueries';
 import type { Session } from '../session/session';
 
 export interface ExpenseFilter {
@@ -43,13 +44,15 @@ export async function sumExpensesSince(
   session: Session,
   filter: ExpenseFilter,
   startDate: BusinessDate,
-): Promise<number> {
-  const { totalCents } = await selectExpenses(session, filter)
-    .select((eb) => eb.fn.sum<number | null>('amountCents').as('totalCents'))
+): Promise<Breakdown<ExpenseCategory>> {
+  const subtotals = await selectExpenses(session, filter)
+    .select(({ fn }) => ['category as key', fn.sum<number>('amountCents').as('totalCents')])
     .where('businessDate', '>=', startDate)
     .where('voidedAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  return totalCents ?? 0;
+    .groupBy('category')
+    .orderBy('totalCents', 'desc')
+    .execute();
+  return buildBreakdown(subtotals);
 }
 
 export interface ExpenseDetails extends ExpenseListItem {

@@ -82,7 +82,7 @@ function EBillingSetupForm({ settings }: { settings: EBillingSettings | null }):
 export function EBillingSetupScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('eBilling.setup.title')} query={useEBillingSettings()}>
+    <QueryScreen title={t('eBilling.setup.title')} query={useEBillingSettings()} skeleton="longForm">
       {(settings) => <EBillingSetupForm settings={settings} />}
     </QueryScreen>
   );

@@ -9,6 +9,8 @@ import type { IconName } from '../../../components/text/Icon';
 import { useProfile } from '../../../context/SessionContext';
 import { useFormatters } from '../../../hooks/core/useFormatters';
 import { useQuantityFormatters } from '../../../hooks/core/useQuantityFormatters';
+import type { FigureLineProps } from '../../../components/cards/FigureLine';
+import type { SummarySegment } from '../../../components/cards/SummaryCard';
 import type { ColorName } from '../../../styles/colors';
 import type { Formatters } from '../../../utils/formatters';
 import type { QuantityFormatters } from '../../../utils/quantityFormatters';
@@ -16,26 +18,14 @@ import { getBreakdownLabel, getDocumentReference } from '../../../utils/reportLa
 
 const SERIES_COLORS: ColorName[] = ['primary', 'markYellow', 'success', 'markOrange'];
 
-export interface SummaryLine {
-  label: string;
-  value: string;
-  valueColor?: ColorName;
-  isTotal?: boolean;
-}
-
-interface Segment extends SummaryLine {
-  size: number;
-  color: ColorName;
-}
-
 export interface Summary {
   label: string;
   value: string;
   valueColor?: ColorName;
   caption?: string;
   /** Drawn as one bar with a legend. */
-  segments?: Segment[];
-  sections?: { title?: string; lines: SummaryLine[] }[];
+  segments?: SummarySegment[];
+  sections?: { title?: string; lines: FigureLineProps[] }[];
 }
 
 export interface RowNote {
@@ -46,7 +36,7 @@ export interface RowNote {
 /** Figures below a row. A narrow screen shows fewer columns. */
 export interface RowGrid {
   columnCount: number;
-  cells: SummaryLine[];
+  cells: FigureLineProps[];
 }
 
 interface RowDescription {
@@ -69,12 +59,12 @@ export interface PresenterContext extends Formatters, QuantityFormatters {
   formatDocument(document: ReportDocument): string;
   /** Undefined for a row that is not a product. */
   formatRowQuantity(row: ReportRow): string | undefined;
-  buildLine(figures: Figures, measure: Measure): SummaryLine;
+  buildLine(figures: Figures, measure: Measure): FigureLineProps;
   /** A line whose figure is subtracted. */
-  buildDeduction(figures: Figures, measure: Measure): SummaryLine;
-  buildNonZeroLines(figures: Figures, measures: readonly Measure[]): SummaryLine[];
-  buildSegment(figures: Figures, measure: Measure, color: ColorName): Segment;
-  buildBreakdownSegments(report: Report, measure: Measure): Segment[];
+  buildDeduction(figures: Figures, measure: Measure): FigureLineProps;
+  buildNonZeroLines(figures: Figures, measures: readonly Measure[]): FigureLineProps[];
+  buildSegment(figures: Figures, measure: Measure, color: ColorName): SummarySegment;
+  buildBreakdownSegments(report: Report, measure: Measure): SummarySegment[];
 }
 
 /** Turns one kind of report into the texts of the report screen. */
@@ -111,11 +101,11 @@ export function usePresenterContext(request: ReportRequest): PresenterContext {
     }
   }
 
-  function buildLine(figures: Figures, measure: Measure): SummaryLine {
+  function buildLine(figures: Figures, measure: Measure): FigureLineProps {
     return { label: t(`reports.measures.${measure}`), value: formatFigure(figures, measure) };
   }
 
-  function buildSegment(figures: Figures, measure: Measure, color: ColorName): Segment {
+  function buildSegment(figures: Figures, measure: Measure, color: ColorName): SummarySegment {
     return { ...buildLine(figures, measure), size: figures[measure] ?? 0, color };
   }
 

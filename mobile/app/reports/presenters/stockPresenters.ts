@@ -1,11 +1,6 @@
 import type { Figures } from '@carreta/domain/reports/figures';
-import {
-  joinTexts,
-  type PresenterContext,
-  type ReportPresenter,
-  type RowNote,
-  type SummaryLine,
-} from './presenter';
+import { joinTexts, type PresenterContext, type ReportPresenter, type RowNote } from './presenter';
+import type { FigureLineProps } from '../../../components/cards/FigureLine';
 
 export const stockPresenter: ReportPresenter = {
   icon: 'warehouse',
@@ -59,8 +54,8 @@ export const lowStockPresenter: ReportPresenter = {
 function buildEquationLines(
   figures: Figures,
   { buildLine, buildDeduction, formatQuantityChange }: PresenterContext,
-): SummaryLine[] {
-  const buildChange = (measure: keyof Figures): SummaryLine => ({
+): FigureLineProps[] {
+  const buildChange = (measure: keyof Figures): FigureLineProps => ({
     ...buildLine(figures, measure),
     value: formatQuantityChange(figures[measure] ?? 0),
   });

@@ -108,7 +108,7 @@ function StockList({
 /** The stock of one warehouse or truck. Only an administrator sees its value. */
 export function LocationStock(props: LocationStockProps): ReactElement {
   return (
-    <QueryView query={useStockedProducts(props.locationId)}>
+    <QueryView query={useStockedProducts(props.locationId)} skeleton="searchDetail">
       {(products) => <StockList {...props} products={products} />}
     </QueryView>
   );

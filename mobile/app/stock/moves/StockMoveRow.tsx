@@ -64,7 +64,7 @@ function MoveSummary({ move, locationId, showsProduct }: StockMoveRowProps): Rea
           </AppText>
         </Row>
         {detailText !== '' && (
-          <AppText variant="caption" color="onSurfaceVariant">
+          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={move.reason ? undefined : 2}>
             {detailText}
           </AppText>
         )}

@@ -100,7 +100,7 @@ export function TruckMapScreen(): ReactElement {
   const [earlierDate, setEarlierDate] = useState<BusinessDate | null>(null);
   const date = earlierDate ?? today;
   return (
-    <QueryScreen title={t('trucks.title')} query={useTruckDays(date)}>
+    <QueryScreen title={t('trucks.title')} query={useTruckDays(date)} skeleton="map">
       {(trucks) =>
         trucks.length === 0 ? (
           <TruckListScreen />

@@ -99,7 +99,7 @@ export function TruckTrackScreen({ route }: ScreenProps<'TruckTrack'>): ReactEle
   const { t } = useTranslation();
   const { truckId, date } = route.params;
   return (
-    <QueryScreen title={t('common.fields.truck')} query={useTruckDay(truckId, date)}>
+    <QueryScreen title={t('common.fields.truck')} query={useTruckDay(truckId, date)} skeleton="map">
       {(truck) => <TruckTrack truck={truck} date={date} />}
     </QueryScreen>
   );
