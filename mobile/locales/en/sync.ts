@@ -44,6 +44,7 @@ export const sync = {
     failed: 'The download was interrupted. Check that the phone has free space and try again.',
   },
   subjects: {
+    approval: 'Approval',
     category: 'Category',
     company: 'Company details',
     creditNote: 'Credit note',
@@ -58,6 +59,7 @@ export const sync = {
     priceList: 'Price list',
     product: 'Product',
     promotion: 'Promotion',
+    refund: 'Refund',
     reviewItem: 'Review',
     route: 'Route',
     routeRun: 'Route start',

@@ -3,7 +3,7 @@ export const reviews = {
   openFilter_one: 'Pendientes {{count}}',
   openFilter_other: 'Pendientes {{count}}',
   resolvedFilter: 'Revisados',
-  allClearTitle: 'Todo en orden',
+  allClearTitle: 'Nada por revisar',
   allClearMessage: 'Aquí aparecen las solicitudes de crédito y todo lo inusual que llegue de los vendedores.',
   noHistoryTitle: 'Aún no hay revisados',
   noHistoryMessage: 'Los casos recientes quedan aquí después de revisarlos o decidirlos.',

@@ -39,6 +39,7 @@ export const sync = {
     failed: 'La descarga se interrumpió. Revise que el teléfono tenga espacio e intente de nuevo.',
   },
   subjects: {
+    approval: 'Aprobación',
     category: 'Categoría',
     company: 'Datos de la empresa',
     creditNote: 'Nota de crédito',
@@ -53,6 +54,7 @@ export const sync = {
     priceList: 'Lista de precios',
     product: 'Producto',
     promotion: 'Promoción',
+    refund: 'Reembolso',
     reviewItem: 'Revisión',
     route: 'Ruta',
     routeRun: 'Inicio de ruta',

@@ -20,6 +20,7 @@ export interface SyncState {
 }
 
 export type ChangeSubject =
+  | 'approval'
   | 'category'
   | 'company'
   | 'creditNote'
@@ -34,6 +35,7 @@ export type ChangeSubject =
   | 'priceList'
   | 'product'
   | 'promotion'
+  | 'refund'
   | 'reviewItem'
   | 'route'
   | 'routeRun'

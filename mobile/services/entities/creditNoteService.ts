@@ -83,7 +83,7 @@ export function refundCreditNote(
         origin: await getCurrentOrigin(reader, user.id),
         tender: { method: 'cash', amountCents, reference: null, roundingCents, changeCents: 0 },
       },
-      { subject: 'payment', number, name: customerName, amountCents: -amountCents },
+      { subject: 'refund', number, name: customerName, amountCents },
     );
     return createSuccess(id);
   });

@@ -32,7 +32,7 @@ type ClosingResult = Result<
 
 async function submitApproval(transaction: Transaction, id: string): Promise<void> {
   const { number } = await transaction.reader.getRow('routeSettlements', id);
-  await submitCommand(transaction, approveSettlementCommand, { id }, { subject: 'routeSettlement', number });
+  await submitCommand(transaction, approveSettlementCommand, { id }, { subject: 'approval', number });
 }
 
 /** The settlement takes the run's id. An administrator's settlement is approved in the same transaction. */
