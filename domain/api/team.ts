@@ -53,6 +53,8 @@ export const redeemInviteEndpoint = defineEndpoint({
     email: emailSchema,
     name: nameSchema,
     password: newPasswordSchema,
+    /** A random value that the phone keeps. Joining again with it after a server restore yields the same userId. */
+    installationSecret: z.string().min(32).max(100).optional(),
   }),
   output: credentialsSchema,
 });

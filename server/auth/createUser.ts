@@ -5,6 +5,8 @@ import type { Account } from '../database/tables';
 import type { ServerContext } from '../serverContext';
 
 interface NewUser {
+  /** Random by default. */
+  userId?: string;
   name: string;
   email: string;
   role: Role;
@@ -14,10 +16,10 @@ interface NewUser {
 export async function createUser(
   { clock }: ServerContext,
   { companyId, connection, store }: CompanyTransaction,
-  { name, email, role, passwordHash }: NewUser,
+  { userId = randomUUID(), name, email, role, passwordHash }: NewUser,
 ): Promise<Account> {
   const account = {
-    userId: randomUUID(),
+    userId,
     companyId,
     email,
     passwordHash,

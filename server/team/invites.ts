@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 import type { Invite, InviteRedemption, NewInvite } from '@carreta/domain/api/team';
+import type { Reader } from '@carreta/domain/database/store';
 import { getCompany } from '@carreta/domain/queries/company';
 import dayjs from 'dayjs';
 import { createAccessCode } from '../auth/accessCode';
@@ -61,11 +62,29 @@ export async function revokeInvite(
     .execute();
 }
 
+/**
+ * A restore loses the users who joined after the backup. With their former id their phone opens its database
+ * again, and the commands that name them apply. The server does not store the secret.
+ */
+async function deriveUserId(
+  reader: Reader,
+  { email, installationSecret }: InviteRedemption,
+): Promise<string | undefined> {
+  if (installationSecret === undefined) {
+    return undefined;
+  }
+  const { id: companyId } = await getCompany(reader);
+  const userId = createHmac('sha256', installationSecret)
+    .update(`${companyId} ${email}`)
+    .digest('hex')
+    .slice(0, 32);
+  // A deleted account keeps its id.
+  return (await reader.findRow('users', userId)) ? undefined : userId;
+}
+
 /** A refused redemption rolls back, so the invite stays usable. */
-export function redeemInvite(
-  context: ServerContext,
-  { code, email, name, password }: InviteRedemption,
-): Promise<Account> {
+export function redeemInvite(context: ServerContext, redemption: InviteRedemption): Promise<Account> {
+  const { code, email, name, password } = redemption;
   return context.database.connection.transaction().execute(async (connection) => {
     const invite = await connection
       .deleteFrom('invites')
@@ -78,8 +97,9 @@ export function redeemInvite(
       throw new HttpError(403, 'invalid_code', 'code and email match no open invite');
     }
     const passwordHash = await hashNewPassword(connection, { email, password });
-    return lockCompany(context, { connection, companyId: invite.companyId }, (transaction) =>
-      createUser(context, transaction, { name, email, role: invite.role, passwordHash }),
-    );
+    return lockCompany(context, { connection, companyId: invite.companyId }, async (transaction) => {
+      const userId = await deriveUserId(transaction.store, redemption);
+      return createUser(context, transaction, { userId, name, email, role: invite.role, passwordHash });
+    });
   });
 }

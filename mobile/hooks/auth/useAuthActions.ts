@@ -23,7 +23,7 @@ interface AuthActions {
 export function useAuthActions(): AuthActions {
   const {
     runtime,
-    sessionManager: { startSession },
+    sessionManager: { startSession, getInstallationSecret },
   } = useServices();
   const { sendRequest } = createApiClient(runtime.api, null);
   return {
@@ -31,11 +31,13 @@ export function useAuthActions(): AuthActions {
       catchRefusal(sendRequest(signInEndpoint, input).then(startSession), ['invalid_credentials']),
     createCompany: (input) =>
       catchRefusal(sendRequest(createCompanyEndpoint, input).then(startSession), ['account_exists']),
-    redeemInvite: (input) =>
-      catchRefusal(sendRequest(redeemInviteEndpoint, input).then(startSession), [
+    async redeemInvite(input) {
+      const redemption = { ...input, installationSecret: await getInstallationSecret() };
+      return catchRefusal(sendRequest(redeemInviteEndpoint, redemption).then(startSession), [
         'invalid_code',
         'account_exists',
-      ]),
+      ]);
+    },
     requestPasswordReset: (input) => sendRequest(requestPasswordResetEndpoint, input),
     confirmPasswordReset: (input) =>
       catchRefusal(sendRequest(confirmPasswordResetEndpoint, input).then(startSession), [

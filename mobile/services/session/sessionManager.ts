@@ -13,6 +13,7 @@ import {
 import { createRouteTracker, type RouteTracker } from '../tracking/routeTracker';
 
 const CREDENTIALS_KEY = 'carreta.credentials';
+const INSTALLATION_SECRET_KEY = 'carreta.installationSecret';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -44,6 +45,8 @@ export interface SessionManager {
   /** Opens the session of the stored credentials, once. */
   restoreSession(): Promise<void>;
   startSession(credentials: Credentials): Promise<void>;
+  /** Created at its first use, and kept through sign-outs. */
+  getInstallationSecret(): Promise<string>;
   signOut(): Promise<Result<null, PendingChangesError>>;
   /** Erases the phone's data after the server has deleted the account. */
   eraseDeletedAccount(): Promise<void>;
@@ -127,6 +130,12 @@ export function createSessionManager(
     async startSession(credentials) {
       await secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
       await activateSession(credentials);
+    },
+
+    async getInstallationSecret() {
+      const secret = (await secureStorage.getItem(INSTALLATION_SECRET_KEY)) ?? runtime.createId();
+      await secureStorage.setItem(INSTALLATION_SECRET_KEY, secret);
+      return secret;
     },
 
     async eraseDeletedAccount() {
