@@ -5,6 +5,7 @@ import type { ReviewFlag } from '../models/reviewItem';
 import type { Role, User } from '../models/user';
 
 export interface CommandContext {
+  side: 'phone' | 'server';
   store: Store;
   user: User;
   commandId: string;
@@ -50,8 +51,8 @@ export interface Command<Payload = unknown> {
   type: string;
   roles: readonly Role[];
   payloadSchema: z.ZodType<Payload>;
-  /** Validates the payload, checks the role and runs the steps that belong to the given side. */
-  execute(context: CommandContext, payload: unknown, side: 'phone' | 'server'): Promise<void>;
+  /** Validates the payload, checks the role and runs the steps that belong to the context's side. */
+  execute(context: CommandContext, payload: unknown): Promise<void>;
 }
 
 export function defineCommand<Payload>(definition: CommandDefinition<Payload>): Command<Payload> {
@@ -60,7 +61,7 @@ export function defineCommand<Payload>(definition: CommandDefinition<Payload>): 
     type,
     roles,
     payloadSchema,
-    async execute(context, uncheckedPayload, side) {
+    async execute(context, uncheckedPayload) {
       if (!roles.includes(context.user.role)) {
         throw new CommandRejectedError(
           'forbidden',
@@ -74,11 +75,11 @@ export function defineCommand<Payload>(definition: CommandDefinition<Payload>): 
           `invalid payload for command "${type}": ${error.message}`,
         );
       }
-      if (side === 'server') {
+      if (context.side === 'server') {
         await definition.verify?.(context, payload);
       }
       await definition.apply(context, payload);
-      if (side === 'server' || context.user.role === 'admin') {
+      if (context.side === 'server' || context.user.role === 'admin') {
         await definition.applyCosts?.(context, payload);
       }
     },

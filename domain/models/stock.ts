@@ -9,6 +9,9 @@ export interface StockLevel {
   locationId: string;
   productId: string;
   quantity: Quantity;
+  /** The time and user of the latest count that found a difference. */
+  countedAt: Instant | null;
+  countedBy: string | null;
 }
 
 export const stockMoveKindSchema = z.enum([
@@ -45,6 +48,26 @@ export interface StockMove {
 
 export function getStockLevelId(locationId: string, productId: string): string {
   return `${locationId}:${productId}`;
+}
+
+export function buildEmptyStockLevel(locationId: string, productId: string): StockLevel {
+  const id = getStockLevelId(locationId, productId);
+  return { id, locationId, productId, quantity: 0, countedAt: null, countedBy: null };
+}
+
+/** The move that changes a location's stock by a signed quantity. */
+export function buildAdjustment(
+  locationId: string,
+  productId: string,
+  quantityChange: Quantity,
+): Pick<StockMove, 'kind' | 'productId' | 'fromLocationId' | 'toLocationId' | 'quantity'> {
+  return {
+    kind: 'adjust',
+    productId,
+    fromLocationId: quantityChange < 0 ? locationId : null,
+    toLocationId: quantityChange > 0 ? locationId : null,
+    quantity: Math.abs(quantityChange),
+  };
 }
 
 export function getTransferKind(

@@ -63,9 +63,8 @@ async function executeCommand(
   const editedAt = occurredAt < receivedAt ? occurredAt : receivedAt;
   const flagForReview = (flag: ReviewFlag): void => void flags.push(flag);
   await command.execute(
-    { store, user, commandId, occurredAt, businessDate, editedAt, flagForReview },
+    { side: 'server', store, user, commandId, occurredAt, businessDate, editedAt, flagForReview },
     payload,
-    'server',
   );
 
   const reviewItemsById = indexById(flags.map((flag, index) => buildReviewItem(received, flag, index)));

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { idSchema } from '../../models/primitives';
 import type { RouteSettlement, StockCount } from '../../models/routeSettlement';
+import { buildAdjustment } from '../../models/stock';
 import { listRunStockCounts } from '../../queries/routeRuns';
 import { sumCountDifferences } from '../../rules/stockCounts';
 import { defineCommand } from '../command';
 import { recordMoveCostsAtAverage } from '../stock/costs';
-import { recordStockMoves, type StockMoveInput } from '../stock/stockMoves';
+import { buildMoveRows, postStockMoves, type StockMoveInput } from '../stock/stockMoves';
 
 function buildAdjustmentMoves(
   { id, truckId }: RouteSettlement,
@@ -13,11 +14,7 @@ function buildAdjustmentMoves(
 ): StockMoveInput[] {
   return sumCountDifferences(counts).map(({ productId, quantity }) => ({
     id: `${id}:adjust:${productId}`,
-    kind: 'adjust',
-    productId,
-    fromLocationId: quantity < 0 ? truckId : null,
-    toLocationId: quantity > 0 ? truckId : null,
-    quantity: Math.abs(quantity),
+    ...buildAdjustment(truckId, productId, quantity),
   }));
 }
 
@@ -38,11 +35,10 @@ export const approveSettlementCommand = defineCommand({
       'stockCounts',
       counts.map((count) => ({ ...count, postedAt: occurredAt })),
     );
-    await recordStockMoves(
-      context,
-      { referenceId: id, referenceNumber: settlement.number, reason: null },
-      buildAdjustmentMoves(settlement, counts),
-    );
+    // Later counts already expected these differences, so the moves need no offsets.
+    const reference = { referenceId: id, referenceNumber: settlement.number, reason: null };
+    const moves = buildMoveRows(context, reference, buildAdjustmentMoves(settlement, counts));
+    await postStockMoves(context, reference, moves);
   },
   async applyCosts(context, { id }) {
     const { store } = context;

@@ -1,6 +1,7 @@
+import { createCountOffsets } from './countOffsets';
 import type { Reader } from '../../database/store';
 import { getNegativeStockReviewId } from '../../models/reviewItem';
-import { getStockLevelId, type LocationType, type StockLevel, type StockMove } from '../../models/stock';
+import { buildEmptyStockLevel, type LocationType, type StockLevel, type StockMove } from '../../models/stock';
 import type { CommandContext } from '../command';
 
 export type StockMoveInput = Pick<
@@ -23,8 +24,8 @@ function calculateLevelChanges(moves: readonly StockMoveInput[]): StockLevel[] {
   const changes = new Map<string, StockLevel>();
   function addChange(locationId: string | null, productId: string, quantity: number): void {
     if (locationId !== null) {
-      const id = getStockLevelId(locationId, productId);
-      changes.set(id, { id, locationId, productId, quantity: (changes.get(id)?.quantity ?? 0) + quantity });
+      const level = buildEmptyStockLevel(locationId, productId);
+      changes.set(level.id, { ...level, quantity: (changes.get(level.id)?.quantity ?? 0) + quantity });
     }
   }
   for (const move of moves) {
@@ -34,20 +35,25 @@ function calculateLevelChanges(moves: readonly StockMoveInput[]): StockLevel[] {
   return [...changes.values()];
 }
 
-/**
- * Records moves and adds them to the stock levels. A level may become negative, because two offline
- * phones can sell the same goods; it is then flagged until a later move covers it.
- */
-export async function recordStockMoves(
-  context: CommandContext,
+export function buildMoveRows(
+  { user, occurredAt, businessDate }: CommandContext,
   reference: StockMoveReference,
   moves: readonly StockMoveInput[],
+): StockMove[] {
+  return moves.map((move) => ({ ...move, ...reference, userId: user.id, occurredAt, businessDate }));
+}
+
+/**
+ * Inserts moves and adds them to the stock levels. A level may become negative, because two offline
+ * phones can sell the same goods; it is then flagged until a later move covers it.
+ */
+export async function postStockMoves(
+  context: CommandContext,
+  reference: StockMoveReference,
+  moves: readonly StockMove[],
 ): Promise<void> {
-  const { store, user, occurredAt, businessDate } = context;
-  await store.insertRows(
-    'stockMoves',
-    moves.map((move) => ({ ...move, ...reference, userId: user.id, occurredAt, businessDate })),
-  );
+  const { store, occurredAt } = context;
+  await store.insertRows('stockMoves', moves);
 
   const changes = calculateLevelChanges(moves);
   const previousLevels = await store.findRows(
@@ -55,10 +61,11 @@ export async function recordStockMoves(
     changes.map((change) => change.id),
   );
   const levels: StockLevel[] = [];
-  for (const { id, locationId, productId, quantity: changeQuantity } of changes) {
+  for (const change of changes) {
+    const { id, locationId, productId, quantity: changeQuantity } = change;
     const previousQuantity = previousLevels.get(id)?.quantity ?? 0;
     const quantity = previousQuantity + changeQuantity;
-    levels.push({ id, locationId, productId, quantity });
+    levels.push({ ...change, ...previousLevels.get(id), quantity });
     if (quantity < 0 && changeQuantity < 0) {
       const { referenceId, referenceNumber } = reference;
       context.flagForReview({
@@ -75,4 +82,14 @@ export async function recordStockMoves(
     }
   }
   await store.upsertRows('stockLevels', levels);
+}
+
+/** Posts moves that happened at the command's time, with offsets for those that a later count has seen. */
+export async function recordStockMoves(
+  context: CommandContext,
+  reference: StockMoveReference,
+  moves: readonly StockMoveInput[],
+): Promise<void> {
+  const rows = buildMoveRows(context, reference, moves);
+  await postStockMoves(context, reference, [...rows, ...(await createCountOffsets(context, rows))]);
 }

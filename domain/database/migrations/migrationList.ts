@@ -7,6 +7,7 @@ import { createSalesTables } from './005-sales';
 import { createRouteRunTables } from './006-route-runs';
 import { createEBillingTables } from './007-e-billing';
 import { createPromotionTables } from './008-promotions';
+import { addStockCountTimes } from './011-stock-count-times';
 import type { SyncedMigration, SyncedSchemaBuilder } from './schemaBuilder';
 
 /** Released migrations are never edited: stored databases have already run them. */
@@ -19,6 +20,7 @@ const SYNCED_MIGRATIONS: Record<string, SyncedMigration> = {
   '006-route-runs': createRouteRunTables,
   '007-e-billing': createEBillingTables,
   '008-promotions': createPromotionTables,
+  '011-stock-count-times': addStockCountTimes,
 };
 
 /** By name. Synced migrations and a side's own migrations run together in name order. */

@@ -1,4 +1,4 @@
-import type { ColumnDataType, CreateTableBuilder } from 'kysely';
+import type { ColumnDataType, CreateTableBuilder, SchemaModule } from 'kysely';
 
 interface ColumnDefinition {
   type: ColumnDataType;
@@ -17,6 +17,7 @@ export const nullableReal: ColumnDefinition = { type: 'double precision', isNull
 /** Creates synced tables. The phone adds the id column; the server also adds the company and version. */
 export interface SyncedSchemaBuilder {
   createTable(table: string, columns: ColumnDefinitions): Promise<void>;
+  extendTable(table: string, columns: ColumnDefinitions): Promise<void>;
   createIndex(table: string, columns: string[]): Promise<void>;
 }
 
@@ -31,6 +32,17 @@ export function addColumns(
       builder.addColumn(name, type, (column) => (isNullable ? column : column.notNull())),
     table,
   );
+}
+
+/** The columns must be nullable, because the existing rows have no value for them. */
+export async function extendTable(
+  schema: SchemaModule,
+  table: string,
+  columns: ColumnDefinitions,
+): Promise<void> {
+  for (const [name, { type }] of Object.entries(columns)) {
+    await schema.alterTable(table).addColumn(name, type).execute();
+  }
 }
 
 export function getIndexName(table: string, columns: readonly string[]): string {

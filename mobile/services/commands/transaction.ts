@@ -76,9 +76,17 @@ export async function submitCommand<Payload>(
   const writtenRows: UnconfirmedRow[] = [];
   const store = trackWrites(transaction.store, writtenRows);
   await command.execute(
-    { store, user, commandId, occurredAt, businessDate, editedAt: occurredAt, flagForReview: ignoreFlag },
+    {
+      side: 'phone',
+      store,
+      user,
+      commandId,
+      occurredAt,
+      businessDate,
+      editedAt: occurredAt,
+      flagForReview: ignoreFlag,
+    },
     payload,
-    'phone',
   );
   for (const rows of splitIntoChunks(writtenRows, ROWS_PER_STATEMENT)) {
     await database.insertInto('unconfirmedRows').values(rows).execute();

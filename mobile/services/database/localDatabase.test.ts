@@ -1,6 +1,7 @@
 import { requestCredentials } from '@carreta/dev/testing/accounts';
 import { test } from '@carreta/dev/testing/fixtures';
 import { createPromotionScenario } from '@carreta/dev/testing/promotions';
+import { createRouteScenario } from '@carreta/dev/testing/routeScenario';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { createCategory } from '../entities/categoryService';
@@ -33,4 +34,17 @@ test('keeps pending commands through an upgrade', async ({ server }) => {
   const upgradedSession = await upgradeFromOlderSchema(server, admin);
 
   expect(await countCommands(upgradedSession.database, 'pending')).toBe(1);
+});
+
+test('keeps the stock levels of a database from before count times', async ({ server }) => {
+  const { seller, truckId, productId } = await createRouteScenario(server, { truckUnits: 20 });
+  await sql`alter table stock_levels drop column counted_at`.execute(seller.database);
+  await sql`alter table stock_levels drop column counted_by`.execute(seller.database);
+  await sql`delete from migrations where name = '011-stock-count-times'`.execute(seller.database);
+
+  const { reader } = await openSession(seller.runtime, await requestCredentials(server, seller.email));
+
+  expect(await reader.selectFrom('stockLevels').selectAll().execute()).toMatchObject([
+    { locationId: truckId, productId, quantity: 20_000, countedAt: null },
+  ]);
 });

@@ -1,6 +1,7 @@
 import { bindSyncedMigrations } from '@carreta/domain/database/migrations/migrationList';
 import {
   addColumns,
+  extendTable,
   getIndexName,
   text,
   type SyncedSchemaBuilder,
@@ -20,6 +21,7 @@ function createSchemaBuilder({ schema }: Kysely<unknown>): SyncedSchemaBuilder {
       addColumns(schema.createTable(table), { id: text, ...columns })
         .addPrimaryKeyConstraint(`${table}_pkey`, ['id'])
         .execute(),
+    extendTable: (table, columns) => extendTable(schema, table, columns),
     createIndex: (table, columns) =>
       schema.createIndex(getIndexName(table, columns)).on(table).columns(columns).execute(),
   };

@@ -1,6 +1,7 @@
 import { bindSyncedMigrations, type Migrations } from '@carreta/domain/database/migrations/migrationList';
 import {
   addColumns,
+  extendTable,
   getIndexName,
   integer,
   text,
@@ -27,6 +28,7 @@ function createSchemaBuilder({ schema }: Kysely<unknown>): SyncedSchemaBuilder {
 
   return {
     createIndex,
+    extendTable: (table, columns) => extendTable(schema, table, columns),
     async createTable(table, columns) {
       await addColumns(schema.createTable(table), { id: text, companyId: text, version: integer, ...columns })
         .addPrimaryKeyConstraint(`${table}_pkey`, ['id', 'companyId'])
