@@ -14,6 +14,7 @@ import type { UnsyncedChange } from '../../services/sync/outbox';
 import { spacing } from '../../styles/tokens';
 
 const SUBJECT_ICONS: Record<ChangeSubject, IconName> = {
+  approval: 'check-decagram-outline',
   category: 'shape-outline',
   company: 'domain',
   creditNote: 'keyboard-return',
@@ -28,6 +29,7 @@ const SUBJECT_ICONS: Record<ChangeSubject, IconName> = {
   priceList: 'tag-multiple-outline',
   product: 'package-variant-closed',
   promotion: 'sale-outline',
+  refund: 'cash-refund',
   reviewItem: 'flag-outline',
   route: 'map-marker-path',
   routeRun: 'map-marker-path',
