@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { findProfile, type Profile } from '../../services/session/profile';
 import type { ActiveSession } from '../../services/session/sessionManager';
-import { refreshLocalQueries } from '../core/refreshLocalQueries';
+import { createQueryRefresher } from '../core/queryRefresher';
 
 function createQueryClient(): QueryClient {
   // SQLite answers offline and within a frame, so nothing is retried or kept after its screen closes.
@@ -20,18 +20,16 @@ export function useSessionLifecycle({ session, syncScheduler, routeTracker }: Ac
 } {
   const { network } = useServices();
   const [queryClient] = useState(createQueryClient);
+  const [refreshQueries] = useState(() => createQueryRefresher(queryClient));
 
-  useEffect(
-    () => session.dataChanges.subscribe(() => void refreshLocalQueries(queryClient)),
-    [session, queryClient],
-  );
+  useEffect(() => session.dataChanges.subscribe(() => void refreshQueries()), [session, refreshQueries]);
 
   useEffect(() => {
     const unsubscribeFromNetwork = network.subscribe(() => void syncScheduler.requestSync());
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') {
         // The business date may have changed while the app was in the background.
-        void refreshLocalQueries(queryClient);
+        void refreshQueries();
         void syncScheduler.requestSync();
         // The location permission may have changed too, and Android starts its service only in the foreground.
         void routeTracker.restartUpdates();
@@ -41,7 +39,7 @@ export function useSessionLifecycle({ session, syncScheduler, routeTracker }: Ac
       unsubscribeFromNetwork();
       appStateSubscription.remove();
     };
-  }, [network, syncScheduler, routeTracker, queryClient]);
+  }, [network, syncScheduler, routeTracker, refreshQueries]);
 
   const profileQuery = useQuery(
     {

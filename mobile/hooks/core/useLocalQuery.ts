@@ -8,7 +8,7 @@ const PAGE_SIZE = 50;
 
 /**
  * Reads the local database, and again after every command and sync. A hidden screen's query is disabled,
- * which makes refreshLocalQueries reload it last. While a changed key loads, the previous data stays.
+ * so that the query refresher reloads it last. While a changed key loads, the previous data stays.
  */
 export function useLocalQuery<Data>(
   key: QueryKey,

@@ -1,6 +1,6 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
-import { expect, test } from 'vitest';
-import { refreshLocalQueries } from './refreshLocalQueries';
+import { expect, test, vi } from 'vitest';
+import { createQueryRefresher } from './queryRefresher';
 
 function observeQuery(queryClient, name, { isFocused, loadData }) {
   const observer = new QueryObserver(queryClient, {
@@ -16,20 +16,38 @@ function observeQuery(queryClient, name, { isFocused, loadData }) {
 
 test('reloads the query of a hidden screen', async () => {
   const queryClient = new QueryClient();
+  const refreshQueries = createQueryRefresher(queryClient);
   const observer = observeQuery(queryClient, 'route', { isFocused: false, loadData: () => 'current' });
 
-  await refreshLocalQueries(queryClient);
+  await refreshQueries();
 
   expect(observer.getCurrentResult().data).toBe('current');
 });
 
 test('reloads the focused screen before a hidden one', async () => {
   const queryClient = new QueryClient();
+  const refreshQueries = createQueryRefresher(queryClient);
   const loadedNames = [];
   observeQuery(queryClient, 'route', { isFocused: false, loadData: () => loadedNames.push('route') });
   observeQuery(queryClient, 'visit', { isFocused: true, loadData: () => loadedNames.push('visit') });
 
-  await refreshLocalQueries(queryClient);
+  await refreshQueries();
 
   expect(loadedNames).toEqual(['visit', 'route']);
+});
+
+test('holds back hidden screens when a second change restarts the focused one', async () => {
+  const queryClient = new QueryClient();
+  const refreshQueries = createQueryRefresher(queryClient);
+  const loadRoute = vi.fn(() => 'current');
+  const loadVisit = vi.fn(() => new Promise(() => {}));
+  observeQuery(queryClient, 'route', { isFocused: false, loadData: loadRoute });
+  observeQuery(queryClient, 'visit', { isFocused: true, loadData: loadVisit });
+  const firstRefresh = refreshQueries();
+  await vi.waitFor(() => expect(loadVisit).toHaveBeenCalled());
+
+  refreshQueries();
+  await firstRefresh;
+
+  expect(loadRoute).not.toHaveBeenCalled();
 });
