@@ -22,6 +22,8 @@ export async function getCurrentOrigin(reader: Reader, userId: string): Promise<
   }
   const truck = await selectSellerTruckIds(reader, userId)
     .where('archivedAt', 'is', null)
+    // A truck assigned to the user comes before one that they only reach through a route.
+    .orderBy((eb) => eb('sellerId', '=', userId), 'desc')
     .orderBy('name')
     .executeTakeFirst();
   return { truckId: truck?.id ?? null, routeId: null, routeRunId: null };

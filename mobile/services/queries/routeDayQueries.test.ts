@@ -1,3 +1,4 @@
+import { synchronizeSessions } from '@carreta/dev/testing/accounts';
 import { test } from '@carreta/dev/testing/fixtures';
 import { closeBalancedRun, startScenarioRun } from '@carreta/dev/testing/routeRuns';
 import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
@@ -5,6 +6,8 @@ import { returnUnits } from '@carreta/dev/testing/salesActions';
 import { expect } from 'vitest';
 import { getRouteDay, getRouteStartOptions } from './routeDayQueries';
 import { refundCreditNote } from '../entities/creditNoteService';
+import { createRoute } from '../entities/routeService';
+import { createTruck } from '../entities/truckService';
 
 const TODAY = '2027-01-12';
 
@@ -38,4 +41,19 @@ test("offers the previous run's opening cash", async ({ server }) => {
   const options = await getRouteStartOptions(scenario.seller, scenario.routeId);
 
   expect(options.previousOpeningCashCents).toBe(20_000_00);
+});
+
+test("offers the seller's own truck before that of a route that they cover", async ({ server }) => {
+  const { admin, seller, truckId } = await createRouteScenario(server);
+  const otherTruckId = await createTruck(admin, {
+    name: 'Fuso',
+    plate: 'C 222',
+    sellerId: null,
+    archivedAt: null,
+  });
+  const fields = { name: 'Barva', weekdays: '', sellerId: seller.userId, archivedAt: null };
+  await createRoute(admin, { ...fields, truckId: otherTruckId }, []);
+  await synchronizeSessions(admin, seller);
+
+  expect((await getRouteStartOptions(seller, null)).defaultTruckId).toBe(truckId);
 });
