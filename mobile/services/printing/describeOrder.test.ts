@@ -5,6 +5,17 @@ import { expect } from 'vitest';
 import { describeOrder } from './describeOrder';
 import { reversePayment } from '../entities/paymentService';
 
+test('omits a trade name that repeats the legal name', async ({ server }) => {
+  const scenario = await createRouteScenario(server, {
+    customer: { name: 'Soda Ana', legalName: 'Soda Ana' },
+  });
+  const orderId = await sellUnits(scenario.admin, scenario, 1);
+
+  const document = await describeOrder(await createDocumentContext(scenario.admin, 'en'), orderId);
+
+  expect(document.receiver.details).not.toContain('Soda Ana');
+});
+
 test('omits a reversed payment from the invoice', async ({ server }) => {
   const scenario = await createRouteScenario(server);
   const orderId = await sellUnits(scenario.admin, scenario, 10);

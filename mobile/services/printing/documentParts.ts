@@ -22,7 +22,7 @@ export interface DocumentContext {
 
 export function describeParty({ t }: DocumentContext, party: Party): PrintedParty {
   const details = [
-    party.tradeName,
+    party.tradeName === party.name ? null : party.tradeName,
     party.taxIdNumber && `${t('common.fields.taxId')} ${party.taxIdNumber}`,
     party.address,
     party.phone,
