@@ -66,14 +66,22 @@ function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Spanish-speaking countries differ in their separators: 1 250,50 in Costa Rica is 1,250.50 in Mexico. */
+function getLocale(language: Language, country: CountryCode): string {
+  return language === 'es' ? `es-${country}` : 'en-US';
+}
+
+export function getDecimalMark(language: Language, country: CountryCode): string {
+  return new Intl.NumberFormat(getLocale(language, country)).format(0.5).charAt(1);
+}
+
 function createFormatters({ language, country, currency, timeZone, today }: FormatSettings): Formatters {
-  // Spanish-speaking countries differ in their separators: 1 250,50 in Costa Rica is 1,250.50 in Mexico.
-  const locale = language === 'es' ? `es-${country}` : 'en-US';
+  const locale = getLocale(language, country);
   const currencySymbol = CURRENCY_SYMBOLS[currency];
   const moneyFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 2, maximumFractionDigits: 2 });
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
   const timeFormat = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', timeZone });
-  const decimalMark = numberFormat.format(0.5).charAt(1);
+  const decimalMark = getDecimalMark(language, country);
 
   function formatCents(cents: number, format: Intl.NumberFormat): string {
     return `${cents < 0 ? '−' : ''}${currencySymbol}${format.format(Math.abs(cents) / 100)}`;

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../../context/FeedbackContext';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
+import { useProfile } from '../../context/SessionContext';
 import { createReportExport, ReportExportError } from '../../services/reports/reportExport';
+import { getDecimalMark } from '../../utils/formatters';
 import { useSessionAction } from '../core/useSessionAction';
 
 interface ReportExport {
@@ -18,6 +20,7 @@ interface ReportExport {
 export function useReportExport(): ReportExport {
   const { t } = useTranslation();
   const { language } = usePreferences();
+  const { company } = useProfile();
   const { files } = useServices();
   const { showError } = useFeedback();
   const createExport = useSessionAction(createReportExport);
@@ -26,10 +29,11 @@ export function useReportExport(): ReportExport {
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function exportReport(request: ReportRequest): Promise<void> {
+    const decimalMark = getDecimalMark(language, company.country);
     controllerRef.current = new AbortController();
     const options = { signal: controllerRef.current.signal, onProgress: setProgressPercent };
     try {
-      await files.shareFile(await createExport({ t, language }, request, options));
+      await files.shareFile(await createExport({ t, decimalMark }, request, options));
     } catch (error) {
       if (!(error instanceof ReportExportError)) {
         throw error;

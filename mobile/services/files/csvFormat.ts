@@ -1,4 +1,3 @@
-import type { Language } from '@carreta/domain/api/auth';
 import Papa from 'papaparse';
 
 export const LINE_BREAK = '\r\n';
@@ -9,12 +8,8 @@ export const BYTE_ORDER_MARK = '\uFEFF';
 /** Text that a spreadsheet would evaluate. A plain negative number is not a formula. */
 const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r]/;
 
-export const CSV_FORMATS: Record<Language, { delimiter: string; decimalMark: string }> = {
-  en: { delimiter: ',', decimalMark: '.' },
-  es: { delimiter: ';', decimalMark: ',' },
-};
-
-export function formatCsvRows(rows: unknown[][], language: Language): string {
-  const { delimiter } = CSV_FORMATS[language];
+/** Where the decimal mark is a comma, Excel expects semicolons between cells. */
+export function formatCsvRows(rows: unknown[][], decimalMark: string): string {
+  const delimiter = decimalMark === ',' ? ';' : ',';
   return Papa.unparse(rows, { delimiter, newline: LINE_BREAK, escapeFormulae: FORMULA_PATTERN }) + LINE_BREAK;
 }

@@ -4,6 +4,7 @@ import type { Company } from '@carreta/domain/models/company';
 import { getImportFields, type ImportField, type ImportKind } from '@carreta/domain/models/import';
 import { getCompany } from '@carreta/domain/queries/company';
 import type { TFunction } from 'i18next';
+import { getDecimalMark } from '../../utils/formatters';
 import type { SharedFile } from '../device/deviceServices';
 import { BYTE_ORDER_MARK, formatCsvRows } from '../files/csvFormat';
 import type { Session } from '../session/session';
@@ -74,9 +75,10 @@ export async function buildImportTemplate(
   const rows = (await listTemplateRows(reader, company, kind, t)).map((row) =>
     fields.map((field) => row[field] ?? ''),
   );
+  const decimalMark = getDecimalMark(language, company.country);
   return {
     name: `${t(`imports.kinds.${kind}.fileName`)}.csv`,
     mimeType: 'text/csv',
-    writeContent: (write) => write(BYTE_ORDER_MARK + formatCsvRows([header, ...rows], language)),
+    writeContent: (write) => write(BYTE_ORDER_MARK + formatCsvRows([header, ...rows], decimalMark)),
   };
 }

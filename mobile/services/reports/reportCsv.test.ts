@@ -4,13 +4,14 @@ import { buildTestRequest } from '@carreta/dev/testing/reports';
 import { expect, test } from 'vitest';
 import { buildReportCsv } from './reportCsv';
 import { createTranslator } from '../../locales/createTranslator';
+import { getDecimalMark } from '../../utils/formatters';
 
 function buildRow(name: string, valueCents = 1_00): ReportRow {
   return { id: name, name, figures: { productCount: 2, valueCents } };
 }
 
 /** The chunks of a stock valuation by location. */
-async function writeChunks(language: Language, rows: ReportRow[]) {
+async function writeChunks(language: Language, rows: ReportRow[], country = 'CR') {
   const report = {
     rows,
     totals: { productCount: 2, valueCents: 1234_50 },
@@ -19,7 +20,7 @@ async function writeChunks(language: Language, rows: ReportRow[]) {
   };
   const chunks: unknown[] = [];
   const file = buildReportCsv(
-    { t: createTranslator(language).t, language },
+    { t: createTranslator(language).t, decimalMark: getDecimalMark(language, country) },
     buildTestRequest('stock'),
     report,
     async () => [],
@@ -34,7 +35,13 @@ test('writes the format that Excel reads in English', async () => {
   );
 });
 
-test('writes the format that Excel reads in Spanish', async () => {
+test('writes the format that Excel reads in Mexican Spanish', async () => {
+  expect((await writeChunks('es', [buildRow('Camión 1', 1234_50)], 'MX')).join('')).toBe(
+    '\uFEFFUbicación,Productos,Valor al costo\r\nCamión 1,2,1234.50\r\nTotal,2,1234.50\r\n',
+  );
+});
+
+test('writes the format that Excel reads in Costa Rican Spanish', async () => {
   expect((await writeChunks('es', [buildRow('Camión 1', 1234_50)])).join('')).toBe(
     '\uFEFFUbicación;Productos;Valor al costo\r\nCamión 1;2;1234,50\r\nTotal;2;1234,50\r\n',
   );

@@ -1,4 +1,3 @@
-import type { Language } from '@carreta/domain/api/auth';
 import { getMeasureUnit, type Measure } from '@carreta/domain/reports/figures';
 import type { Report, ReportRow } from '@carreta/domain/reports/report';
 import {
@@ -12,13 +11,13 @@ import { convertCentsToDecimal, convertQuantityToDecimal } from '@carreta/domain
 import type { TFunction } from 'i18next';
 import { getBreakdownLabel, getDocumentReference, getRowLabel } from '../../utils/reportLabels';
 import type { SharedFile } from '../device/deviceServices';
-import { BYTE_ORDER_MARK, CSV_FORMATS, formatCsvRows, LINE_BREAK } from '../files/csvFormat';
+import { BYTE_ORDER_MARK, formatCsvRows, LINE_BREAK } from '../files/csvFormat';
 
 const ROWS_PER_CHUNK = 500;
 
 export interface CsvLocale {
   t: TFunction;
-  language: Language;
+  decimalMark: string;
 }
 
 interface CsvColumn {
@@ -39,11 +38,10 @@ function convertToDecimal(measure: Measure, value: number | undefined): string {
   }
 }
 
-function buildMeasureColumn({ t, language }: CsvLocale, measure: Measure): CsvColumn {
+function buildMeasureColumn({ t, decimalMark }: CsvLocale, measure: Measure): CsvColumn {
   return {
     header: t(`reports.measures.${measure}`),
-    getCell: ({ figures }) =>
-      convertToDecimal(measure, figures[measure]).replace('.', CSV_FORMATS[language].decimalMark),
+    getCell: ({ figures }) => convertToDecimal(measure, figures[measure]).replace('.', decimalMark),
   };
 }
 
@@ -85,13 +83,13 @@ export function buildReportCsv(
   report: Report,
   readNextRows: () => Promise<ReportRow[]>,
 ): SharedFile {
-  const { t, language } = locale;
+  const { t, decimalMark } = locale;
   const formatHeader = (columns: CsvColumn[]): string =>
-    formatCsvRows([columns.map((column) => column.header)], language);
+    formatCsvRows([columns.map((column) => column.header)], decimalMark);
   const formatRows = (columns: CsvColumn[], rows: ReportRow[]): string =>
     formatCsvRows(
       rows.map((row) => columns.map((column) => column.getCell(row))),
-      language,
+      decimalMark,
     );
 
   const labelColumns = buildLabelColumns(t, request.grouping);

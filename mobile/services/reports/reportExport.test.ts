@@ -12,7 +12,7 @@ import { createTranslator } from '../../locales/createTranslator';
 function createSalesExport(session, { startDate = '2027-01-09', ...options } = {}) {
   return createReportExport(
     session,
-    { t: createTranslator('en').t, language: 'en' },
+    { t: createTranslator('en').t, decimalMark: '.' },
     buildTestRequest('sales', { grouping: 'document', startDate }),
     { documentsPerPage: 1, ...options },
   );
