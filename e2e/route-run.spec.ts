@@ -57,6 +57,17 @@ test("runs another weekday's route on a day without one", async ({ phone, server
   await expect(phone.getText('0 of 1')).toBeVisible();
 });
 
+test('opens the visit of a customer added as a stop', async ({ phone, server }) => {
+  await signInWithOpenRun(phone, server);
+  await phone.pressRow('Add stop');
+  await phone.pressButton('New customer');
+
+  await phone.fillField('Name', 'Soda El Parque');
+  await phone.pressButton('Save customer');
+
+  await expect(phone.getText('Stop 2 of 2')).toBeVisible();
+});
+
 test('expects the reported load at closing', async ({ phone, server }) => {
   await phone.signIn((await createRouteScenario(server, { truckUnits: 20 })).seller.email);
 

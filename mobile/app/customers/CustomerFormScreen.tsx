@@ -71,9 +71,10 @@ interface CustomerFormProps {
   customer: Customer | null;
   routeId: string;
   pickedPin: Coordinates | undefined;
+  startsVisit: boolean;
 }
 
-function CustomerForm({ customer, routeId, pickedPin }: CustomerFormProps): ReactElement {
+function CustomerForm({ customer, routeId, pickedPin, startsVisit }: CustomerFormProps): ReactElement {
   const { t } = useTranslation();
   const { company, isAdmin } = useProfile();
   const { showSuccess } = useFeedback();
@@ -94,7 +95,7 @@ function CustomerForm({ customer, routeId, pickedPin }: CustomerFormProps): Reac
       await updateCustomer(original.id, pickChangedFields(original, output.fields));
       navigation.goBack();
     } else {
-      navigation.replace('CustomerDetail', {
+      navigation.replace(startsVisit ? 'Visit' : 'CustomerDetail', {
         customerId: await createCustomer(output.fields, output.routeId),
       });
     }
@@ -128,14 +129,16 @@ function CustomerForm({ customer, routeId, pickedPin }: CustomerFormProps): Reac
 
 export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>): ReactElement {
   const { t } = useTranslation();
-  const { customerId, routeId = '', pickedPin } = route.params;
+  const { customerId, routeId = '', pickedPin, startsVisit = false } = route.params;
   return (
     <QueryScreen
       title={t('customers.customer')}
       query={useOptionalRow('customers', customerId)}
       skeleton="longForm"
     >
-      {(customer) => <CustomerForm customer={customer} routeId={routeId} pickedPin={pickedPin} />}
+      {(customer) => (
+        <CustomerForm customer={customer} routeId={routeId} pickedPin={pickedPin} startsVisit={startsVisit} />
+      )}
     </QueryScreen>
   );
 }

@@ -16,7 +16,9 @@ export function UnplannedStopScreen({ route }: ScreenProps<'UnplannedStop'>): Re
       variant="tonal"
       icon="plus"
       label={t('customers.form.newTitle')}
-      onPress={() => navigation.replace('CustomerForm', { routeId: route.params.routeId ?? undefined })}
+      onPress={() =>
+        navigation.replace('CustomerForm', { routeId: route.params.routeId ?? undefined, startsVisit: true })
+      }
     />
   );
   return (

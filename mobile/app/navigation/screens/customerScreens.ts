@@ -5,8 +5,8 @@ import type { ScreenDefinition } from '../types';
 
 export type CustomerParamList = {
   CustomerDetail: { customerId: string };
-  /** PinPicker returns its result in pickedPin. */
-  CustomerForm: { customerId?: string; routeId?: string; pickedPin?: Coordinates };
+  /** PinPicker returns its result in pickedPin. With startsVisit, saving a new customer opens their visit. */
+  CustomerForm: { customerId?: string; routeId?: string; pickedPin?: Coordinates; startsVisit?: boolean };
 };
 
 export const customerScreens: ScreenDefinition<CustomerParamList>[] = [
