@@ -2,6 +2,8 @@ import { addTestUser, synchronizeSessions } from '@carreta/dev/testing/accounts'
 import { buildCustomerFields } from '@carreta/dev/testing/builders';
 import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
 import { createCustomer } from '@carreta/mobile/services/entities/customerService';
+import { updateRoute } from '@carreta/mobile/services/entities/routeService';
+import { createTruck } from '@carreta/mobile/services/entities/truckService';
 import { expect, test } from './support/fixtures';
 
 async function createThreeStopRoute(server) {
@@ -64,6 +66,19 @@ test('reorders a stop by dragging', async ({ phone, server }) => {
   await expectSavedStops(phone, ['Soda El Parque', 'Súper Las Flores', 'Pulpería La Esquina']);
 });
 
+test("offers the seller's truck for a new route", async ({ phone, server }) => {
+  const { admin, seller, truckId } = await createRouteScenario(server);
+  await createTruck(admin, { name: 'Truck B', plate: 'CL 300200', sellerId: null, archivedAt: null });
+  await synchronizeSessions(admin);
+  await phone.signIn(admin.email);
+  await phone.openMenuEntry('RouteList');
+  await phone.pressButton('Add route');
+
+  await phone.page.getByRole('combobox', { name: 'Seller' }).selectOption(seller.userId);
+
+  await expect(phone.page.getByRole('combobox', { name: 'Truck' })).toHaveValue(truckId);
+});
+
 test('moves a stop up without dragging', async ({ phone, server }) => {
   await openRouteDetail(phone, (await createThreeStopRoute(server)).admin.email);
 
@@ -107,4 +122,19 @@ test('reassigning a route moves its customers between phones', async ({ phone, s
   await secondPhone.pressRow('Pulpería La Esquina');
   await expect(secondPhone.getRow('F02-000001')).toContainText('₡40.00');
   expect(await scenario.seller.reader.findRow('customers', scenario.customerId)).toBeNull();
+});
+
+test('offers no collection on the invoice of a reassigned customer', async ({ phone, server }) => {
+  const scenario = await createRouteScenario(server);
+  const { admin, seller, routeId } = scenario;
+  await sellUnits(seller, scenario, 4, 'credit');
+  await updateRoute(admin, routeId, { sellerId: admin.userId });
+  await synchronizeSessions(seller, admin);
+  await phone.signIn(seller.email);
+  await phone.openTab('Sales');
+
+  await phone.pressRow('F02-000001');
+
+  await expect(phone.getText('This customer is no longer on your routes')).toBeVisible();
+  await expect(phone.getButton(phone.t('orders.start.payment'))).toBeHidden();
 });

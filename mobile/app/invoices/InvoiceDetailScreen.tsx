@@ -25,6 +25,7 @@ import type { ScreenProps } from '../navigation/types';
 import { DocumentSection } from '../salesDocuments/DocumentItems';
 import { DocumentSummaryCard } from '../salesDocuments/DocumentSummaryCard';
 import { LinesCard } from '../salesDocuments/LinesCard';
+import { ReassignedCustomerBanner } from '../salesDocuments/ReassignedCustomerBanner';
 import { VoidBanner, VoidButton } from '../salesDocuments/Voiding';
 
 interface InvoiceProps {
@@ -109,9 +110,9 @@ function InvoiceDetail({ detail }: InvoiceProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatQuantity } = useFormatters();
   const navigation = useAppNavigation();
-  const { order, creditOverride } = detail;
+  const { order, creditOverride, isCustomerReassigned } = detail;
   const { customerId } = order;
-  const footer = order.status === 'open' && customerId !== null && (
+  const footer = order.status === 'open' && customerId !== null && !isCustomerReassigned && (
     <Button
       icon="cash-multiple"
       label={t('orders.start.payment')}
@@ -126,6 +127,7 @@ function InvoiceDetail({ detail }: InvoiceProps): ReactElement {
     >
       <RefreshableContent>
         <VoidBanner title={t('orders.status.voided')} voidedAt={order.voidedAt} reason={order.voidReason} />
+        {isCustomerReassigned && <ReassignedCustomerBanner />}
         <InvoiceSummary detail={detail} />
         {creditOverride && (
           <Banner
@@ -156,7 +158,7 @@ function InvoiceDetail({ detail }: InvoiceProps): ReactElement {
           links={detail.creditNotes.map((document) => ({ document }))}
         />
         <DocumentSection title={t('orders.kinds.preorder')} links={detail.conversions} />
-        <CorrectionButtons detail={detail} />
+        {!isCustomerReassigned && <CorrectionButtons detail={detail} />}
       </RefreshableContent>
     </Screen>
   );

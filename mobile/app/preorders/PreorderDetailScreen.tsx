@@ -17,10 +17,11 @@ import type { ScreenProps } from '../navigation/types';
 import { DocumentSection } from '../salesDocuments/DocumentItems';
 import { DocumentSummaryCard } from '../salesDocuments/DocumentSummaryCard';
 import { LinesCard } from '../salesDocuments/LinesCard';
+import { ReassignedCustomerBanner } from '../salesDocuments/ReassignedCustomerBanner';
 import { VoidBanner, VoidButton } from '../salesDocuments/Voiding';
 
 function PreorderDetail({
-  detail: { order, lines, sellerName, conversions },
+  detail: { order, lines, sellerName, conversions, isCustomerReassigned },
 }: {
   detail: OrderDetail;
 }): ReactElement {
@@ -29,7 +30,7 @@ function PreorderDetail({
   const { showSuccess } = useFeedback();
   const navigation = useAppNavigation();
   const cancelPreorder = useCancelPreorder();
-  const isOpen = order.status === 'open';
+  const canChange = order.status === 'open' && !isCustomerReassigned;
 
   function openEditor(kind: 'invoice' | 'preorder'): void {
     navigation.navigate('OrderEditor', { kind, customerId: order.customerId, preorderId: order.id });
@@ -45,12 +46,12 @@ function PreorderDetail({
       title={`${t('orders.kinds.preorder')} ${order.number}`}
       subtitle={order.customerName}
       actions={
-        isOpen && (
+        canChange && (
           <IconButton icon="pencil-outline" label={t('common.edit')} onPress={() => openEditor('preorder')} />
         )
       }
       footer={
-        isOpen && (
+        canChange && (
           <Button
             icon="truck-check-outline"
             label={t('orders.preorders.convert')}
@@ -65,6 +66,7 @@ function PreorderDetail({
           voidedAt={order.voidedAt}
           reason={order.voidReason}
         />
+        {isCustomerReassigned && <ReassignedCustomerBanner />}
         <DocumentSummaryCard document={order} sellerName={sellerName}>
           {order.deliveryDate !== null && (
             <DetailRow label={t('orders.preorders.delivery')} value={formatLongDate(order.deliveryDate)} />
@@ -74,7 +76,7 @@ function PreorderDetail({
         <DocumentActions kind="preorder" id={order.id} />
         <LinesCard lines={lines} totals={order} />
         <DocumentSection title={t('orders.kinds.invoice')} links={conversions} />
-        {isOpen && (
+        {canChange && (
           <VoidButton
             label={t('orders.preorders.cancel')}
             title={t('orders.preorders.cancelTitle', { number: order.number })}

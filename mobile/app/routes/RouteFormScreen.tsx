@@ -79,6 +79,13 @@ function RouteForm({ data, addedCustomers }: RouteFormProps): ReactElement {
     showSuccess(t('routes.form.saved'));
   }
 
+  function suggestSellerTruck(sellerId: string): void {
+    const ownTruck = data.trucks.find((truck) => truck.sellerId === sellerId);
+    if (ownTruck && getValues('truckId') === '') {
+      setValue('truckId', ownTruck.id, { shouldDirty: true });
+    }
+  }
+
   function setCustomers(value: StopCustomer[]): void {
     setValue('customers', value, { shouldDirty: true });
   }
@@ -100,6 +107,7 @@ function RouteForm({ data, addedCustomers }: RouteFormProps): ReactElement {
           label={t('common.fields.seller')}
           options={[{ value: '', label: t('routes.noSeller') }, ...sellerOptions]}
           isFlexible
+          onChange={suggestSellerTruck}
         />
         <SelectField
           control={control}

@@ -9,7 +9,12 @@ import {
 import { createRoute, updateRoute } from '../../services/entities/routeService';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
-import { listActiveUsers, listNamedRows, type NamedRow } from '../../services/queries/namedRows';
+import {
+  listActiveUsers,
+  listAssignableTrucks,
+  type AssignableTruck,
+  type NamedRow,
+} from '../../services/queries/namedRows';
 
 export function useRouteList(): UseQueryResult<RouteListItem[]> {
   return useLocalQuery(['routes'], listRoutes);
@@ -23,14 +28,14 @@ export interface RouteFormData {
   /** Null for a new route. */
   route: RouteWithStops | null;
   sellers: NamedRow[];
-  trucks: NamedRow[];
+  trucks: AssignableTruck[];
 }
 
 export function useRouteFormData(routeId: string | undefined): UseQueryResult<RouteFormData> {
   return useLocalQuery(['routeForm', routeId], async (session) => ({
     route: routeId === undefined ? null : await getRouteWithStops(session, routeId),
     sellers: await listActiveUsers(session),
-    trucks: await listNamedRows(session, 'trucks'),
+    trucks: await listAssignableTrucks(session),
   }));
 }
 

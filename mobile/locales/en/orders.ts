@@ -36,6 +36,10 @@ export const orders = {
   tax: 'Tax',
   total: 'Total',
   percentOff: '{{percent}} off',
+  reassigned: {
+    title: 'This customer is no longer on your routes',
+    message: 'You can view and print this document. Their new seller handles what is pending.',
+  },
   editor: {
     fromPreorder: { invoice: 'Invoice pre-order', preorder: 'Edit pre-order' },
     searchPlaceholder: 'Name, SKU or barcode',

@@ -36,6 +36,10 @@ export const orders = {
   tax: 'Impuesto',
   total: 'Total',
   percentOff: '{{percent}} de descuento',
+  reassigned: {
+    title: 'Este cliente ya no está en sus rutas',
+    message: 'Puede ver e imprimir este documento. Lo pendiente le toca a su nuevo vendedor.',
+  },
   editor: {
     fromPreorder: { invoice: 'Facturar preventa', preorder: 'Editar preventa' },
     searchPlaceholder: 'Nombre o código',
@@ -101,8 +105,9 @@ export const orders = {
       denied: 'La oficina rechazó la solicitud. Reciba un adelanto o quite productos.',
     },
     requestedTitle: 'Esperando autorización',
-    requestedMessage: 'Ya se consultó a la oficina. Si sale, el pedido queda como borrador.',
-    requestedOffline: 'La solicitud se envía apenas tenga señal. Si sale, el pedido queda como borrador.',
+    requestedMessage: 'Ya se consultó a la oficina. Si cierra esta pantalla, el pedido queda como borrador.',
+    requestedOffline:
+      'La solicitud se envía apenas tenga señal. Si cierra esta pantalla, el pedido queda como borrador.',
     checkAnswer: 'Ver si hay respuesta',
     grantedTitle: 'Crédito extra autorizado',
     grantedMessage: 'Esta venta pasa el límite por {{amount}} y consume la autorización.',

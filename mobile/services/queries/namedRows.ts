@@ -17,6 +17,19 @@ export function listNamedRows({ reader }: Session, table: NamedTable): Promise<N
     .execute();
 }
 
+export interface AssignableTruck extends NamedRow {
+  sellerId: string | null;
+}
+
+export function listAssignableTrucks({ reader }: Session): Promise<AssignableTruck[]> {
+  return reader
+    .selectFrom('trucks')
+    .select(['id', 'name', 'sellerId'])
+    .where('archivedAt', 'is', null)
+    .orderBy('name')
+    .execute();
+}
+
 export function listActiveUsers({ reader }: Session): Promise<NamedRow[]> {
   return reader
     .selectFrom('users')

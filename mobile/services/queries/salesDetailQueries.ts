@@ -64,6 +64,8 @@ export interface OrderDetail {
   /** An invoice's pre-order, or a pre-order's invoice. */
   conversions: LinkedDocument[];
   creditOverride: { administratorName: string; amountCents: number; reason: string } | null;
+  /** True when the customer has left this phone, so that no new document can be made for them. */
+  isCustomerReassigned: boolean;
 }
 
 export async function getOrderDetail(session: Session, orderId: string): Promise<OrderDetail> {
@@ -93,6 +95,8 @@ export async function getOrderDetail(session: Session, orderId: string): Promise
       ? listLinkedOrders(session, 'preorderId', orderId)
       : listLinkedOrders(session, 'id', order.preorderId)),
     creditOverride: creditOverride ?? null,
+    isCustomerReassigned:
+      order.customerId !== null && (await reader.findRow('customers', order.customerId)) === null,
   };
 }
 
