@@ -44,6 +44,7 @@ const { services, controls } = createFakeDevice({
   files: browserFiles,
   pickPhoto: drawSamplePhoto,
   languageCode: navigator.language.slice(0, 2),
+  regionCode: new Intl.Locale(navigator.language).region ?? null,
 });
 
 // A browser scrolls an overflow-hidden sheet container to an autofocused field while the sheet slides in.

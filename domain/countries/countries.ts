@@ -82,10 +82,6 @@ export function getTimeZones(country: CountryCode): string[] {
 
 export const timeZoneSchema = z.enum(countryCodeSchema.options.flatMap(getTimeZones));
 
-export function getDefaultCashRoundingCents(currency: CurrencyCode): number {
-  return currency === 'CRC' ? 10_00 : 1;
-}
-
 export function getTaxIdTypes(country: CountryCode): TaxIdType[] {
   return country === 'CR'
     ? ['physical', 'legal', 'dimex', 'nite', 'foreign']

@@ -15,3 +15,7 @@ export const DENOMINATIONS: Record<CurrencyCode, number[]> = {
   PEN: [200_00, 100_00, 50_00, 20_00, 10_00, 5_00, 2_00, 1_00, 50, 20, 10],
   USD: [100_00, 50_00, 20_00, 10_00, 5_00, 1_00, 50, 25, 10, 5, 1],
 };
+
+export function getSmallestCoinCents(currency: CurrencyCode): number {
+  return Math.min(...DENOMINATIONS[currency]);
+}

@@ -22,7 +22,7 @@ test("takes a company's defaults from its country", async ({ server }) => {
   expect(await getCompany(admin.reader)).toMatchObject({
     timeZone: 'America/Mexico_City',
     defaultTaxPercent: '16',
-    cashRoundingCents: 1,
+    cashRoundingCents: 50,
   });
 });
 

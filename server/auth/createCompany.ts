@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { NewCompany } from '@carreta/domain/api/auth';
-import { COUNTRY_DEFAULTS, getDefaultCashRoundingCents } from '@carreta/domain/countries/countries';
+import { COUNTRY_DEFAULTS } from '@carreta/domain/countries/countries';
+import { getSmallestCoinCents } from '@carreta/domain/countries/denominations';
 import type { Company } from '@carreta/domain/models/company';
 import { hashNewPassword } from './accounts';
 import { createUser } from './createUser';
@@ -24,7 +25,7 @@ function buildCompany({ name, country, currency, taxIdType, taxId }: NewCompany)
     postalCode: null,
     activityCode: null,
     defaultTaxPercent: COUNTRY_DEFAULTS[country].taxPercent,
-    cashRoundingCents: getDefaultCashRoundingCents(currency),
+    cashRoundingCents: getSmallestCoinCents(currency),
     eBillingEnabledAt: null,
     fieldTimestamps: '{}',
   };

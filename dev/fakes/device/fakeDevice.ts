@@ -10,7 +10,7 @@ import { injectDiskFaults, type DiskFault } from './faultyDatabase';
 import { FakeMapView } from './map/FakeMapView';
 
 /** What differs between the browser preview and the screen tests. */
-interface FakeDeviceHost extends Pick<DeviceServices, 'files' | 'languageCode'> {
+interface FakeDeviceHost extends Pick<DeviceServices, 'files' | 'languageCode' | 'regionCode'> {
   runtime: Runtime;
   storage: KeyValueStorage;
   pickPhoto: DeviceServices['camera']['pickPhoto'];
@@ -82,6 +82,7 @@ export function createFakeDevice(host: FakeDeviceHost): FakeDevice {
       sessionManager,
       settingsStorage: host.storage,
       languageCode: host.languageCode,
+      regionCode: host.regionCode,
       network: { isConnected: async () => connection.getValue(), subscribe: connection.subscribe },
       haptics: { playFeedback() {} },
       backButton: {

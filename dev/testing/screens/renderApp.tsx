@@ -17,6 +17,7 @@ export async function renderApp(server: ServerHandle, email: string): Promise<De
     files: { shareFile: async () => {}, pickFile: async () => null },
     pickPhoto: async () => null,
     languageCode: 'en',
+    regionCode: 'CR',
   });
   const { sessionManager } = services;
   await sessionManager.restoreSession();

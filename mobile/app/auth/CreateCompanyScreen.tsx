@@ -17,6 +17,7 @@ import { SelectField } from '../../components/forms/Select';
 import { TaxIdFields } from '../../components/forms/TaxIdFields';
 import { EmailField, PasswordField, TextField } from '../../components/forms/TextField';
 import { SectionHeader } from '../../components/layout/Section';
+import { useServices } from '../../context/ServicesContext';
 import { useAuthActions } from '../../hooks/auth/useAuthActions';
 import { useZodForm } from '../../hooks/core/useZodForm';
 
@@ -28,10 +29,12 @@ const CURRENCY_OPTIONS = currencyCodeSchema.options.map((code) => ({
 export function CreateCompanyScreen(): ReactElement {
   const { t } = useTranslation();
   const { createCompany } = useAuthActions();
+  const { regionCode } = useServices();
+  const defaultCountry = countryCodeSchema.safeParse(regionCode).data ?? 'CR';
   const form = useZodForm(createCompanyEndpoint.input, {
     name: '',
-    country: 'CR',
-    currency: 'CRC',
+    country: defaultCountry,
+    currency: COUNTRY_DEFAULTS[defaultCountry].currency,
     taxIdType: 'legal',
     taxId: '',
     userName: '',

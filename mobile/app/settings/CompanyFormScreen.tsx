@@ -1,6 +1,7 @@
 import { pickChangedFields } from '@carreta/domain/commands/fieldChanges';
 import { getCompanyTaxIdTypes, getTimeZones } from '@carreta/domain/countries/countries';
 import type { CompanyFields } from '@carreta/domain/models/company';
+import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/cards/Card';
@@ -18,9 +19,10 @@ import { useZodForm } from '../../hooks/core/useZodForm';
 import { buildCompanyFormValues, createCompanyFormSchema } from '../../hooks/settings/companyFormSchema';
 import { useUpdateCompany } from '../../hooks/settings/useSettings';
 
-/** "America/Los_Angeles" becomes "Los Angeles". */
-function getCityName(timeZone: string): string {
-  return timeZone.replace(/^.*\//, '').replaceAll('_', ' ');
+/** "America/New_York" becomes "Nueva York". A city without a translation keeps its name in the identifier. */
+function getCityName(t: TFunction, timeZone: string): string {
+  const city = timeZone.replace(/^.*\//, '');
+  return t(`settings.company.timeZoneCities.${city}`, { defaultValue: city });
 }
 
 export function CompanyFormScreen(): ReactElement {
@@ -37,7 +39,7 @@ export function CompanyFormScreen(): ReactElement {
   const { control } = form;
   const timeZoneOptions = getTimeZones(country).map((timeZone) => ({
     value: timeZone,
-    label: getCityName(timeZone),
+    label: getCityName(t, timeZone),
   }));
 
   async function saveCompany(fields: CompanyFields): Promise<void> {

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useProfile } from '../../context/SessionContext';
+import { COUNTRY_REGIONS } from '../../utils/countryRegions';
 import type { MapRegion } from '../../utils/mapRegions';
-
-const COSTA_RICA_REGION = { latitude: 9.93, longitude: -84.08, latitudeDelta: 2.5, longitudeDelta: 2.5 };
-const AMERICAS_REGION = { latitude: 12, longitude: -80, latitudeDelta: 70, longitudeDelta: 70 };
 
 export interface MapCamera {
   targetRegion: MapRegion;
@@ -20,7 +18,7 @@ export function useMapCamera(
   initialRegion = contentRegion,
 ): MapCamera {
   const { company } = useProfile();
-  const defaultRegion = initialRegion ?? (company.country === 'CR' ? COSTA_RICA_REGION : AMERICAS_REGION);
+  const defaultRegion = initialRegion ?? COUNTRY_REGIONS[company.country];
   const key = contentRegion && contentKey;
   const [target, setTarget] = useState({ key, region: defaultRegion });
   const [visibleRegion, setVisibleRegion] = useState(defaultRegion);

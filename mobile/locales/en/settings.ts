@@ -11,6 +11,13 @@ export const settings = {
     contactSection: 'Printed on your documents',
     regionSection: 'Country and money',
     timeZone: 'Time zone',
+    timeZoneCities: {
+      Canary: 'Canary Islands',
+      Mexico_City: 'Mexico City',
+      Cancun: 'Cancún',
+      New_York: 'New York',
+      Los_Angeles: 'Los Angeles',
+    },
     defaultTax: 'Tax on new products (%)',
     smallestCoin: 'Smallest coin',
     smallestCoinHint: 'Cash is rounded to it. Invoice totals do not change.',

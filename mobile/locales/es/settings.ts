@@ -11,6 +11,13 @@ export const settings = {
     contactSection: 'Se imprime en sus documentos',
     regionSection: 'País y dinero',
     timeZone: 'Zona horaria',
+    timeZoneCities: {
+      Canary: 'Canarias',
+      Mexico_City: 'Ciudad de México',
+      Cancun: 'Cancún',
+      New_York: 'Nueva York',
+      Los_Angeles: 'Los Ángeles',
+    },
     defaultTax: 'Impuesto de productos nuevos (%)',
     smallestCoin: 'Moneda más pequeña',
     smallestCoinHint: 'El efectivo se redondea a ella. El total de la factura no cambia.',

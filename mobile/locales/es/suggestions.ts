@@ -21,7 +21,7 @@ export const suggestions = {
       'La venta habitual de {{routeName}} más {{count}} preventa, menos lo que ya lleva el camión.',
     basisWithPreorders_other:
       'La venta habitual de {{routeName}} más {{count}} preventas, menos lo que ya lleva el camión.',
-    pickList: 'Lista de alisto',
+    pickList: 'Lista de carga',
     pickListHint: 'Para la bodega. No mueve inventario.',
     sku: 'SKU',
   },

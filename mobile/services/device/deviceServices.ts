@@ -66,6 +66,8 @@ export interface DeviceServices {
   settingsStorage: KeyValueStorage;
   /** The device's language, such as "es". */
   languageCode: string | null;
+  /** The device's region, such as "CR". */
+  regionCode: string | null;
   network: NetworkService;
   haptics: HapticsService;
   backButton: BackButtonService;

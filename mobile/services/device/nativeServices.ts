@@ -15,6 +15,7 @@ export const nativeServices: DeviceServices = {
   sessionManager: nativeSessionManager,
   settingsStorage: AsyncStorage,
   languageCode: getLocales()[0].languageCode,
+  regionCode: getLocales()[0].regionCode,
   network: nativeNetwork,
   haptics: nativeHaptics,
   backButton: nativeBackButton,
