@@ -140,7 +140,7 @@ async function seedInvoice(
     discountPercent: random.pickItem(['0', '0', '5', '7.5', '33.33']),
   }));
   const terms = customerId !== null && random.getBoolean(0.4) ? 'credit' : 'cash';
-  const { pricing } = await getOrderCatalog(admin, { customerId, truckId });
+  const { pricing } = await getOrderCatalog(admin, { customerId, truckId, lines });
   const { totalCents } = calculateTotals(priceOrderLines(pricing, lines));
   const tenders = terms === 'cash' ? splitIntoTenders(random, totalCents) : [];
   return unwrapResult(await issueInvoice(admin, { customerId, truckId, terms, lines, tenders }));

@@ -11,15 +11,15 @@ export const EMPTY_STOCK_MOVE_FILTER: StockMoveFilter = {
   dateRange: null,
 };
 
+function selectProductIds(reader: Reader, query: string): TableQuery<'products', { id: string }> {
+  return reader.selectFrom('products').select('id').where(buildSearchFilter('searchText', query));
+}
+
 function selectMoves(reader: Reader, filter: StockMoveFilter): TableQuery<'stockMoves'> {
   const { query, productId, locationId, kind, dateRange } = filter;
   let moves = reader.selectFrom('stockMoves');
   if (query !== '') {
-    const productIds = reader
-      .selectFrom('products')
-      .select('id')
-      .where(buildSearchFilter('searchText', query));
-    moves = moves.where('productId', 'in', productIds);
+    moves = moves.where('productId', 'in', selectProductIds(reader, query));
   }
   if (productId !== null) {
     moves = moves.where('productId', '=', productId);
@@ -37,12 +37,19 @@ function selectMoves(reader: Reader, filter: StockMoveFilter): TableQuery<'stock
 }
 
 /** Newest first. */
-export function listStockMoves(
+export async function listStockMoves(
   reader: Reader,
   filter: StockMoveFilter,
   limit: number,
 ): Promise<StockMoveEntry[]> {
-  const latestMoves = selectMoves(reader, filter)
+  // No index leads with the product, so a query that matches few products scans many moves.
+  const [firstProduct, secondProduct] = await selectProductIds(reader, filter.query).limit(2).execute();
+  if (!firstProduct) {
+    return [];
+  }
+  const isSingleProduct = !secondProduct && filter.productId === null;
+  const moveFilter = isSingleProduct ? { ...filter, query: '', productId: firstProduct.id } : filter;
+  const latestMoves = selectMoves(reader, moveFilter)
     .selectAll()
     .orderBy('businessDate', 'desc')
     .orderBy('occurredAt', 'desc')

@@ -50,7 +50,8 @@ export function indexQuotedLines(lines: readonly OrderLineFields[]): Map<string,
 
 /** Everything besides its draft lines that determines an order's amounts. All maps are keyed by product id. */
 export interface OrderPricing {
-  products: ReadonlyMap<string, Product>;
+  /** At least those of the lines. */
+  products: Pick<ReadonlyMap<string, Product>, 'get'>;
   priceOverrides: ReadonlyMap<string, Decimal>;
   /** The lines of the pre-order that is being edited or converted. */
   quotedLines: ReadonlyMap<string, QuotedLine>;
@@ -58,6 +59,10 @@ export interface OrderPricing {
   promotions: readonly Promotion[];
   /** The truck's stock, which limits free goods. Null for a pre-order, which stock does not limit. */
   stock: ReadonlyMap<string, Quantity> | null;
+}
+
+export function isOnSale({ products }: OrderPricing, productId: string): boolean {
+  return products.get(productId)?.archivedAt === null;
 }
 
 /** Infinity when stock does not limit the order. */

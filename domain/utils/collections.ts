@@ -18,7 +18,7 @@ export function indexById<Item extends { id: string }>(items: readonly Item[]): 
   return new Map(items.map((item) => [item.id, item]));
 }
 
-export function getRequiredValue<Value>(map: ReadonlyMap<string, Value>, key: string): Value {
+export function getRequiredValue<Value>(map: Pick<ReadonlyMap<string, Value>, 'get'>, key: string): Value {
   const value = map.get(key);
   if (value === undefined) {
     throw new RangeError(`map has no entry for key "${key}"`);

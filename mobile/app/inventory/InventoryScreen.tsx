@@ -12,20 +12,24 @@ import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/Section';
 import { NoResults } from '../../components/lists/EmptyState';
-import { ListControls, VirtualList } from '../../components/lists/VirtualList';
+import { ListControls, PagedList } from '../../components/lists/VirtualList';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useNamedRowOptions } from '../../hooks/core/useNamedRows';
-import {
-  countProducts,
-  EMPTY_PRODUCT_FILTER,
-  filterProducts,
-  PRODUCT_STATUSES,
-} from '../../hooks/products/productFilter';
-import { useStockedProducts } from '../../hooks/stock/useStock';
+import { useProductCount, useProductList, useProductStatusCounts } from '../../hooks/products/useProductList';
+import type { ProductFilter, ProductStatusCounts } from '../../services/queries/productListQueries';
 import type { StockedProduct } from '../../services/queries/stockQueries';
 import { ProductEmptyState } from '../products/ProductEmptyState';
 import { ProductRow } from '../products/ProductRow';
 import { ProductScanButton } from '../products/ProductScanButton';
+
+const PRODUCT_STATUSES = ['active', 'lowStock', 'archived'] as const;
+
+const EMPTY_PRODUCT_FILTER: Required<Omit<ProductFilter, 'includedIds' | 'sortFirst'>> = {
+  scope: 'active',
+  locationId: null,
+  query: '',
+  categoryId: null,
+};
 
 function StockShortcuts(): ReactElement {
   const { t } = useTranslation();
@@ -82,14 +86,15 @@ function InventoryMenu(): ReactElement {
   );
 }
 
-function ProductList({ products }: { products: readonly StockedProduct[] }): ReactElement {
+function ProductList({ counts }: { counts: ProductStatusCounts }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const categoryOptions = useNamedRowOptions('categories');
   const [filter, setFilter] = useState(EMPTY_PRODUCT_FILTER);
-  const listedProducts = filterProducts(products, filter);
+  const { data: productCount = counts.active } = useProductCount(filter);
+  const list = useProductList(filter);
   const statuses = PRODUCT_STATUSES.filter(
-    (status) => status !== 'archived' || filter.status === status || countProducts(products, status) > 0,
+    (status) => status !== 'archived' || filter.scope === status || counts[status] > 0,
   );
   const openProduct = ({ id }: StockedProduct): void =>
     navigation.navigate('ProductDetail', { productId: id });
@@ -98,7 +103,7 @@ function ProductList({ products }: { products: readonly StockedProduct[] }): Rea
     <>
       {filter.query === '' && <StockShortcuts />}
       <SectionHeader
-        title={t('catalog.productCount', { count: listedProducts.length })}
+        title={t('catalog.productCount', { count: productCount })}
         action={{ label: t('stock.moves.title'), onPress: () => navigation.navigate('StockMoveList', {}) }}
       />
     </>
@@ -110,15 +115,15 @@ function ProductList({ products }: { products: readonly StockedProduct[] }): Rea
           placeholder={t('catalog.searchPlaceholder')}
           value={filter.query}
           onChange={(query) => setFilter({ ...filter, query })}
-          accessory={<ProductScanButton products={products} isTonal onSelect={openProduct} />}
+          accessory={<ProductScanButton locationId={null} isTonal onSelect={openProduct} />}
         />
         <ChipRow>
           {statuses.map((status) => (
             <Chip
               key={status}
-              label={t(`catalog.filters.${status}`, { total: countProducts(products, status) })}
-              isSelected={filter.status === status}
-              onPress={() => setFilter({ ...filter, status })}
+              label={t(`catalog.filters.${status}`, { total: counts[status] })}
+              isSelected={filter.scope === status}
+              onPress={() => setFilter({ ...filter, scope: status })}
             />
           ))}
           {categoryOptions.length > 0 && (
@@ -131,9 +136,9 @@ function ProductList({ products }: { products: readonly StockedProduct[] }): Rea
           )}
         </ChipRow>
       </ListControls>
-      <VirtualList
-        items={listedProducts}
-        header={listedProducts.length > 0 && header}
+      <PagedList
+        list={list}
+        header={productCount > 0 && header}
         renderItem={(product) => (
           <ProductRow
             product={product}
@@ -152,8 +157,10 @@ export function InventoryScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('navigation.tabs.Inventory')} actions={<InventoryMenu />}>
-      <QueryView query={useStockedProducts(null)} skeleton="searchRows">
-        {(products) => (products.length === 0 ? <ProductEmptyState /> : <ProductList products={products} />)}
+      <QueryView query={useProductStatusCounts()} skeleton="searchRows">
+        {(counts) =>
+          counts.active + counts.archived === 0 ? <ProductEmptyState /> : <ProductList counts={counts} />
+        }
       </QueryView>
     </Screen>
   );

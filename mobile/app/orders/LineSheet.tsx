@@ -46,7 +46,7 @@ export function LineSheet({ store, data, product, onClose }: LineSheetProps): Re
       form.setError('discountPercent', { message: describeError(error) }, { shouldFocus: true });
       return;
     }
-    store.updateLine(product.id, { quantity, discountPercent });
+    store.updateLine(product, { quantity, discountPercent });
     onClose();
   }
 

@@ -57,8 +57,8 @@ interface OrderEditorProps {
 
 /** What the user must resolve before there is anything to sell, or null. */
 function renderPrecondition({ data, onPickTruck }: OrderEditorProps): ReactNode {
-  const { target, truckId, selectableTrucks, products, pricing, initialLines } = data;
-  if (products.length === 0) {
+  const { target, truckId, selectableTrucks, hasProducts, availableCategoryIds, initialLines } = data;
+  if (!hasProducts) {
     return <NoProductsState />;
   }
   if (target.kind === 'preorder') {
@@ -71,7 +71,7 @@ function renderPrecondition({ data, onPickTruck }: OrderEditorProps): ReactNode 
       <NoTruckState />
     );
   }
-  const hasStock = products.some((product) => (pricing.stock?.get(product.id) ?? 0) > 0);
+  const hasStock = availableCategoryIds.length > 0;
   return hasStock || initialLines.length > 0 ? null : (
     <EmptyTruckState truckId={truckId} customerId={target.customerId} />
   );

@@ -1,7 +1,5 @@
 import { MAX_QUANTITY } from '@carreta/domain/models/primitives';
 import type { Product } from '@carreta/domain/models/product';
-import { findProductByBarcode } from '@carreta/domain/rules/barcode';
-import { filterBySearch } from '@carreta/domain/utils/search';
 import { convertSuggestionToDraft } from '@carreta/domain/rules/suggestedOrder';
 import { getAvailableQuantity } from '@carreta/domain/rules/orderPricing';
 import { useState, type ReactElement } from 'react';
@@ -12,39 +10,38 @@ import { SuggestedOrderBanner } from './SuggestedOrderBanner';
 import { Chip, ChipRow } from '../../components/buttons/Chip';
 import { SearchField } from '../../components/forms/SearchField';
 import { EmptyState, NoResults } from '../../components/lists/EmptyState';
-import { ListControls, VirtualList } from '../../components/lists/VirtualList';
+import { ListControls, PagedList } from '../../components/lists/VirtualList';
 import { ScanButton, type ScanFeedback } from '../../components/scanner/ScanButton';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useNamedRowOptions } from '../../hooks/core/useNamedRows';
 import { useDraftLineCount, type DraftStore } from '../../hooks/orders/useDraftStore';
+import { useFindScannedProduct, useProductList } from '../../hooks/products/useProductList';
 import type { OrderEditorData } from '../../services/queries/orderEditorQueries';
+import type { ProductFilter } from '../../services/queries/productListQueries';
 
-type ProductFilter =
-  | { type: 'available' }
-  | { type: 'category'; categoryId: string }
-  | { type: 'added'; productIds: ReadonlySet<string> };
+type ChipFilter =
+  { type: 'available' } | { type: 'category'; categoryId: string } | { type: 'added'; productIds: string[] };
 
 /** A snapshot, so that a row stepped down to zero does not move the next row under the finger. */
-function createAddedFilter(store: DraftStore): ProductFilter {
-  return { type: 'added', productIds: new Set(store.getValue().map((line) => line.productId)) };
+function createAddedFilter(store: DraftStore): ChipFilter {
+  return { type: 'added', productIds: store.getValue().map((line) => line.productId) };
 }
 
-function filterProducts({ products, pricing: { stock } }: OrderEditorData, filter: ProductFilter): Product[] {
-  if (filter.type === 'added') {
-    return products.filter((product) => filter.productIds.has(product.id));
+/** A search covers the whole catalog, whichever chip was selected. */
+function buildProductFilter(data: OrderEditorData, filter: ChipFilter, query: string): ProductFilter {
+  const sortFirst = data.suggestedLines.map((line) => line.product.id);
+  const availableFilter = { ...data.availableFilter, sortFirst };
+  if (query !== '') {
+    return { ...availableFilter, scope: 'active', query };
   }
-  const availableProducts = stock ? products.filter((product) => (stock.get(product.id) ?? 0) > 0) : products;
-  return filter.type === 'category'
-    ? availableProducts.filter((product) => product.categoryId === filter.categoryId)
-    : availableProducts;
-}
-
-function moveSuggestedFirst({ suggestedLines }: OrderEditorData, products: readonly Product[]): Product[] {
-  const suggestedIds = new Set(suggestedLines.map((line) => line.product.id));
-  return [
-    ...products.filter((product) => suggestedIds.has(product.id)),
-    ...products.filter((product) => !suggestedIds.has(product.id)),
-  ];
+  switch (filter.type) {
+    case 'available':
+      return availableFilter;
+    case 'category':
+      return { ...availableFilter, categoryId: filter.categoryId };
+    case 'added':
+      return { ...availableFilter, scope: 'none', includedIds: filter.productIds };
+  }
 }
 
 function AddedChip({
@@ -63,35 +60,31 @@ export function ProductPicker({ store, data }: { store: DraftStore; data: OrderE
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<ProductFilter>(() =>
+  const [filter, setFilter] = useState<ChipFilter>(() =>
     store.getValue().length > 0 ? createAddedFilter(store) : { type: 'available' },
   );
   const [editedProduct, setEditedProduct] = useState<Product | null>(null);
-  const categoryIds = new Set(
-    filterProducts(data, { type: 'available' }).map((product) => product.categoryId),
+  const categoryOptions = useNamedRowOptions('categories').filter((option) =>
+    data.availableCategoryIds.includes(option.value),
   );
-  const categoryOptions = useNamedRowOptions('categories').filter((option) => categoryIds.has(option.value));
-  const hasPhotos = data.products.some((product) => product.photoId !== null);
-  // A search covers the whole catalog, whichever chip was selected.
+  const list = useProductList(buildProductFilter(data, filter, query));
+  const findScannedProduct = useFindScannedProduct();
   const activeFilter = query === '' ? filter : null;
-  const listedProducts = activeFilter
-    ? filterProducts(data, activeFilter)
-    : filterBySearch(data.products, query, (product) => product.searchText);
   const suggestedDraft = convertSuggestionToDraft(data.suggestedLines);
 
-  function selectFilter(newFilter: ProductFilter): void {
+  function selectFilter(newFilter: ChipFilter): void {
     setQuery('');
     setFilter(newFilter);
   }
 
-  function addScannedProduct(barcode: string): ScanFeedback {
-    const match = findProductByBarcode(data.products, barcode);
+  async function addScannedProduct(barcode: string): Promise<ScanFeedback> {
+    const match = await findScannedProduct({ scope: 'active', locationId: data.truckId }, barcode);
     if (!match) {
       return { tone: 'error', title: t('orders.editor.unknownBarcode'), message: barcode };
     }
     const { id, name } = match.product;
     const quantity = Math.min(MAX_QUANTITY, (store.findLine(id)?.quantity ?? 0) + match.quantity);
-    store.updateLine(id, { quantity });
+    store.updateLine(match.product, { quantity });
     selectFilter(createAddedFilter(store));
 
     const message = t('orders.editor.inOrder', { quantity: formatQuantity(quantity) });
@@ -135,8 +128,8 @@ export function ProductPicker({ store, data }: { store: DraftStore; data: OrderE
           ))}
         </ChipRow>
       </ListControls>
-      <VirtualList
-        items={moveSuggestedFirst(data, listedProducts)}
+      <PagedList
+        list={list}
         header={
           activeFilter?.type === 'available' &&
           suggestedDraft.length > 0 && <SuggestedOrderBanner store={store} lines={suggestedDraft} />
@@ -146,7 +139,7 @@ export function ProductPicker({ store, data }: { store: DraftStore; data: OrderE
             store={store}
             data={data}
             product={product}
-            hasPhoto={hasPhotos}
+            hasPhoto={data.hasPhotos}
             onEdit={setEditedProduct}
           />
         )}

@@ -78,7 +78,7 @@ export function ProductRow({ store, data, product, hasPhoto, onEdit }: ProductRo
           name={product.name}
           quantity={line?.quantity ?? 0}
           isInvalid={hasShortage}
-          onChange={(quantity) => store.updateLine(product.id, { quantity })}
+          onChange={(quantity) => store.updateLine(product, { quantity })}
           onEdit={() => onEdit(product)}
         />
       </Row>

@@ -1,32 +1,29 @@
-import type { Product } from '@carreta/domain/models/product';
-import { findProductByBarcode } from '@carreta/domain/rules/barcode';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { ScanButton, type ScanFeedback } from '../../components/scanner/ScanButton';
 import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
+import { useFindScannedProduct } from '../../hooks/products/useProductList';
+import type { StockedProduct } from '../../services/queries/stockQueries';
 
-interface ProductScanButtonProps<Item> {
-  /** The whole catalog, so that a barcode without a match is really unknown. */
-  products: readonly Item[];
+interface ProductScanButtonProps {
+  /** Where the selected product's quantity is taken. Null yields the company-wide quantity. */
+  locationId: string | null;
   isTonal?: boolean;
-  onSelect(product: Item): void;
+  onSelect(product: StockedProduct): void;
 }
 
 /** Scans one product. For an unknown barcode it offers an administrator to create the product. */
-export function ProductScanButton<Item extends Product>({
-  products,
-  isTonal,
-  onSelect,
-}: ProductScanButtonProps<Item>): ReactElement {
+export function ProductScanButton({ locationId, isTonal, onSelect }: ProductScanButtonProps): ReactElement {
   const { t } = useTranslation();
   const { isAdmin } = useProfile();
   const navigation = useAppNavigation();
+  const findScannedProduct = useFindScannedProduct();
   const [unknownBarcode, setUnknownBarcode] = useState<string | null>(null);
 
-  function handleScan(barcode: string): ScanFeedback | void {
-    const match = findProductByBarcode(products, barcode);
+  async function handleScan(barcode: string): Promise<ScanFeedback | void> {
+    const match = await findScannedProduct({ scope: 'all', locationId }, barcode);
     if (match) {
       onSelect(match.product);
     } else if (isAdmin) {

@@ -20,11 +20,7 @@ import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useFormSubmission } from '../../hooks/core/useFormSubmission';
 import { useZodForm } from '../../hooks/core/useZodForm';
-import {
-  useCountableProducts,
-  useRouteStartOptions,
-  useStartRouteRun,
-} from '../../hooks/routeRuns/useRouteRuns';
+import { useExpectedStock, useRouteStartOptions, useStartRouteRun } from '../../hooks/routeRuns/useRouteRuns';
 import { useTrackingActions } from '../../hooks/tracking/useTracking';
 import type { RouteStartOptions } from '../../services/queries/routeDayQueries';
 import { centsInput, defaultToZero } from '../../utils/formSchemas';
@@ -54,7 +50,7 @@ function RouteStartForm({ options, defaultTruckId }: RouteStartFormProps): React
     openingCashCents: previousOpeningCashCents === 0 ? '' : formatCentsInput(previousOpeningCashCents),
   });
   const truckId = useWatch({ control, name: 'truckId' });
-  const productsQuery = useCountableProducts(truckId);
+  const stockQuery = useExpectedStock(truckId);
   // Null until the seller reports a difference.
   const [countedQuantities, setCountedQuantities] = useState<CountedQuantities | null>(null);
   const differenceCount = Object.keys(countedQuantities ?? {}).length;
@@ -116,10 +112,10 @@ function RouteStartForm({ options, defaultTruckId }: RouteStartFormProps): React
       })}
       footer={<Button label={submitLabel} onPress={submitForm} />}
     >
-      <QueryView query={productsQuery}>
-        {(products) => (
+      <QueryView query={stockQuery}>
+        {(expectedStock) => (
           <StockCountList
-            products={products}
+            expectedStock={expectedStock}
             countedQuantities={countedQuantities ?? {}}
             isReadOnly={!countedQuantities}
             header={header}

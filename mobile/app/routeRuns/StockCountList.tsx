@@ -1,8 +1,9 @@
 import type { Quantity } from '@carreta/domain/models/primitives';
+import type { Product } from '@carreta/domain/models/product';
 import type { StockCountLine } from '@carreta/domain/models/routeSettlement';
-import { filterBySearch } from '@carreta/domain/utils/search';
 import {
   buildStockCountLine,
+  buildStockCountLines,
   calculateCountDifference,
   type CountedQuantities,
 } from '@carreta/domain/rules/stockCounts';
@@ -14,13 +15,13 @@ import { SearchField } from '../../components/forms/SearchField';
 import { Stepper } from '../../components/forms/Stepper';
 import { NoResults } from '../../components/lists/EmptyState';
 import { ListRow } from '../../components/lists/ListRow';
-import { VirtualList } from '../../components/lists/VirtualList';
+import { PagedList } from '../../components/lists/VirtualList';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useQuantityFormatters } from '../../hooks/core/useQuantityFormatters';
-import type { CountableProduct } from '../../services/queries/stockCountQueries';
+import { useProductList } from '../../hooks/products/useProductList';
 
 interface CountRowProps {
-  product: CountableProduct;
+  product: Product;
   line: StockCountLine;
   onChange(quantity: Quantity): void;
   onEdit(): void;
@@ -57,7 +58,8 @@ function CountRow({ product, line, onChange, onEdit }: CountRowProps): ReactElem
 }
 
 interface StockCountListProps {
-  products: readonly CountableProduct[];
+  /** By product id. */
+  expectedStock: ReadonlyMap<string, Quantity>;
   countedQuantities: CountedQuantities;
   /** Lists the expected stock without steppers. */
   isReadOnly?: boolean;
@@ -67,7 +69,7 @@ interface StockCountListProps {
 
 /** Counts a truck's stock. The search also finds products that are not expected on the truck. */
 export function StockCountList({
-  products,
+  expectedStock,
   countedQuantities,
   isReadOnly,
   header,
@@ -76,32 +78,35 @@ export function StockCountList({
   const { t } = useTranslation();
   const { formatProductQuantity } = useQuantityFormatters();
   const [query, setQuery] = useState('');
-  const [editedProduct, setEditedProduct] = useState<CountableProduct | null>(null);
+  const [editedProduct, setEditedProduct] = useState<Product | null>(null);
   const isSearching = query !== '' && !isReadOnly;
-  const visibleProducts = isSearching
-    ? filterBySearch(products, query, (product) => product.searchText)
-    : products.filter((product) => product.expectedQuantity !== 0 || product.id in countedQuantities);
+  const list = useProductList({
+    scope: isSearching ? 'active' : 'none',
+    locationId: null,
+    query: isSearching ? query : '',
+    includedIds: buildStockCountLines(expectedStock, countedQuantities).map((line) => line.productId),
+  });
 
-  function getLine(product: CountableProduct): StockCountLine {
-    return buildStockCountLine(product.id, product.expectedQuantity, countedQuantities);
+  function getLine(product: Product): StockCountLine {
+    return buildStockCountLine(product.id, expectedStock.get(product.id) ?? 0, countedQuantities);
   }
 
-  function setQuantity(product: CountableProduct, quantity: Quantity): void {
+  function setQuantity(product: Product, quantity: Quantity): void {
     const quantities = { ...countedQuantities, [product.id]: quantity };
     // A count that matches is dropped, so that it follows the stock level if the seller sells again.
-    if (quantity === product.expectedQuantity) {
+    if (quantity === getLine(product).expectedQuantity) {
       delete quantities[product.id];
     }
     onChange(quantities);
     setEditedProduct(null);
   }
 
-  function renderProduct(product: CountableProduct): ReactElement {
+  function renderProduct(product: Product): ReactElement {
     if (isReadOnly) {
       return (
         <ListRow
           title={product.name}
-          value={formatProductQuantity(product.expectedQuantity, product)}
+          value={formatProductQuantity(getLine(product).expectedQuantity, product)}
           valueColor="onSurfaceVariant"
         />
       );
@@ -118,8 +123,8 @@ export function StockCountList({
 
   return (
     <>
-      <VirtualList
-        items={visibleProducts}
+      <PagedList
+        list={list}
         renderItem={renderProduct}
         header={
           <>
@@ -151,7 +156,7 @@ export function StockCountList({
           product={editedProduct}
           quantity={getLine(editedProduct).countedQuantity}
           subtitle={t('routeRuns.count.expected', {
-            quantity: formatProductQuantity(editedProduct.expectedQuantity, editedProduct),
+            quantity: formatProductQuantity(getLine(editedProduct).expectedQuantity, editedProduct),
           })}
           onSubmit={(quantity) => setQuantity(editedProduct, quantity)}
           onClose={() => setEditedProduct(null)}

@@ -9,38 +9,24 @@ import { StockEditor } from './editor/StockEditor';
 import { QuantitySheet } from '../../components/dialogs/QuantitySheet';
 import { SelectField } from '../../components/forms/Select';
 import { TextField } from '../../components/forms/TextField';
-import { QueryScreen } from '../../components/layout/QueryView';
 import { AppText } from '../../components/text/AppText';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useQuantityFormatters } from '../../hooks/core/useQuantityFormatters';
 import { useZodForm } from '../../hooks/core/useZodForm';
+import { useStockedProduct } from '../../hooks/products/useProductList';
 import { ADJUSTMENT_REASONS, adjustmentReasonSchema } from '../../hooks/stock/adjustmentReasonSchema';
 import { useProductLines } from '../../hooks/stock/useProductLines';
-import { useAdjustStock, useStockedProducts, useStockLocations } from '../../hooks/stock/useStock';
+import { useAdjustStock, useStockLocations } from '../../hooks/stock/useStock';
 import type { StockedProduct } from '../../services/queries/stockQueries';
 import type { ScreenProps } from '../navigation/types';
 import { ProductEmptyState } from '../products/ProductEmptyState';
 
 type AdjustmentLine = AdjustStockPayload['lines'][number];
 
-interface AdjustmentFormProps {
-  locationId: string;
-  /** With their stock at the location. */
-  products: readonly StockedProduct[];
-  /** Its quantity sheet is open at first. */
-  initialProductId?: string;
-}
-
-function sortInStockFirst(products: readonly StockedProduct[]): StockedProduct[] {
-  return [
-    ...products.filter((product) => product.quantity !== 0),
-    ...products.filter((product) => product.quantity === 0),
-  ];
-}
-
-function AdjustmentForm({ locationId, products, initialProductId }: AdjustmentFormProps): ReactElement {
+export function StockAdjustmentScreen({ route }: ScreenProps<'StockAdjustment'>): ReactElement {
+  const { locationId, productId: initialProductId } = route.params;
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   const { formatQuantity } = useFormatters();
@@ -50,7 +36,7 @@ function AdjustmentForm({ locationId, products, initialProductId }: AdjustmentFo
   const location = useStockLocations().data?.find(({ id }) => id === locationId);
   const { lines, findLine, setLine } = useProductLines<AdjustmentLine>((line) => line.quantityChange === 0);
   const [editedProductId, setEditedProductId] = useState(initialProductId);
-  const editedProduct = products.find((product) => product.id === editedProductId);
+  const editedProduct = useStockedProduct(locationId, editedProductId);
   const { control, handleSubmit } = useZodForm(adjustmentReasonSchema, { reason: '', note: '' });
   const needsNote = useWatch({ control, name: 'reason' }) === 'other';
 
@@ -106,8 +92,7 @@ function AdjustmentForm({ locationId, products, initialProductId }: AdjustmentFo
     <StockEditor
       title={t('stock.adjustment.title')}
       subtitle={location?.name}
-      products={sortInStockFirst(products)}
-      isListed={(product) => product.archivedAt === null || product.quantity !== 0}
+      productFilter={{ scope: 'activeOrInStock', locationId, sortFirst: 'inStock' }}
       lines={lines}
       header={
         <AppText variant="caption" color="onSurfaceVariant">
@@ -137,21 +122,5 @@ function AdjustmentForm({ locationId, products, initialProductId }: AdjustmentFo
         />
       )}
     </StockEditor>
-  );
-}
-
-export function StockAdjustmentScreen({ route }: ScreenProps<'StockAdjustment'>): ReactElement {
-  const { t } = useTranslation();
-  const { locationId, productId } = route.params;
-  return (
-    <QueryScreen
-      title={t('stock.adjustment.title')}
-      query={useStockedProducts(locationId)}
-      skeleton="searchRows"
-    >
-      {(products) => (
-        <AdjustmentForm locationId={locationId} products={products} initialProductId={productId} />
-      )}
-    </QueryScreen>
   );
 }

@@ -14,7 +14,7 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useProductLines } from '../../hooks/stock/useProductLines';
-import { useReceiveStock, useStockedProducts, useStockLocations } from '../../hooks/stock/useStock';
+import { useReceiveStock, useStockLocations } from '../../hooks/stock/useStock';
 import type { StockedProduct, StockLocation } from '../../services/queries/stockQueries';
 import type { ScreenProps } from '../navigation/types';
 import { ProductEmptyState } from '../products/ProductEmptyState';
@@ -22,12 +22,10 @@ import { WarehouseEmptyState } from '../warehouses/WarehouseEmptyStates';
 
 interface ReceiptFormProps {
   warehouse: StockLocation;
-  /** With their stock at the warehouse. */
-  products: readonly StockedProduct[];
   warehouseField: ReactNode;
 }
 
-function ReceiptForm({ warehouse, products, warehouseField }: ReceiptFormProps): ReactElement {
+function ReceiptForm({ warehouse, warehouseField }: ReceiptFormProps): ReactElement {
   const { t } = useTranslation();
   const { showSuccess } = useFeedback();
   const { formatMoney, formatQuantity, formatUnitPrice } = useFormatters();
@@ -84,8 +82,7 @@ function ReceiptForm({ warehouse, products, warehouseField }: ReceiptFormProps):
   return (
     <StockEditor
       title={t('stock.receipt.title')}
-      products={products}
-      isListed={(product) => product.archivedAt === null}
+      productFilter={{ scope: 'active', locationId: warehouse.id }}
       lines={lines}
       header={header}
       hasHeaderInput={supplierReference.trim() !== ''}
@@ -105,19 +102,6 @@ function ReceiptForm({ warehouse, products, warehouseField }: ReceiptFormProps):
         />
       )}
     </StockEditor>
-  );
-}
-
-function Receipt(props: Omit<ReceiptFormProps, 'products'>): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <QueryScreen
-      title={t('stock.receipt.title')}
-      query={useStockedProducts(props.warehouse.id)}
-      skeleton="searchRows"
-    >
-      {(products) => <ReceiptForm {...props} products={products} />}
-    </QueryScreen>
   );
 }
 
@@ -144,7 +128,7 @@ export function StockReceiptScreen({ route }: ScreenProps<'StockReceipt'>): Reac
         onChange={setWarehouseId}
       />
     );
-    return <Receipt warehouse={warehouse} warehouseField={warehouseField} />;
+    return <ReceiptForm warehouse={warehouse} warehouseField={warehouseField} />;
   }
 
   return (

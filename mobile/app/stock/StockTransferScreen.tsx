@@ -4,10 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickListButton } from './editor/PickListButton';
 import { QuantityRow } from './editor/QuantityRow';
+import { SelectAllButton } from './editor/SelectAllButton';
 import { StockEditor } from './editor/StockEditor';
 import { SuggestedLoadBanner } from './editor/SuggestedLoadBanner';
 import { TransferLocationFields } from './editor/TransferLocationFields';
-import { Button } from '../../components/buttons/Button';
 import { QuantitySheet } from '../../components/dialogs/QuantitySheet';
 import { QueryScreen } from '../../components/layout/QueryView';
 import { Screen } from '../../components/layout/Screen';
@@ -15,30 +15,24 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useQuantityFormatters } from '../../hooks/core/useQuantityFormatters';
+import { useProductsByIds } from '../../hooks/products/useProductList';
 import {
   resolveTransferLocations,
   type TransferLocations,
   type TransferSelection,
 } from '../../hooks/stock/transferLocations';
 import { useProductLines } from '../../hooks/stock/useProductLines';
-import {
-  useStockByProductId,
-  useStockedProducts,
-  useStockLocations,
-  useTransferStock,
-} from '../../hooks/stock/useStock';
+import { useStockByProductId, useStockLocations, useTransferStock } from '../../hooks/stock/useStock';
 import type { StockedProduct, StockLocation } from '../../services/queries/stockQueries';
 import type { ScreenProps } from '../navigation/types';
 import { TruckEmptyState, TruckNoStockState } from '../trucks/TruckEmptyStates';
 import { WarehouseEmptyState, WarehouseNoStockState } from '../warehouses/WarehouseEmptyStates';
 
 interface TransferFormProps extends TransferLocations {
-  /** With their stock at the source. */
-  products: readonly StockedProduct[];
   locationFields: ReactElement;
 }
 
-function TransferForm({ source, destination, products, locationFields }: TransferFormProps): ReactElement {
+function TransferForm({ source, destination, locationFields }: TransferFormProps): ReactElement {
   const { t } = useTranslation();
   const { showSuccess, showError } = useFeedback();
   const { formatQuantity } = useFormatters();
@@ -51,9 +45,7 @@ function TransferForm({ source, destination, products, locationFields }: Transfe
   );
   const [editedProduct, setEditedProduct] = useState<StockedProduct | null>(null);
   const kind = getTransferKind(source.type, destination.type);
-  const sourceLines = products
-    .filter((product) => product.quantity > 0)
-    .map(({ id, quantity }) => ({ productId: id, quantity }));
+  const { data: lineProducts = [] } = useProductsByIds(lines.map((line) => line.productId));
   const formatAvailability = ({ quantity }: StockedProduct): string =>
     t('stock.transfer.available', { quantity: formatQuantity(Math.max(0, quantity)) });
 
@@ -63,7 +55,7 @@ function TransferForm({ source, destination, products, locationFields }: Transfe
       navigation.goBack();
       showSuccess(t(`stock.transfer.saved.${kind}`));
     } else {
-      const product = products.find(({ id }) => id === result.error.shortages[0]?.productId);
+      const product = lineProducts.find(({ id }) => id === result.error.shortages[0]?.productId);
       showError(t('stock.transfer.shortage', { name: source.name, product: product?.name }));
     }
   }
@@ -100,21 +92,13 @@ function TransferForm({ source, destination, products, locationFields }: Transfe
           onChange={replaceLines}
         />
       )}
-      {kind !== 'load' && sourceLines.length > 0 && (
-        <Button
-          variant="tonal"
-          icon="check-all"
-          label={t('stock.transfer.selectAll')}
-          onPress={() => replaceLines(sourceLines)}
-        />
-      )}
+      {kind !== 'load' && <SelectAllButton locationId={source.id} onSelect={replaceLines} />}
     </>
   );
   return (
     <StockEditor
       title={t(`stock.transfer.titles.${kind}`)}
-      products={products}
-      isListed={(product) => product.quantity > 0 && (kind !== 'load' || product.archivedAt === null)}
+      productFilter={{ scope: kind === 'load' ? 'activeAndAvailable' : 'available', locationId: source.id }}
       lines={lines}
       actions={
         kind === 'load' && (
@@ -123,7 +107,7 @@ function TransferForm({ source, destination, products, locationFields }: Transfe
       }
       header={header}
       totalText={formatTotalQuantity(
-        products.map(({ id, unit }) => ({ unit, quantity: findLine(id)?.quantity ?? 0 })),
+        lineProducts.map(({ id, unit }) => ({ unit, quantity: findLine(id)?.quantity ?? 0 })),
       )}
       submitLabel={t(`stock.transfer.submit.${kind}`, { name: destination.name })}
       emptyState={
@@ -153,20 +137,6 @@ function TransferForm({ source, destination, products, locationFields }: Transfe
   );
 }
 
-function Transfer(props: Omit<TransferFormProps, 'products'>): ReactElement {
-  const { t } = useTranslation();
-  const kind = getTransferKind(props.source.type, props.destination.type);
-  return (
-    <QueryScreen
-      title={t(`stock.transfer.titles.${kind}`)}
-      query={useStockedProducts(props.source.id)}
-      skeleton="searchRows"
-    >
-      {(products) => <TransferForm {...props} products={products} />}
-    </QueryScreen>
-  );
-}
-
 export function StockTransferScreen({ route }: ScreenProps<'StockTransfer'>): ReactElement {
   const { t } = useTranslation();
   const [selection, setSelection] = useState<TransferSelection>(route.params);
@@ -179,7 +149,7 @@ export function StockTransferScreen({ route }: ScreenProps<'StockTransfer'>): Re
       return <Screen title={title}>{hasWarehouse ? <TruckEmptyState /> : <WarehouseEmptyState />}</Screen>;
     }
     return (
-      <Transfer
+      <TransferForm
         {...resolved}
         locationFields={
           <TransferLocationFields {...resolved} locations={locations} onChange={setSelection} />

@@ -6,7 +6,7 @@ import type { BusinessDate } from '@carreta/domain/models/primitives';
 import { authorizeCredit, calculateCreditExcessCents } from '@carreta/domain/rules/credit';
 import { addDays } from '@carreta/domain/utils/dates';
 import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
-import { priceOrderLines, type DraftLine } from '@carreta/domain/rules/orderPricing';
+import { isOnSale, priceOrderLines, type DraftLine } from '@carreta/domain/rules/orderPricing';
 import { useWatch } from 'react-hook-form';
 import {
   createCheckoutSchema,
@@ -62,7 +62,7 @@ export function useCheckout({ customer, pricing }: OrderCatalog, lines: readonly
   const { company, today } = useProfile();
   const overrides = useCreditOverrides(customer?.id ?? null);
   // A sync may archive a product at this step. Saving then refuses the invoice and names the product.
-  const linesOnSale = lines.filter((line) => pricing.products.has(line.productId));
+  const linesOnSale = lines.filter((line) => isOnSale(pricing, line.productId));
   const pricedLines = priceOrderLines(pricing, linesOnSale);
   const { totalCents } = calculateTotals(pricedLines);
   const amounts = { totalCents, cashRoundingCents: company.cashRoundingCents };

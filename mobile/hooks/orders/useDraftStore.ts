@@ -1,9 +1,12 @@
 import type { OrderTotals } from '@carreta/domain/models/order';
+import type { Product } from '@carreta/domain/models/product';
 import { calculateTotals } from '@carreta/domain/rules/lineAmounts';
 import {
   checkOrderSize,
   createOrderPricer,
+  isOnSale,
   type DraftLine,
+  type OrderPricing,
   type OrderSizeError,
 } from '@carreta/domain/rules/orderPricing';
 import { checkStock } from '@carreta/domain/rules/stockCheck';
@@ -20,18 +23,24 @@ import { useSessionAction } from '../core/useSessionAction';
 export interface DraftStore extends Observable<readonly DraftLine[]> {
   setValue(lines: readonly DraftLine[]): void;
   findLine(productId: string): DraftLine | undefined;
+  /** The product as it was last passed to updateLine. */
+  findProduct(productId: string): Product | undefined;
   /** Adds or changes a product's line. A quantity of 0 removes it. */
-  updateLine(productId: string, changes: Pick<DraftLine, 'quantity'> & Partial<DraftLine>): void;
+  updateLine(product: Product, changes: Pick<DraftLine, 'quantity'> & Partial<DraftLine>): void;
 }
 
 function createDraftStore(initialLines: readonly DraftLine[]): DraftStore {
   const observable = createObservable(initialLines);
+  const products = new Map<string, Product>();
   const findLine: DraftStore['findLine'] = (productId) =>
     observable.getValue().find((line) => line.productId === productId);
   return {
     ...observable,
     findLine,
-    updateLine(productId, changes) {
+    findProduct: (productId) => products.get(productId),
+    updateLine(product, changes) {
+      const productId = product.id;
+      products.set(productId, product);
       const lines = new Map(observable.getValue().map((line) => [line.productId, line]));
       lines.set(productId, { productId, discountPercent: '0', ...lines.get(productId), ...changes });
       observable.setValue([...lines.values()].filter((line) => line.quantity > 0));
@@ -76,9 +85,15 @@ interface DraftSummary {
   sizeError: OrderSizeError | null;
 }
 
-export function useDraftSummary(store: DraftStore, { pricing }: OrderEditorData): DraftSummary {
+/** pricing lacks the products that were added to the draft after it was loaded. */
+function addDraftProducts(pricing: OrderPricing, store: DraftStore): OrderPricing {
+  return { ...pricing, products: { get: (id) => pricing.products.get(id) ?? store.findProduct(id) } };
+}
+
+export function useDraftSummary(store: DraftStore, data: OrderEditorData): DraftSummary {
+  const pricing = useMemo(() => addDraftProducts(data.pricing, store), [data.pricing, store]);
   // A sync may archive a product while the editor is open.
-  const lines = useObservable(store).filter((line) => pricing.products.has(line.productId));
+  const lines = useObservable(store).filter((line) => isOnSale(pricing, line.productId));
   const priceLines = useMemo(() => createOrderPricer(pricing), [pricing]);
   const pricedLines = priceLines(lines);
   const stockError = pricing.stock && checkStock(pricedLines, pricing.stock);

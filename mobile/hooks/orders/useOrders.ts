@@ -29,14 +29,8 @@ export function useOrderEditorData(
   );
 }
 
-export function useOrderCatalog({
-  customerId,
-  preorderId,
-  truckId,
-}: OrderCatalogSource): UseQueryResult<OrderCatalog> {
-  return useLocalQuery(['orderCatalog', customerId, preorderId, truckId], (session) =>
-    getOrderCatalog(session, { customerId, preorderId, truckId }),
-  );
+export function useOrderCatalog(source: OrderCatalogSource): UseQueryResult<OrderCatalog> {
+  return useLocalQuery(['orderCatalog', source], (session) => getOrderCatalog(session, source));
 }
 
 export function useSuggestedInvoice(customerId: string): UseQueryResult<SuggestedInvoice | null> {

@@ -1,3 +1,5 @@
+import type { Quantity } from '@carreta/domain/models/primitives';
+import { getExpectedStock } from '@carreta/domain/queries/routeRuns';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useProfile } from '../../context/SessionContext';
 import {
@@ -7,7 +9,6 @@ import {
   type RouteStartOptions,
 } from '../../services/queries/routeDayQueries';
 import { recordVisit, startRouteRun } from '../../services/entities/routeRunService';
-import { listCountableProducts, type CountableProduct } from '../../services/queries/stockCountQueries';
 import { getVisitOverview, type VisitOverview } from '../../services/queries/visitQueries';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
@@ -28,8 +29,8 @@ export function useRouteStartOptions(routeId: string | null): UseQueryResult<Rou
   return useLocalQuery(['routeStartOptions', routeId], (session) => getRouteStartOptions(session, routeId));
 }
 
-export function useCountableProducts(truckId: string): UseQueryResult<CountableProduct[]> {
-  return useLocalQuery(['countableProducts', truckId], (session) => listCountableProducts(session, truckId));
+export function useExpectedStock(truckId: string): UseQueryResult<Map<string, Quantity>> {
+  return useLocalQuery(['expectedStock', truckId], ({ reader }) => getExpectedStock(reader, truckId));
 }
 
 export function useStartRouteRun(): SessionAction<typeof startRouteRun> {

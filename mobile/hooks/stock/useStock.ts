@@ -4,26 +4,13 @@ import { getStockByProductId } from '@carreta/domain/queries/stockLevels';
 import { listStockMoves } from '@carreta/domain/queries/stockMoves';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useProfile } from '../../context/SessionContext';
-import {
-  fetchStockMoves,
-  listStockedProducts,
-  listStockLocations,
-  type StockedProduct,
-  type StockLocation,
-} from '../../services/queries/stockQueries';
+import { fetchStockMoves, listStockLocations, type StockLocation } from '../../services/queries/stockQueries';
 import { adjustStock, receiveStock, transferStock } from '../../services/entities/stockService';
 import { useLocalQuery, usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
 
 export function useStockLocations(): UseQueryResult<StockLocation[]> {
   return useLocalQuery(['stockLocations'], listStockLocations);
-}
-
-/** A null locationId yields company-wide quantities. */
-export function useStockedProducts(locationId: string | null): UseQueryResult<StockedProduct[]> {
-  return useLocalQuery(['stockedProducts', locationId], (session) =>
-    listStockedProducts(session, locationId),
-  );
 }
 
 export function useStockByProductId(locationId: string): UseQueryResult<Map<string, Quantity>> {

@@ -4,7 +4,7 @@ import { pushRawCommand } from '@carreta/dev/testing/rawCommands';
 import { createRouteScenario, getStockUnits, sellUnits } from '@carreta/dev/testing/routeScenario';
 import { summarizeStock } from '@carreta/domain/rules/stockSummary';
 import { expect } from 'vitest';
-import { listStockedProducts } from '../queries/stockQueries';
+import { listStockedProducts } from '../queries/productListQueries';
 import { adjustStock, receiveStock, transferStock } from './stockService';
 import { createTruck } from './truckService';
 
@@ -57,7 +57,9 @@ test('values the stock left after a sale at the average cost', async ({ server }
 
   await sellUnits(admin, scenario, 15);
 
-  expect(summarizeStock(await listStockedProducts(admin, null)).valueCents).toBe(75_00);
+  expect(
+    summarizeStock(await listStockedProducts(admin, { scope: 'all', locationId: null })).valueCents,
+  ).toBe(75_00);
 });
 
 test('takes the received cost after the stock was oversold', async ({ server }) => {

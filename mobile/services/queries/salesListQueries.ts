@@ -54,7 +54,9 @@ function buildDocumentFilter(
     .selectFrom('customers')
     .select('id')
     .where(buildSearchFilter('searchText', query));
-  const matchesQuery = sql`(${buildSearchFilter('number', query)} or ${buildSearchFilter('customerName', query)} or customer_id in ${customerIds})`;
+  // EXISTS is evaluated once, and saves a lookup per document when no customer matches.
+  const matchesCustomer = sql`(exists ${customerIds} and customer_id in ${customerIds})`;
+  const matchesQuery = sql`(${buildSearchFilter('number', query)} or ${buildSearchFilter('customerName', query)} or ${matchesCustomer})`;
   return routeId === null ? sql`${matchesQuery}` : sql`${matchesQuery} and route_id = ${routeId}`;
 }
 

@@ -1,5 +1,6 @@
 import type { Expense } from '@carreta/domain/models/expense';
 import type { Payment } from '@carreta/domain/models/payment';
+import type { Quantity } from '@carreta/domain/models/primitives';
 import type { Product } from '@carreta/domain/models/product';
 import type { RouteRun } from '@carreta/domain/models/routeRun';
 import {
@@ -9,6 +10,7 @@ import {
   type RouteSettlement,
 } from '@carreta/domain/models/routeSettlement';
 import {
+  getExpectedStock,
   getRunCashFlow,
   listRunExpenses,
   listRunPayments,
@@ -20,7 +22,6 @@ import { addAssignmentNames, findName, getAssignmentNames, type AssignmentNames 
 import { listNamedRows, type NamedRow } from './namedRows';
 import { listRunSales } from './routeDayQueries';
 import { getSettlementDraft, type SettlementDraft } from '../entities/settlementDraft';
-import { listCountableProducts, type CountableProduct } from './stockCountQueries';
 import { listRunStops, type Stop } from './stopQueries';
 import type { Session } from '../session/session';
 
@@ -47,7 +48,8 @@ async function getRunSummary(
 export interface SettlementPreview extends RunSummary {
   routeRunId: string;
   cashFlow: CashFlow;
-  products: CountableProduct[];
+  /** By product id. */
+  expectedStock: Map<string, Quantity>;
   warehouses: NamedRow[];
   savedDraft: SettlementDraft;
 }
@@ -59,7 +61,7 @@ export async function getSettlementPreview(session: Session, routeRunId: string)
     ...(await getRunSummary(session, run)),
     routeRunId,
     cashFlow: await getRunCashFlow(reader, run),
-    products: await listCountableProducts(session, run.truckId),
+    expectedStock: await getExpectedStock(reader, run.truckId),
     warehouses: await listNamedRows(session, 'warehouses'),
     savedDraft: await getSettlementDraft(session, routeRunId),
   };

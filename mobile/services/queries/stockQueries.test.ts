@@ -4,17 +4,11 @@ import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenar
 import { returnUnits } from '@carreta/dev/testing/salesActions';
 import { EMPTY_STOCK_MOVE_FILTER, listStockMoves } from '@carreta/domain/queries/stockMoves';
 import { expect } from 'vitest';
-import { fetchStockMoves, listStockedProducts } from './stockQueries';
+import { fetchStockMoves } from './stockQueries';
 
 function listMoves(session, filter) {
   return listStockMoves(session.reader, { ...EMPTY_STOCK_MOVE_FILTER, ...filter }, 50);
 }
-
-test("lists a seller's truck stock without its cost", async ({ server }) => {
-  const { seller, truckId } = await createRouteScenario(server);
-
-  expect(await listStockedProducts(seller, truckId)).toMatchObject([{ quantity: 20_000, unitCost: '0' }]);
-});
 
 test('links a sale move to its invoice', async ({ server }) => {
   const scenario = await createRouteScenario(server);

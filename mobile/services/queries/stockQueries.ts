@@ -30,29 +30,6 @@ export async function listStockLocations(session: Session): Promise<StockLocatio
   ];
 }
 
-/** Every product, archived ones too, with its stock at one location or, with a null locationId, company-wide. */
-export function listStockedProducts(
-  { reader }: Session,
-  locationId: string | null,
-): Promise<StockedProduct[]> {
-  const totals = reader
-    .selectFrom('stockLevels')
-    .select((eb) => ['productId', eb.fn.sum<number>('quantity').as('quantity')])
-    .$if(locationId !== null, (levels) => levels.where('locationId', '=', locationId))
-    .groupBy('productId');
-  return reader
-    .selectFrom('products')
-    .leftJoin(totals.as('totals'), 'totals.productId', 'products.id')
-    .leftJoin('productCosts', 'productCosts.id', 'products.id')
-    .selectAll('products')
-    .select((eb) => [
-      eb.fn.coalesce('totals.quantity', eb.lit(0)).as('quantity'),
-      eb.fn.coalesce('productCosts.unitCost', eb.val('0')).as('unitCost'),
-    ])
-    .orderBy('searchText')
-    .execute();
-}
-
 export async function fetchStockMoves(
   { api }: Session,
   filter: StockMoveFilter,

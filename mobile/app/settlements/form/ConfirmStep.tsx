@@ -1,9 +1,14 @@
-import { buildStockCountLine, sumCountDifferences } from '@carreta/domain/rules/stockCounts';
+import {
+  buildStockCountLine,
+  buildStockCountLines,
+  sumCountDifferences,
+} from '@carreta/domain/rules/stockCounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StepScreen, type StepProps } from './StepScreen';
 import { Card } from '../../../components/cards/Card';
 import { DetailRow } from '../../../components/cards/DetailRow';
+import { QueryView } from '../../../components/layout/QueryView';
 import { Column } from '../../../components/layout/Row';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { Section } from '../../../components/layout/Section';
@@ -13,11 +18,34 @@ import { useFeedback } from '../../../context/FeedbackContext';
 import { useProfile } from '../../../context/SessionContext';
 import { useAppNavigation } from '../../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../../hooks/core/useFormatters';
+import { useProductsByIds } from '../../../hooks/products/useProductList';
 import { cashCountSchema } from '../../../hooks/settlements/useSettlementForm';
 import { useCloseRouteRun } from '../../../hooks/settlements/useSettlements';
 import type { Stop } from '../../../services/queries/stopQueries';
 import { CashResultBanner } from '../CashSummary';
 import { StockResultSection, StopTotalsCard } from '../SettlementSections';
+
+function StockResult({ form, warehouseName }: StepProps & { warehouseName: string | null }): ReactElement {
+  const { expectedStock } = form.preview;
+  const { countedQuantities } = form.draft;
+  const productIds = buildStockCountLines(expectedStock, countedQuantities).map((line) => line.productId);
+  return (
+    <QueryView query={useProductsByIds(productIds)} skeleton="rows">
+      {(products) => {
+        const lines = products.map(({ id }) =>
+          buildStockCountLine(id, expectedStock.get(id) ?? 0, countedQuantities),
+        );
+        return (
+          <StockResultSection
+            differences={sumCountDifferences(lines)}
+            products={products}
+            warehouseName={warehouseName}
+          />
+        );
+      }}
+    </QueryView>
+  );
+}
 
 export function ConfirmStep({
   form,
@@ -30,10 +58,7 @@ export function ConfirmStep({
   const navigation = useAppNavigation();
   const closeRouteRun = useCloseRouteRun();
   const { preview, draft, depositsCents, expectedCashCents, updateDraft } = form;
-  const { routeRunId, products } = preview;
-  const lines = products.map((product) =>
-    buildStockCountLine(product.id, product.expectedQuantity, draft.countedQuantities),
-  );
+  const { routeRunId } = preview;
   const warehouse = preview.warehouses.find(({ id }) => id === draft.unloadWarehouseId);
   const finalStops = preview.stops.map((stop): Stop =>
     stop.status === 'pending' ? { ...stop, status: 'skipped' } : stop,
@@ -78,11 +103,7 @@ export function ConfirmStep({
           )}
         </Card>
         <CashResultBanner cash={{ expectedCashCents, countedCashCents }} message={draft.note} />
-        <StockResultSection
-          differences={sumCountDifferences(lines)}
-          products={products}
-          warehouseName={warehouse?.name ?? null}
-        />
+        <StockResult form={form} warehouseName={warehouse?.name ?? null} />
         <Section title={t('routeRuns.stops')}>
           <StopTotalsCard summary={{ ...preview, stops: finalStops }} />
         </Section>

@@ -47,7 +47,7 @@ export function StockStep({ form }: StepProps): ReactElement {
       action={{ label: t('common.continue'), onPress: () => updateDraft({ step: 'cash' }) }}
     >
       <StockCountList
-        products={preview.products}
+        expectedStock={preview.expectedStock}
         countedQuantities={draft.countedQuantities}
         header={
           <>

@@ -1,5 +1,4 @@
 import { MAX_LINES_PER_DOCUMENT } from '@carreta/domain/models/primitives';
-import { filterBySearch } from '@carreta/domain/utils/search';
 import { useRef, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
@@ -10,19 +9,19 @@ import { Row } from '../../../components/layout/Row';
 import { Screen } from '../../../components/layout/Screen';
 import type { HeaderProps } from '../../../components/layout/ScreenHeader';
 import { NoResults } from '../../../components/lists/EmptyState';
-import { VirtualList } from '../../../components/lists/VirtualList';
+import { PagedList } from '../../../components/lists/VirtualList';
 import { AppText } from '../../../components/text/AppText';
 import { useFeedback } from '../../../context/FeedbackContext';
+import { useProductList } from '../../../hooks/products/useProductList';
+import type { ProductFilter } from '../../../services/queries/productListQueries';
 import type { StockedProduct } from '../../../services/queries/stockQueries';
 import { ProductScanButton } from '../../products/ProductScanButton';
 
 const NO_FILTER = { query: '', showsLinesOnly: false };
 
 interface StockEditorProps extends PropsWithChildren, Pick<HeaderProps, 'title' | 'subtitle'> {
-  /** The whole catalog, which the scanner searches. */
-  products: readonly StockedProduct[];
-  /** Whether a product is listed while it has no line. */
-  isListed(product: StockedProduct): boolean;
+  /** The products that are listed while they have no line. */
+  productFilter: ProductFilter;
   lines: readonly { productId: string }[];
   /** Header buttons beside the scanner's. */
   actions?: ReactNode;
@@ -47,8 +46,7 @@ export function StockEditor(props: StockEditorProps): ReactElement {
   const {
     title,
     subtitle,
-    products,
-    isListed,
+    productFilter,
     lines,
     actions,
     header,
@@ -68,10 +66,14 @@ export function StockEditor(props: StockEditorProps): ReactElement {
   const isSavingRef = useRef(false);
   const hasLines = lines.length > 0;
   const showsLinesOnly = filter.showsLinesOnly && hasLines;
-  const lineProductIds = new Set(lines.map((line) => line.productId));
-  const listedProducts = products.filter(
-    (product) => lineProductIds.has(product.id) || (!showsLinesOnly && isListed(product)),
-  );
+  const list = useProductList({
+    ...productFilter,
+    scope: showsLinesOnly ? 'none' : productFilter.scope,
+    query: filter.query,
+    includedIds: lines.map((line) => line.productId).sort(),
+  });
+  // While a cleared search reloads, the list still holds that search's results.
+  const isEmpty = list.query.data?.length === 0 && filter.query === '' && !list.query.isPlaceholderData;
 
   async function submitLines(): Promise<void> {
     if (lines.length > MAX_LINES_PER_DOCUMENT) {
@@ -106,7 +108,7 @@ export function StockEditor(props: StockEditorProps): ReactElement {
       <Button label={submitLabel} isDisabled={!hasLines} onPress={submitLines} />
     </>
   );
-  const searchField = listedProducts.length > 0 && (
+  const searchField = !isEmpty && (
     <SearchField
       placeholder={t('catalog.searchPlaceholder')}
       value={filter.query}
@@ -120,13 +122,13 @@ export function StockEditor(props: StockEditorProps): ReactElement {
       actions={
         <>
           {actions}
-          <ProductScanButton products={products} onSelect={onScan} />
+          <ProductScanButton locationId={productFilter.locationId} onSelect={onScan} />
         </>
       }
-      footer={listedProducts.length > 0 && footer}
+      footer={list.query.isSuccess && !isEmpty && footer}
     >
-      <VirtualList
-        items={filterBySearch(listedProducts, filter.query, (product) => product.searchText)}
+      <PagedList
+        list={list}
         header={
           <>
             {header}
@@ -134,9 +136,7 @@ export function StockEditor(props: StockEditorProps): ReactElement {
           </>
         }
         renderItem={renderRow}
-        emptyState={
-          listedProducts.length === 0 ? emptyState : <NoResults onClear={() => setFilter(NO_FILTER)} />
-        }
+        emptyState={isEmpty ? emptyState : <NoResults onClear={() => setFilter(NO_FILTER)} />}
       />
       {children}
       <DiscardGuard hasUnsavedInput={hasLines || hasHeaderInput} isSavingRef={isSavingRef} />

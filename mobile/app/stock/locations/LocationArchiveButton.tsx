@@ -6,7 +6,7 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { ArchiveButton } from '../../../components/dialogs/ArchiveButton';
 import { ConfirmDialog } from '../../../components/dialogs/ConfirmDialog';
 import { useAppNavigation } from '../../../hooks/core/useAppNavigation';
-import { useStockedProducts } from '../../../hooks/stock/useStock';
+import { useLocationStockSummary } from '../../../hooks/stock/useLocationStockSummary';
 
 interface LocationArchiveButtonProps {
   location: Warehouse | Truck;
@@ -22,9 +22,9 @@ export function LocationArchiveButton({
 }: LocationArchiveButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { data: products = [] } = useStockedProducts(location.id);
+  const { data: summary } = useLocationStockSummary(location.id);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  if (location.archivedAt !== null || products.every((product) => product.quantity === 0)) {
+  if (location.archivedAt !== null || !summary?.productCount) {
     return <ArchiveButton item={location} consequence={consequence} onChange={onChange} />;
   }
 

@@ -1,5 +1,3 @@
-import { filterBySearch } from '@carreta/domain/utils/search';
-import { summarizeStock } from '@carreta/domain/rules/stockSummary';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/cards/Card';
@@ -8,14 +6,16 @@ import { QueryView } from '../../../components/layout/QueryView';
 import { Column } from '../../../components/layout/Row';
 import { SectionHeader } from '../../../components/layout/Section';
 import { NoResults } from '../../../components/lists/EmptyState';
-import { ListControls, VirtualList } from '../../../components/lists/VirtualList';
+import { ListControls, PagedList } from '../../../components/lists/VirtualList';
 import { AppText } from '../../../components/text/AppText';
 import { FittedText } from '../../../components/text/FittedText';
 import { useProfile } from '../../../context/SessionContext';
 import { useAppNavigation } from '../../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../../hooks/core/useFormatters';
 import { useQuantityFormatters } from '../../../hooks/core/useQuantityFormatters';
-import { useStockedProducts } from '../../../hooks/stock/useStock';
+import { useProductList } from '../../../hooks/products/useProductList';
+import { useLocationStockSummary } from '../../../hooks/stock/useLocationStockSummary';
+import type { LocationStockSummary } from '../../../services/queries/stockLocationQueries';
 import type { StockedProduct } from '../../../services/queries/stockQueries';
 import { ProductRow } from '../../products/ProductRow';
 import { ProductScanButton } from '../../products/ProductScanButton';
@@ -27,12 +27,11 @@ interface LocationStockProps {
   emptyState: ReactElement;
 }
 
-function StockSummaryCard({ products }: { products: readonly StockedProduct[] }): ReactElement {
+function StockSummaryCard({ summary }: { summary: LocationStockSummary }): ReactElement {
   const { t } = useTranslation();
   const { isAdmin } = useProfile();
   const { formatMoney } = useFormatters();
-  const summary = summarizeStock(products);
-  const unitsText = useQuantityFormatters().formatTotalQuantity(products);
+  const unitsText = useQuantityFormatters().formatTotalQuantity(summary.unitTotals);
   const productsText = t('catalog.productCount', { count: summary.productCount });
   return (
     <Card>
@@ -51,16 +50,16 @@ function StockSummaryCard({ products }: { products: readonly StockedProduct[] })
 
 function StockList({
   locationId,
-  products,
+  summary,
   actions,
   emptyState,
-}: LocationStockProps & { products: StockedProduct[] }): ReactElement {
+}: LocationStockProps & { summary: LocationStockSummary }): ReactElement {
   const { t } = useTranslation();
   const { isAdmin } = useProfile();
   const navigation = useAppNavigation();
   const [query, setQuery] = useState('');
-  const productsInStock = products.filter((product) => product.quantity !== 0);
-  const hasStock = productsInStock.length > 0;
+  const list = useProductList({ scope: 'inStock', locationId, query });
+  const hasStock = summary.productCount > 0;
 
   function openProduct({ id: productId }: StockedProduct): void {
     if (isAdmin) {
@@ -72,7 +71,7 @@ function StockList({
 
   const header = (
     <>
-      {hasStock && <StockSummaryCard products={products} />}
+      {hasStock && <StockSummaryCard summary={summary} />}
       {actions}
       <SectionHeader
         title={t('stock.stock')}
@@ -91,12 +90,12 @@ function StockList({
             placeholder={t('catalog.searchPlaceholder')}
             value={query}
             onChange={setQuery}
-            accessory={<ProductScanButton products={products} isTonal onSelect={openProduct} />}
+            accessory={<ProductScanButton locationId={locationId} isTonal onSelect={openProduct} />}
           />
         </ListControls>
       )}
-      <VirtualList
-        items={filterBySearch(productsInStock, query, (product) => product.searchText)}
+      <PagedList
+        list={list}
         header={query === '' && header}
         renderItem={(product) => <ProductRow product={product} onPress={() => openProduct(product)} />}
         emptyState={query === '' ? emptyState : <NoResults onClear={() => setQuery('')} />}
@@ -108,8 +107,8 @@ function StockList({
 /** The stock of one warehouse or truck. Only an administrator sees its value. */
 export function LocationStock(props: LocationStockProps): ReactElement {
   return (
-    <QueryView query={useStockedProducts(props.locationId)} skeleton="searchDetail">
-      {(products) => <StockList {...props} products={products} />}
+    <QueryView query={useLocationStockSummary(props.locationId)} skeleton="searchDetail">
+      {(summary) => <StockList {...props} summary={summary} />}
     </QueryView>
   );
 }
