@@ -26,7 +26,6 @@ function createProject(platform) {
     moduleNameMapper: {
       '^react-native-worklets$': 'react-native-worklets/src/mock',
       '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
-      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['@carreta/dev/testing/screens/setup.js'],

@@ -4,29 +4,29 @@ import { screenControls } from '@carreta/dev/testing/screens/screenControls';
 import { startMemoryServer } from '@carreta/dev/testing/screens/startMemoryServer';
 import { buildScreenSamples } from '@carreta/dev/testing/screenSamples';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { act as actSynchronously } from 'react';
 
 const FAILURE_TITLES =
   /^(Something went wrong|This could not be loaded|Not available|The server is not responding)$/;
 
 let server;
 let scenario;
-let app;
 
 beforeAll(async () => {
   server = await startMemoryServer();
   scenario = await createCompleteScenario(server);
 });
 
-afterEach(() => app.stopSync());
-
 afterAll(() => server.stop());
 
 test.each(['seller', 'admin'])("renders each of the %s's screens", async (role) => {
-  app = await renderApp(server, scenario[role].email);
+  const app = await renderApp(server, scenario[role].email);
+  await act(app.stopSync);
   const samples = buildScreenSamples(scenario);
 
   for (const name of screenControls.listScreenNames(role)) {
-    await act(() => screenControls.openScreen(name, samples[name]));
+    // An awaited act yields to timers before waitFor starts, and their updates would be outside both.
+    actSynchronously(() => screenControls.openScreen(name, samples[name]));
     await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
 
     const failureCount = screen.queryAllByText(FAILURE_TITLES).length;

@@ -1,7 +1,7 @@
 import { createTestCompany } from '@carreta/dev/testing/accounts';
 import { renderApp } from '@carreta/dev/testing/screens/renderApp';
 import { startMemoryServer } from '@carreta/dev/testing/screens/startMemoryServer';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 let server;
 let app;
@@ -16,7 +16,7 @@ beforeEach(async () => {
   await userEvent.press(await screen.findByLabelText('Add customer'));
 });
 
-afterEach(() => app.stopSync());
+afterEach(() => act(app.stopSync));
 
 afterAll(() => server.stop());
 

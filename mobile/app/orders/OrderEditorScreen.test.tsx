@@ -14,7 +14,7 @@ beforeAll(async () => {
   server = await startMemoryServer();
 });
 
-afterEach(() => app.stopSync());
+afterEach(() => act(app.stopSync));
 
 afterAll(() => server.stop());
 

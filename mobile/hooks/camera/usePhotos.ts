@@ -12,7 +12,7 @@ export function usePhotoUri(photoId: string | null): string | undefined {
   return useQuery({
     queryKey: ['photo', photoId],
     queryFn: photoId === null ? skipToken : (): Promise<string> => getPhotoUri(session, photoId),
-    gcTime: PHOTO_CACHE_MS,
+    gcTime: photoId === null ? 0 : PHOTO_CACHE_MS,
   }).data;
 }
 
