@@ -1,4 +1,5 @@
 import { createTestCompany, synchronizeSessions } from '@carreta/dev/testing/accounts';
+import { closeBalancedRun, startScenarioRun } from '@carreta/dev/testing/routeRuns';
 import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
 import { expect, test } from './support/fixtures';
 import { Phone } from './support/phone';
@@ -85,6 +86,41 @@ test('saves an adjustment only with a reason', async ({ phone }) => {
   await expect(getRowQuantity(phone)).toHaveText('17');
   await phone.pressButton('Stock moves');
   await expect(phone.getText('Adjustment · Truck A · Expired')).toBeVisible();
+});
+
+test("keeps a truck's count when an earlier sale syncs after it", async ({ phone, server }) => {
+  const scenario = await createRouteScenario(server, { truckUnits: 20 });
+  await sellUnits(scenario.seller, scenario, 15);
+  await phone.signIn(scenario.admin.email);
+  await phone.openTab('Trucks');
+  await phone.pressRow('CL 284913');
+  await phone.pressButton('Adjust');
+  await enterUnits(phone, '4');
+  await phone.selectOption('Reason', 'Stock count');
+  await phone.pressButton('Save adjustment');
+  await expect(phone.getText('Stock adjusted')).toBeVisible();
+  await phone.goBack();
+  await phone.syncNow();
+
+  await synchronizeSessions(scenario.seller);
+  await phone.syncNow();
+
+  await phone.pressRow('CL 284913');
+  await expect(getRowQuantity(phone)).toHaveText('4');
+});
+
+test('starts an adjustment from the count that awaits approval', async ({ phone, server }) => {
+  const scenario = await createRouteScenario(server, { truckUnits: 20 });
+  const countedQuantities = { [scenario.productId]: 18_000 };
+  await closeBalancedRun(scenario.seller, await startScenarioRun(scenario), { countedQuantities });
+  await synchronizeSessions(scenario.seller);
+  await phone.signIn(scenario.admin.email);
+
+  await phone.openScreen('StockAdjustment', { locationId: scenario.truckId });
+  await expect(phone.getText(/^Includes .2 awaiting approval$/)).toBeVisible();
+  await phone.pressRow(PRODUCT_NAME);
+
+  await expect(phone.getField('Units')).toHaveValue('18');
 });
 
 test('leads a new company offline through everything that its first load needs', async ({

@@ -42,16 +42,19 @@ function addQuantity(stock: Map<string, Quantity>, productId: string, quantity: 
   stock.set(productId, (stock.get(productId) ?? 0) + quantity);
 }
 
-/** What a count should find on a truck: its stock levels plus the differences that await approval. */
-export async function getExpectedStock(reader: Reader, truckId: string): Promise<Map<string, Quantity>> {
-  const stock = await getStockByProductId(reader, truckId);
-  const unpostedCounts = await reader
+export function listUnpostedCounts(reader: Reader, truckId: string): Promise<StockCount[]> {
+  return reader
     .selectFrom('stockCounts')
     .selectAll()
     .where('truckId', '=', truckId)
     .where('postedAt', 'is', null)
     .execute();
-  for (const count of unpostedCounts) {
+}
+
+/** What a count should find on a truck: its stock levels plus the differences that await approval. */
+export async function getExpectedStock(reader: Reader, truckId: string): Promise<Map<string, Quantity>> {
+  const stock = await getStockByProductId(reader, truckId);
+  for (const count of await listUnpostedCounts(reader, truckId)) {
     addQuantity(stock, count.productId, calculateCountDifference(count));
   }
   return stock;

@@ -21,7 +21,7 @@ const lineSchema = z.strictObject({
   /** A difference, so that a later sale that syncs first is not overwritten. */
   quantityChange: quantityChangeSchema,
   /** Present when the user counted all that is there, rather than reporting some damaged or missing goods. */
-  countedQuantity: z.int().min(0).max(MAX_QUANTITY_CHANGE).optional(),
+  countedQuantity: z.int().min(-MAX_QUANTITY_CHANGE).max(MAX_QUANTITY_CHANGE).optional(),
 });
 
 const payloadSchema = z.strictObject({

@@ -18,12 +18,12 @@ import { useZodForm } from '../../hooks/core/useZodForm';
 import { useStockedProduct } from '../../hooks/products/useProductList';
 import { ADJUSTMENT_REASONS, adjustmentReasonSchema } from '../../hooks/stock/adjustmentReasonSchema';
 import { useProductLines } from '../../hooks/stock/useProductLines';
-import { useAdjustStock, useStockLocations } from '../../hooks/stock/useStock';
+import { useAdjustStock, useStockLocations, useUnpostedDifferences } from '../../hooks/stock/useStock';
 import type { StockedProduct } from '../../services/queries/stockQueries';
 import type { ScreenProps } from '../navigation/types';
 import { ProductEmptyState } from '../products/ProductEmptyState';
 
-type AdjustmentLine = AdjustStockPayload['lines'][number];
+type AdjustmentLine = Required<AdjustStockPayload['lines'][number]>;
 
 export function StockAdjustmentScreen({ route }: ScreenProps<'StockAdjustment'>): ReactElement {
   const { locationId, productId: initialProductId } = route.params;
@@ -34,36 +34,53 @@ export function StockAdjustmentScreen({ route }: ScreenProps<'StockAdjustment'>)
   const navigation = useAppNavigation();
   const adjustStock = useAdjustStock();
   const location = useStockLocations().data?.find(({ id }) => id === locationId);
+  const unpostedDifferences = useUnpostedDifferences(locationId).data;
   const { lines, findLine, setLine } = useProductLines<AdjustmentLine>((line) => line.quantityChange === 0);
   const [editedProductId, setEditedProductId] = useState(initialProductId);
   const editedProduct = useStockedProduct(locationId, editedProductId);
   const { control, handleSubmit } = useZodForm(adjustmentReasonSchema, { reason: '', note: '' });
   const needsNote = useWatch({ control, name: 'reason' }) === 'other';
 
+  const getUnpostedDifference = (product: StockedProduct): Quantity =>
+    unpostedDifferences?.find(({ productId }) => productId === product.id)?.quantity ?? 0;
+  const getExpectedCount = (product: StockedProduct): Quantity =>
+    product.quantity + getUnpostedDifference(product);
   const getCount = (product: StockedProduct): Quantity =>
-    product.quantity + (findLine(product.id)?.quantityChange ?? 0);
+    findLine(product.id)?.countedQuantity ?? getExpectedCount(product);
   const setCount = (product: StockedProduct, count: Quantity): void =>
-    setLine({ productId: product.id, quantityChange: count - product.quantity });
+    setLine({
+      productId: product.id,
+      countedQuantity: count,
+      quantityChange: count - getExpectedCount(product),
+    });
 
   const submitAdjustment = handleSubmit(async ({ reason, note }) => {
     const reasonText = needsNote && note !== null ? note : t(`stock.adjustment.reasons.${reason}`);
-    await adjustStock({ locationId, reason: reasonText, lines });
+    const differences = lines.map(({ productId, quantityChange }) => ({ productId, quantityChange }));
+    await adjustStock({ locationId, reason: reasonText, lines: reason === 'count' ? lines : differences });
     navigation.goBack();
     showSuccess(t('stock.adjustment.saved'));
   });
 
+  function formatSubtitle(product: StockedProduct, line: AdjustmentLine | undefined): string {
+    if (line) {
+      return t('stock.adjustment.difference', {
+        change: formatQuantityChange(line.quantityChange),
+        quantity: formatQuantity(line.countedQuantity - line.quantityChange),
+      });
+    }
+    const difference = getUnpostedDifference(product);
+    return difference === 0
+      ? product.sku
+      : t('stock.adjustment.unposted', { change: formatQuantityChange(difference) });
+  }
+
   function renderRow(product: StockedProduct): ReactElement {
     const line = findLine(product.id);
-    const differenceText =
-      line &&
-      t('stock.adjustment.difference', {
-        change: formatQuantityChange(line.quantityChange),
-        quantity: formatQuantity(product.quantity),
-      });
     return (
       <QuantityRow
         name={product.name}
-        subtitle={differenceText ?? product.sku}
+        subtitle={formatSubtitle(product, line)}
         subtitleColor={line && (line.quantityChange > 0 ? 'success' : 'error')}
         caseSize={product.caseSize}
         quantity={getCount(product)}
@@ -113,7 +130,9 @@ export function StockAdjustmentScreen({ route }: ScreenProps<'StockAdjustment'>)
         <QuantitySheet
           product={editedProduct}
           quantity={Math.max(0, getCount(editedProduct))}
-          subtitle={t('stock.adjustment.recorded', { quantity: formatQuantity(editedProduct.quantity) })}
+          subtitle={t('stock.adjustment.recorded', {
+            quantity: formatQuantity(getExpectedCount(editedProduct)),
+          })}
           onSubmit={(count) => {
             setCount(editedProduct, count);
             setEditedProductId(undefined);

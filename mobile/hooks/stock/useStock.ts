@@ -1,7 +1,9 @@
 import type { StockMoveEntry, StockMoveFilter } from '@carreta/domain/api/stockMoves';
 import type { Quantity } from '@carreta/domain/models/primitives';
+import { listUnpostedCounts } from '@carreta/domain/queries/routeRuns';
 import { getStockByProductId } from '@carreta/domain/queries/stockLevels';
 import { listStockMoves } from '@carreta/domain/queries/stockMoves';
+import { sumCountDifferences, type StockDifference } from '@carreta/domain/rules/stockCounts';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useProfile } from '../../context/SessionContext';
 import { fetchStockMoves, listStockLocations, type StockLocation } from '../../services/queries/stockQueries';
@@ -16,6 +18,13 @@ export function useStockLocations(): UseQueryResult<StockLocation[]> {
 export function useStockByProductId(locationId: string): UseQueryResult<Map<string, Quantity>> {
   return useLocalQuery(['stockByProductId', locationId], ({ reader }) =>
     getStockByProductId(reader, locationId),
+  );
+}
+
+/** The differences that sellers counted and that approving their closings will post. A warehouse has none. */
+export function useUnpostedDifferences(locationId: string): UseQueryResult<StockDifference[]> {
+  return useLocalQuery(['unpostedDifferences', locationId], async ({ reader }) =>
+    sumCountDifferences(await listUnpostedCounts(reader, locationId)),
   );
 }
 

@@ -72,6 +72,7 @@ export const stock = {
     title: 'Adjust stock',
     instructions: 'Set the quantity that is really there. The difference is recorded with your reason.',
     difference: '{{change}} · was {{quantity}}',
+    unposted: 'Includes {{change}} awaiting approval',
     netChange: 'Net change {{change}}',
     recorded: '{{quantity}} on record',
     reasons: {

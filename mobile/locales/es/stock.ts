@@ -79,6 +79,7 @@ export const stock = {
     title: 'Ajustar existencias',
     instructions: 'Indique la cantidad que hay en realidad. La diferencia se registra con su motivo.',
     difference: '{{change}} · antes {{quantity}}',
+    unposted: 'Incluye {{change}} por aprobar',
     netChange: 'Cambio neto {{change}}',
     recorded: 'En el sistema: {{quantity}}',
     reasons: {
