@@ -108,3 +108,48 @@ export const previewImportEndpoint = defineEndpoint({
   input: importOptionsSchema,
   output: importPreviewSchema,
 });
+
+/** What needs the most attention comes first. */
+export const REVIEW_STATUSES = ['faulty', 'changed', 'new', 'unchanged'] as const;
+
+export const reviewedRowSchema = z.discriminatedUnion('status', [
+  importRowSchema,
+  z.object({
+    rowNumber: z.int(),
+    status: z.literal('faulty'),
+    name: z.string().optional(),
+    issues: z.array(importErrorSchema),
+  }),
+]);
+export type ReviewedRow = z.infer<typeof reviewedRowSchema>;
+
+/** A preview whose rows travel separately, in pages. */
+const importReviewSchema = importPreviewSchema.omit({ rows: true, errors: true }).extend({
+  id: idSchema,
+  kind: importKindSchema,
+  pageCount: z.int(),
+  headerErrors: z.array(importErrorSchema),
+  rowCounts: z.record(z.enum(REVIEW_STATUSES), z.int()),
+  /** The debt, or the stock at cost, that saving the rows adds. */
+  valueCents: z.number(),
+});
+export type ImportReview = z.infer<typeof importReviewSchema>;
+
+export const createImportReviewEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/imports/reviews',
+  summary: 'Reads a file like /imports/preview, but returns a summary and only the first page of rows',
+  access: 'admin',
+  maxFileBytes: MAX_IMPORT_BYTES,
+  input: importOptionsSchema,
+  output: z.object({ review: importReviewSchema, rows: z.array(reviewedRowSchema) }),
+});
+
+export const takeImportPageEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/imports/pages',
+  summary: "Returns one of a review's later pages, from index 1, and deletes it",
+  access: 'admin',
+  input: z.object({ reviewId: idSchema, pageIndex: z.int().min(1) }),
+  output: z.object({ rows: z.array(reviewedRowSchema) }),
+});

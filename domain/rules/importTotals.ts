@@ -1,6 +1,6 @@
 import { sumBy } from '../utils/collections';
 import { calculateValueCents } from './money';
-import type { ImportRow } from '../api/imports';
+import type { ImportReview, ImportRow } from '../api/imports';
 
 function getValueCents({ action }: ImportRow): number {
   if (action?.type === 'receiveStock') {
@@ -12,4 +12,8 @@ function getValueCents({ action }: ImportRow): number {
 /** The debt, or the stock at cost, that saving the rows adds. */
 export function sumImportValueCents(rows: readonly ImportRow[]): number {
   return sumBy(rows, getValueCents);
+}
+
+export function countSavableRows({ rowCounts }: ImportReview): number {
+  return rowCounts.new + rowCounts.changed;
 }

@@ -89,6 +89,15 @@ interface Photo {
   base64: string;
 }
 
+/** Rows of an import preview that the phone has yet to download. */
+interface ImportPage {
+  companyId: string;
+  reviewId: string;
+  pageIndex: number;
+  rowsJson: string;
+  expiresAt: Instant;
+}
+
 interface FiscalCredentials {
   companyId: string;
   environment: Environment;
@@ -119,6 +128,7 @@ export interface ServerTables extends VersionedTables {
   fiscalArchive: FiscalArchiveEntry;
   fiscalCredentials: FiscalCredentials;
   historyTokens: HistoryToken;
+  importPages: ImportPage;
   invites: Invite & { companyId: string };
   passwordResets: PasswordReset;
   photos: Photo;

@@ -12,7 +12,7 @@ export const deleteExpiredRowsJob = defineJob({
   payloadSchema: z.unknown(),
   async run({ database: { connection }, clock }) {
     const now = dayjs(clock.getTime());
-    for (const table of ['invites', 'passwordResets', 'rateLimits'] as const) {
+    for (const table of ['importPages', 'invites', 'passwordResets', 'rateLimits'] as const) {
       await connection.deleteFrom(table).where('expiresAt', '<', now.toISOString()).execute();
     }
     await connection

@@ -15,6 +15,7 @@ const DELETED_TABLE_NAMES: (keyof ServerTables)[] = [
   'devices',
   'fiscalCredentials',
   'historyTokens',
+  'importPages',
   'invites',
   'photos',
   'trackPoints',

@@ -100,10 +100,10 @@ test("is not imported again after it was paid off beyond the phone's history", a
 test('counts once when two phones import it at the same time', async ({ server }) => {
   const scenario = await createRouteScenario(server);
   const otherPhone = await signInOnNewDevice(server, scenario.admin.email);
-  const { rows } = await previewFile(otherPhone, 'balances', buildFile());
+  const review = await previewFile(otherPhone, 'balances', buildFile());
   await importBalance(scenario.admin);
 
-  await saveImport(otherPhone, 'balances', rows);
+  await saveImport(otherPhone, review);
   await synchronizeSessions(otherPhone);
 
   expect(await getBalanceCents(otherPhone, scenario)).toBe(300_00);

@@ -1,4 +1,4 @@
-import type { ImportPreview } from '@carreta/domain/api/imports';
+import type { ImportReview } from '@carreta/domain/api/imports';
 import {
   getImportFields,
   listMissingFields,
@@ -20,7 +20,7 @@ import { useImportText } from '../../hooks/imports/useImportText';
 interface ColumnEditorProps {
   header: HeaderProps;
   kind: ImportKind;
-  preview: ImportPreview;
+  review: ImportReview;
   onSelectSheet(sheetName: string): void;
   onConfirm(fields: readonly (ImportField | null)[]): void;
 }
@@ -28,16 +28,16 @@ interface ColumnEditorProps {
 export function ColumnEditor({
   header,
   kind,
-  preview,
+  review,
   onSelectSheet,
   onConfirm,
 }: ColumnEditorProps): ReactElement {
   const { t } = useTranslation();
   const { company } = useProfile();
   const { describeIssue } = useImportText();
-  const [fields, setFields] = useState(preview.columns.map((column) => column.field));
+  const [fields, setFields] = useState(review.columns.map((column) => column.field));
   const [missingField] = listMissingFields(kind, fields);
-  const duplicateErrors = preview.errors.filter((error) => error.code === 'duplicate_column');
+  const duplicateErrors = review.headerErrors.filter((error) => error.code === 'duplicate_column');
   const fieldOptions: Option<ImportField | 'ignored'>[] = [
     { value: 'ignored', label: t('imports.columns.ignore') },
     ...getImportFields(kind, company.country).map((value) => ({
@@ -71,20 +71,20 @@ export function ColumnEditor({
         <Banner
           icon="table-column"
           title={t('imports.columns.question')}
-          message={t('imports.columns.headerRow', { rowNumber: preview.headerRowNumber })}
+          message={t('imports.columns.headerRow', { rowNumber: review.headerRowNumber })}
         />
         {duplicateErrors.map((error) => (
           <Banner key={error.field} tone="warning" title={describeIssue(error)} />
         ))}
-        {preview.sheetNames.length > 1 && (
+        {review.sheetNames.length > 1 && (
           <Select
             label={t('imports.columns.sheet')}
-            options={preview.sheetNames.map((name) => ({ value: name, label: name }))}
-            value={preview.sheetName}
+            options={review.sheetNames.map((name) => ({ value: name, label: name }))}
+            value={review.sheetName}
             onChange={onSelectSheet}
           />
         )}
-        {preview.columns.map(
+        {review.columns.map(
           (column, index) =>
             (column.header !== '' || column.sample !== '') && (
               <Select

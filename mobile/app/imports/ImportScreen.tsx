@@ -6,7 +6,7 @@ import { RunStep } from './RunStep';
 import { useServices } from '../../context/ServicesContext';
 import { useNamedRowOptions } from '../../hooks/core/useNamedRows';
 import { useImportRun } from '../../hooks/imports/useImportRun';
-import type { ImportSource, ImportTarget } from '../../hooks/imports/useImports';
+import { useImportRowCleanup, type ImportSource, type ImportTarget } from '../../hooks/imports/useImports';
 import type { ScreenProps } from '../navigation/types';
 
 export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
@@ -16,6 +16,7 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
   const [source, setSource] = useState<ImportSource | null>(null);
   const { run, startRun, clearRun } = useImportRun();
   const target = { warehouseId: warehouseOptions[0]?.value, ...selection };
+  useImportRowCleanup();
 
   // Going back stops a running import, and returns from the preview to the first step.
   usePreventRemove(run ? run.status === 'saving' : source !== null, () =>

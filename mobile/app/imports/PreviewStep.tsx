@@ -1,4 +1,4 @@
-import type { ImportOptions, ImportPreview } from '@carreta/domain/api/imports';
+import type { ImportOptions, ImportReview } from '@carreta/domain/api/imports';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColumnEditor } from './ColumnEditor';
@@ -12,7 +12,6 @@ import { Screen } from '../../components/layout/Screen';
 import type { HeaderProps } from '../../components/layout/ScreenHeader';
 import { EmptyState } from '../../components/lists/EmptyState';
 import { ListControls } from '../../components/lists/VirtualList';
-import type { ImportBatch } from '../../hooks/imports/useImportRun';
 import { useImportPreview, type ImportSource } from '../../hooks/imports/useImports';
 import { useImportText } from '../../hooks/imports/useImportText';
 
@@ -20,26 +19,25 @@ interface PreviewStepProps {
   source: ImportSource;
   onChangeOptions(changes: Partial<ImportOptions>): void;
   onPickFile(): Promise<void>;
-  onSave(batch: ImportBatch): Promise<void>;
+  onSave(review: ImportReview): Promise<void>;
 }
 
 function LoadedPreview({
   header,
-  preview,
+  review,
   source: { options },
   onChangeOptions,
   onPickFile,
   onSave,
-}: PreviewStepProps & { header: HeaderProps; preview: ImportPreview }): ReactElement {
-  const headerErrors = preview.errors.filter((error) => error.rowNumber === preview.headerRowNumber);
-  const [isEditingColumns, setIsEditingColumns] = useState(headerErrors.length > 0);
+}: PreviewStepProps & { header: HeaderProps; review: ImportReview }): ReactElement {
+  const [isEditingColumns, setIsEditingColumns] = useState(review.headerErrors.length > 0);
 
   if (isEditingColumns) {
     return (
       <ColumnEditor
         header={header}
         kind={options.kind}
-        preview={preview}
+        review={review}
         onSelectSheet={(sheet) => onChangeOptions({ sheet, columns: undefined })}
         onConfirm={(fields) => {
           setIsEditingColumns(false);
@@ -49,9 +47,9 @@ function LoadedPreview({
     );
   }
   return (
-    <RowReview header={header} kind={options.kind} preview={preview} onPickFile={onPickFile} onSave={onSave}>
+    <RowReview header={header} review={review} onPickFile={onPickFile} onSave={onSave}>
       <ReadingOptions
-        preview={preview}
+        review={review}
         options={options}
         onChange={onChangeOptions}
         onEditColumns={() => setIsEditingColumns(true)}
@@ -82,7 +80,7 @@ export function PreviewStep(props: PreviewStepProps): ReactElement {
   };
 
   if (query.isSuccess && query.data.ok) {
-    return <LoadedPreview {...props} header={header} preview={query.data.value} />;
+    return <LoadedPreview {...props} header={header} review={query.data.value} />;
   }
   return (
     <Screen {...header}>

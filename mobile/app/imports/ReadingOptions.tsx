@@ -1,4 +1,4 @@
-import type { ImportOptions, ImportPreview } from '@carreta/domain/api/imports';
+import type { ImportOptions, ImportReview } from '@carreta/domain/api/imports';
 import { dateOrderSchema, decimalMarkSchema, getDefaultDateOrder } from '@carreta/domain/models/import';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { RowGroup } from '../../components/lists/RowGroup';
 import { useProfile } from '../../context/SessionContext';
 
 interface ReadingOptionsProps {
-  preview: ImportPreview;
+  review: ImportReview;
   options: ImportOptions;
   onChange(changes: Partial<ImportOptions>): void;
   onEditColumns(): void;
@@ -17,7 +17,7 @@ interface ReadingOptionsProps {
 
 /** Says how the file was read and what was left out, and lets the user change it. */
 export function ReadingOptions({
-  preview,
+  review,
   options,
   onChange,
   onEditColumns,
@@ -25,7 +25,7 @@ export function ReadingOptions({
   const { t } = useTranslation();
   const { company } = useProfile();
   const [openSheet, setOpenSheet] = useState<'decimalMark' | 'dateOrder' | null>(null);
-  const { columns, sheetName, sheetNames, skippedRowNumbers, ambiguousNumber, ambiguousDate } = preview;
+  const { columns, sheetName, sheetNames, skippedRowNumbers, ambiguousNumber, ambiguousDate } = review;
   const { decimalMark = null, dateOrder = getDefaultDateOrder(company.country) } = options;
   const ignoredNames = columns.flatMap(({ header, sample, field }, index) =>
     field === null && sample !== ''

@@ -1,5 +1,5 @@
-import type { ImportRow } from '@carreta/domain/api/imports';
-import { importFieldSchema, type ImportField, type ImportIssue } from '@carreta/domain/models/import';
+import type { ImportRow, ReviewedRow } from '@carreta/domain/api/imports';
+import { importFieldSchema, type ImportField } from '@carreta/domain/models/import';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/cards/Badge';
@@ -10,15 +10,6 @@ import { Column, Row } from '../../components/layout/Row';
 import { AppText } from '../../components/text/AppText';
 import { Icon } from '../../components/text/Icon';
 import { useImportText } from '../../hooks/imports/useImportText';
-
-interface FaultyRow {
-  rowNumber: number;
-  status: 'faulty';
-  name?: string;
-  issues: ImportIssue[];
-}
-
-export type ReviewedRow = (ImportRow | FaultyRow) & { id: string };
 
 const STATUS_TONES = { faulty: 'error', changed: 'info', new: 'success', unchanged: 'neutral' } as const;
 const TITLE_FIELDS: ImportField[] = ['name', 'customer', 'product'];

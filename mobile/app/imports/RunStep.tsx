@@ -1,4 +1,5 @@
-import { sumImportValueCents } from '@carreta/domain/rules/importTotals';
+import type { ImportReview } from '@carreta/domain/api/imports';
+import { countSavableRows } from '@carreta/domain/rules/importTotals';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -56,10 +57,10 @@ function CurrentSyncBadge(): ReactNode {
   return useSyncStatus().isFetchedAfterMount && <SyncBadge />;
 }
 
-function RunSummary({ run: { kind, rows, faultyRowCount } }: { run: ImportRun }): ReactElement {
+function RunSummary({ review: { kind, rowCounts, valueCents } }: { review: ImportReview }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatMoney } = useFormatters();
-  const newRowCount = rows.filter((row) => row.status === 'new').length;
+  const faultyRowCount = rowCounts.faulty;
   return (
     <>
       {faultyRowCount > 0 && (
@@ -71,15 +72,11 @@ function RunSummary({ run: { kind, rows, faultyRowCount } }: { run: ImportRun })
         />
       )}
       <Card>
-        <DetailRow label={t('imports.filters.new')} value={formatNumber(newRowCount)} />
+        <DetailRow label={t('imports.filters.new')} value={formatNumber(rowCounts.new)} />
         {kind === 'stock' || kind === 'balances' ? (
-          <DetailRow
-            label={t(`imports.kinds.${kind}.total`)}
-            value={formatMoney(sumImportValueCents(rows))}
-            isTotal
-          />
+          <DetailRow label={t(`imports.kinds.${kind}.total`)} value={formatMoney(valueCents)} isTotal />
         ) : (
-          <DetailRow label={t('imports.filters.changed')} value={formatNumber(rows.length - newRowCount)} />
+          <DetailRow label={t('imports.filters.changed')} value={formatNumber(rowCounts.changed)} />
         )}
       </Card>
     </>
@@ -88,12 +85,17 @@ function RunSummary({ run: { kind, rows, faultyRowCount } }: { run: ImportRun })
 
 export function RunStep(props: RunStepProps): ReactElement {
   const { run, fileName } = props;
-  const { kind, status, rows, savedRowCount } = run;
+  const { review, status, savedRowCount } = run;
+  const rowCount = countSavableRows(review);
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const title = t(`imports.run.titles.${status}`);
   return (
-    <Screen title={t(`imports.kinds.${kind}.name`)} subtitle={fileName} footer={<RunActions {...props} />}>
+    <Screen
+      title={t(`imports.kinds.${review.kind}.name`)}
+      subtitle={fileName}
+      footer={<RunActions {...props} />}
+    >
       <ScrollContent>
         <View style={styles.illustration}>
           <Illustration {...ILLUSTRATIONS[status]} />
@@ -104,19 +106,19 @@ export function RunStep(props: RunStepProps): ReactElement {
           </AppText>
           <FittedText align="center">
             {status === 'finished'
-              ? t('imports.run.rowCount', { count: rows.length, total: formatNumber(rows.length) })
+              ? t('imports.run.rowCount', { count: rowCount, total: formatNumber(rowCount) })
               : t('imports.run.progress', {
                   saved: formatNumber(savedRowCount),
-                  total: formatNumber(rows.length),
+                  total: formatNumber(rowCount),
                 })}
           </FittedText>
           {status === 'finished' && <CurrentSyncBadge />}
         </Column>
         {status === 'finished' ? (
-          <RunSummary run={run} />
+          <RunSummary review={review} />
         ) : (
           <>
-            <ProgressBar label={title} progress={savedRowCount / rows.length} />
+            <ProgressBar label={title} progress={savedRowCount / rowCount} />
             <AppText color="onSurfaceVariant" align="center">
               {t(`imports.run.messages.${status}`)}
             </AppText>

@@ -1,18 +1,12 @@
-import type { ImportRow } from '@carreta/domain/api/imports';
-import type { ImportKind } from '@carreta/domain/models/import';
+import type { ImportReview } from '@carreta/domain/api/imports';
+import { countSavableRows } from '@carreta/domain/rules/importTotals';
 import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useActiveSession } from '../../context/SessionContext';
 import { saveImport } from '../../services/imports/saveImport';
 
-export interface ImportBatch {
-  kind: ImportKind;
-  /** The new and changed rows. */
-  rows: readonly ImportRow[];
-  faultyRowCount: number;
-}
-
-export interface ImportRun extends ImportBatch {
+export interface ImportRun {
+  review: ImportReview;
   status: 'saving' | 'finished' | 'stopped' | 'failed';
   savedRowCount: number;
   stop(): void;
@@ -20,22 +14,22 @@ export interface ImportRun extends ImportBatch {
 
 export function useImportRun(): {
   run: ImportRun | null;
-  startRun(batch: ImportBatch): Promise<void>;
+  startRun(review: ImportReview): Promise<void>;
   clearRun(): void;
 } {
   const { session } = useActiveSession();
   const { haptics } = useServices();
   const [run, setRun] = useState<ImportRun | null>(null);
 
-  async function startRun(batch: ImportBatch): Promise<void> {
+  async function startRun(review: ImportReview): Promise<void> {
     const controller = new AbortController();
     let savedRowCount = 0;
     const reportStatus = (status: ImportRun['status']): void =>
-      setRun({ ...batch, status, savedRowCount, stop: () => controller.abort() });
+      setRun({ review, status, savedRowCount, stop: () => controller.abort() });
 
     reportStatus('saving');
     try {
-      await saveImport(session, batch.kind, batch.rows, {
+      await saveImport(session, review, {
         signal: controller.signal,
         onProgress(rowCount) {
           savedRowCount = rowCount;
@@ -43,7 +37,7 @@ export function useImportRun(): {
         },
       });
       haptics.playFeedback('success');
-      reportStatus(savedRowCount === batch.rows.length ? 'finished' : 'stopped');
+      reportStatus(savedRowCount === countSavableRows(review) ? 'finished' : 'stopped');
     } catch (error) {
       console.error('import failed', error);
       haptics.playFeedback('error');

@@ -1,6 +1,7 @@
-import type { ImportOptions } from '@carreta/domain/api/imports';
+import type { ImportOptions, ReviewedRow } from '@carreta/domain/api/imports';
 import type { ImportKind } from '@carreta/domain/models/import';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonAction } from '../../components/buttons/Button';
 import { usePreferences } from '../../context/PreferencesContext';
@@ -8,10 +9,11 @@ import { useServices } from '../../context/ServicesContext';
 import { useActiveSession, useProfile } from '../../context/SessionContext';
 import type { PickedFile } from '../../services/device/deviceServices';
 import { findMissingPrerequisite, type Prerequisite } from '../../services/imports/importQueries';
+import { deleteImportRows, listImportRows } from '../../services/imports/importRows';
 import { buildImportTemplate } from '../../services/imports/importTemplate';
 import { previewImport, type PreviewResult } from '../../services/imports/previewImport';
 import { useAppNavigation } from '../core/useAppNavigation';
-import { useLocalQuery } from '../core/useLocalQuery';
+import { useLocalQuery, usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
 import { useServerQuery } from '../core/useServerQuery';
 import { useRequestSync } from '../sync/useSyncStatus';
 
@@ -28,6 +30,27 @@ export function useImportPreview({ id, file, options }: ImportSource): UseQueryR
   const requestSync = useRequestSync();
   return useServerQuery(['importPreview', id, options], (session) =>
     previewImport(session, file, options, requestSync),
+  );
+}
+
+export function useImportRowList(
+  reviewId: string,
+  status: ReviewedRow['status'],
+): PagedQuery<ReviewedRow & { id: string }> {
+  return usePagedQuery(['importRows', reviewId, status], async (session, limit) => {
+    const rows = await listImportRows(session, { reviewId, statuses: [status] }, limit);
+    return rows.map((row) => ({ ...row, id: String(row.rowNumber) }));
+  });
+}
+
+/** Deletes the stored import rows on unmount, because they may hold personal data. */
+export function useImportRowCleanup(): void {
+  const { session } = useActiveSession();
+  useEffect(
+    () => () => {
+      deleteImportRows(session).catch((error) => console.warn('import rows were not deleted', error));
+    },
+    [session],
   );
 }
 

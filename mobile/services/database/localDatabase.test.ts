@@ -1,10 +1,11 @@
 import { requestCredentials } from '@carreta/dev/testing/accounts';
 import { test } from '@carreta/dev/testing/fixtures';
 import { createPromotionScenario } from '@carreta/dev/testing/promotions';
-import { createRouteScenario } from '@carreta/dev/testing/routeScenario';
+import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { createCategory } from '../entities/categoryService';
+import { listInvoices } from '../queries/salesListQueries';
 import { openSession } from '../session/session';
 import { countCommands } from '../sync/outbox';
 import { synchronizeSession } from '../sync/synchronizeSession';
@@ -47,4 +48,20 @@ test('keeps the stock levels of a database from before count times', async ({ se
   expect(await reader.selectFrom('stockLevels').selectAll().execute()).toMatchObject([
     { locationId: truckId, productId, quantity: 20_000, countedAt: null },
   ]);
+});
+
+test('finds an invoice from before the search index', async ({ server }) => {
+  const scenario = await createRouteScenario(server);
+  const { database, runtime, email } = scenario.seller;
+  await sql`drop index orders_by_date`.execute(database);
+  await sql`create index orders_by_business_date_occurred_at_kind_status_total_cents on orders (business_date)`.execute(
+    database,
+  );
+  await sql`delete from migrations where name = '012-local-invoice-search'`.execute(database);
+  const orderId = await sellUnits(scenario.seller, scenario, 1);
+
+  const session = await openSession(runtime, await requestCredentials(server, email));
+
+  const filter = { query: 'esquina', status: 'all', routeId: null } as const;
+  expect(await listInvoices(session, filter, '2027-01-12', 50)).toMatchObject([{ id: orderId }]);
 });

@@ -11,6 +11,8 @@ import type { SyncedTableName } from '@carreta/domain/database/tables';
 import { sql, type Kysely } from 'kysely';
 import { createLocalSyncTables } from './migrations/001-local-sync';
 import { createLocalPhotoTable } from './migrations/002-local-photos';
+import { createLocalImportTable } from './migrations/012-local-imports';
+import { extendOrderDateIndex } from './migrations/012-local-invoice-search';
 import { runMigrations } from './runMigrations';
 import { createSqliteDatabase, type SqliteConnection } from './sqliteDialect';
 import type { LocalDatabase, LocalTables } from './tables';
@@ -37,6 +39,8 @@ export async function openLocalDatabase(sqlite: SqliteConnection): Promise<Local
     ...bindSyncedMigrations(createSchemaBuilder),
     '001-local-sync': createLocalSyncTables,
     '002-local-photos': createLocalPhotoTable,
+    '012-local-imports': createLocalImportTable,
+    '012-local-invoice-search': extendOrderDateIndex,
   };
   await runMigrations(sqlite, migrations, resetPullCursor);
   return createSqliteDatabase<LocalTables>(sqlite);

@@ -1,3 +1,4 @@
+import type { ReviewedRow } from '@carreta/domain/api/imports';
 import type { CommandOutcome } from '@carreta/domain/api/sync';
 import type { SyncedTables } from '@carreta/domain/database/tables';
 import type { BusinessDate, Instant } from '@carreta/domain/models/primitives';
@@ -92,6 +93,12 @@ interface Draft {
   json: string;
 }
 
+/** A row of the import that is being reviewed or saved. */
+interface StoredImportRow extends Pick<ReviewedRow, 'rowNumber' | 'status'> {
+  reviewId: string;
+  json: string;
+}
+
 interface Photo {
   id: string;
   status: 'local' | 'uploaded';
@@ -101,6 +108,7 @@ interface Photo {
 export interface LocalTables extends SyncedTables {
   counters: Counter;
   drafts: Draft;
+  importRows: StoredImportRow;
   outbox: OutboxEntry;
   photos: Photo;
   stagedChanges: StagedChanges;

@@ -1,30 +1,52 @@
-import { previewImportEndpoint, type ImportOptions, type ImportPreview } from '@carreta/domain/api/imports';
+import {
+  createImportReviewEndpoint,
+  takeImportPageEndpoint,
+  type ImportOptions,
+  type ImportReview,
+} from '@carreta/domain/api/imports';
 import { FILE_REFUSAL_CODES, MAX_IMPORT_BYTES, type FileRefusalCode } from '@carreta/domain/models/import';
 import { createFailure, type Result } from '@carreta/domain/models/result';
+import { deleteImportRows, storeImportRows } from './importRows';
 import type { PickedFile } from '../device/deviceServices';
 import { catchRefusal } from '../http/catchRefusal';
 import type { Session } from '../session/session';
 import { countCommands } from '../sync/outbox';
 
 export type PreviewFailure = FileRefusalCode | 'unsynced_changes';
-export type PreviewResult = Result<ImportPreview, PreviewFailure>;
+export type PreviewResult = Result<ImportReview, PreviewFailure>;
 
+type ImportFile = Pick<PickedFile, 'sizeBytes' | 'readBytes'>;
+
+async function downloadReview(
+  session: Session,
+  file: ImportFile,
+  options: ImportOptions,
+): Promise<ImportReview> {
+  const { api } = session;
+  const { review, rows } = await api.sendRequest(createImportReviewEndpoint, options, await file.readBytes());
+  await storeImportRows(session, review.id, rows);
+  for (let pageIndex = 1; pageIndex < review.pageCount; pageIndex++) {
+    const page = await api.sendRequest(takeImportPageEndpoint, { reviewId: review.id, pageIndex });
+    await storeImportRows(session, review.id, page.rows);
+  }
+  return review;
+}
+
+/** Replaces the stored import rows with those of the file, one page at a time. */
 export async function previewImport(
-  { api, database }: Session,
-  file: Pick<PickedFile, 'sizeBytes' | 'readBytes'>,
+  session: Session,
+  file: ImportFile,
   options: ImportOptions,
   requestSync: () => Promise<void>,
 ): Promise<PreviewResult> {
   if (file.sizeBytes > MAX_IMPORT_BYTES) {
     return createFailure('request_too_large');
   }
+  await deleteImportRows(session);
   // The server compares the file with its own data, so it would report this phone's unsent records as new.
   await requestSync();
-  if ((await countCommands(database, 'pending')) > 0) {
+  if ((await countCommands(session.database, 'pending')) > 0) {
     return createFailure('unsynced_changes');
   }
-  return catchRefusal(
-    api.sendRequest(previewImportEndpoint, options, await file.readBytes()),
-    FILE_REFUSAL_CODES,
-  );
+  return catchRefusal(downloadReview(session, file, options), FILE_REFUSAL_CODES);
 }

@@ -39,8 +39,8 @@ test('completes an interrupted import without duplicates', async ({ server }) =>
   const admin = await createTestCompany(server);
   const content = ['Nombre', ...Array.from({ length: 210 }, (_, index) => `Soda ${index}`)].join('\n');
   const controller = new AbortController();
-  const { rows } = await previewFile(admin, 'customers', content);
-  await saveImport(admin, 'customers', rows, {
+  const review = await previewFile(admin, 'customers', content);
+  await saveImport(admin, review, {
     signal: controller.signal,
     onProgress: () => controller.abort(),
   });

@@ -1,9 +1,11 @@
-import type { ImportAction, ImportRow } from '@carreta/domain/api/imports';
+import type { ImportAction, ImportReview, ImportRow } from '@carreta/domain/api/imports';
 import { recordOpeningBalanceCommand } from '@carreta/domain/commands/customers/recordOpeningBalance';
 import { receiveStockCommand } from '@carreta/domain/commands/stock/receiveStock';
-import { OPENING_STOCK_ID_PREFIX, type ImportKind } from '@carreta/domain/models/import';
+import { OPENING_STOCK_ID_PREFIX } from '@carreta/domain/models/import';
 import { getStockLevelId } from '@carreta/domain/models/stock';
-import { groupBy, splitIntoChunks } from '@carreta/domain/utils/collections';
+import { countSavableRows } from '@carreta/domain/rules/importTotals';
+import { groupBy } from '@carreta/domain/utils/collections';
+import { listImportRows } from './importRows';
 import { saveCustomerRows } from './saveCustomerRows';
 import { saveProductRows } from './saveProductRows';
 import { takeDocumentNumber } from '../commands/documentNumbers';
@@ -60,20 +62,25 @@ interface SaveControl {
   onProgress?(savedRowCount: number): void;
 }
 
-/** Saves the rows in order. After an interruption, a new preview of the file yields the remaining ones. */
+/** Saves the new and changed rows in order. After an interruption, a new preview yields the remaining ones. */
 export async function saveImport(
   session: Session,
-  kind: ImportKind,
-  rows: readonly ImportRow[],
+  review: ImportReview,
   { signal, onProgress }: SaveControl = {},
 ): Promise<void> {
   let savedRowCount = 0;
-  for (const chunk of splitIntoChunks(rows, ROWS_PER_TRANSACTION)) {
-    if (signal?.aborted) {
-      return;
+  let afterRowNumber = 0;
+  while (savedRowCount < countSavableRows(review) && !signal?.aborted) {
+    const filter = { reviewId: review.id, statuses: ['new', 'changed'] as const, afterRowNumber };
+    const storedRows = await listImportRows(session, filter, ROWS_PER_TRANSACTION);
+    const rows = storedRows.filter((row) => row.status !== 'faulty');
+    const lastRow = rows.at(-1);
+    if (!lastRow) {
+      throw new Error(`review "${review.id}" has no stored row after row ${afterRowNumber}`);
     }
-    await runTransaction(session, (transaction) => ROW_SAVERS[kind](transaction, chunk));
-    savedRowCount += chunk.length;
+    await runTransaction(session, (transaction) => ROW_SAVERS[review.kind](transaction, rows));
+    afterRowNumber = lastRow.rowNumber;
+    savedRowCount += rows.length;
     onProgress?.(savedRowCount);
   }
 }

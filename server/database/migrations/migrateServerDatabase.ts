@@ -15,6 +15,7 @@ import { createTeamTables } from './003-server-team';
 import { createTrackPointTable } from './005-server-tracking';
 import { createEBillingServerTables } from './007-server-e-billing';
 import { createSnapshotIndexes } from './010-server-snapshots';
+import { createImportPageTable } from './012-server-imports';
 import type { ServerDatabase } from '../serverDatabase';
 
 function createSchemaBuilder({ schema }: Kysely<unknown>): SyncedSchemaBuilder {
@@ -46,6 +47,7 @@ const MIGRATIONS: Migrations = {
   '005-server-tracking': createTrackPointTable,
   '007-server-e-billing': createEBillingServerTables,
   '010-server-snapshots': createSnapshotIndexes,
+  '012-server-imports': createImportPageTable,
 };
 
 /** Runs the pending migrations. On PostgreSQL they share one transaction and an advisory lock. */
