@@ -1,5 +1,4 @@
 import type { PriceList } from '@carreta/domain/models/priceList';
-import { filterBySearch } from '@carreta/domain/utils/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PriceOverrideSheet } from './PriceOverrideSheet';
@@ -12,10 +11,15 @@ import { QueryScreen } from '../../components/layout/QueryView';
 import { Screen } from '../../components/layout/Screen';
 import { NoResults } from '../../components/lists/EmptyState';
 import { ListRow } from '../../components/lists/ListRow';
-import { ListControls, VirtualList } from '../../components/lists/VirtualList';
+import { ListControls, PagedList } from '../../components/lists/VirtualList';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useFormatters } from '../../hooks/core/useFormatters';
-import { usePriceListContent, usePriceLists, useUpdatePriceList } from '../../hooks/priceLists/usePriceLists';
+import {
+  usePriceListContent,
+  usePriceListProducts,
+  usePriceLists,
+  useUpdatePriceList,
+} from '../../hooks/priceLists/usePriceLists';
 import type { PriceListContent, PriceListProduct } from '../../services/queries/priceListQueries';
 import type { ScreenProps } from '../navigation/types';
 import { ProductEmptyState } from '../products/ProductEmptyState';
@@ -43,12 +47,11 @@ function PriceRow({ product, onPress }: { product: PriceListProduct; onPress(): 
   );
 }
 
-function ProductPrices({ priceList, products }: PriceListContent): ReactElement {
+function ProductPrices({ priceList, productCount, overrideCount }: PriceListContent): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(NO_FILTER);
   const [editedProduct, setEditedProduct] = useState<PriceListProduct | null>(null);
-  const overriddenProducts = products.filter((product) => product.overridePrice !== null);
-  const listedProducts = filter.showsOverridesOnly ? overriddenProducts : products;
+  const list = usePriceListProducts({ ...filter, priceListId: priceList.id });
   return (
     <>
       <ListControls>
@@ -59,19 +62,19 @@ function ProductPrices({ priceList, products }: PriceListContent): ReactElement 
         />
         <ChipRow>
           <Chip
-            label={t('catalog.filters.active', { total: products.length })}
+            label={t('catalog.filters.active', { total: productCount })}
             isSelected={!filter.showsOverridesOnly}
             onPress={() => setFilter({ ...filter, showsOverridesOnly: false })}
           />
           <Chip
-            label={t('catalog.priceLists.overrideFilter', { total: overriddenProducts.length })}
+            label={t('catalog.priceLists.overrideFilter', { total: overrideCount })}
             isSelected={filter.showsOverridesOnly}
             onPress={() => setFilter({ ...filter, showsOverridesOnly: true })}
           />
         </ChipRow>
       </ListControls>
-      <VirtualList
-        items={filterBySearch(listedProducts, filter.query, (product) => product.searchText)}
+      <PagedList
+        list={list}
         renderItem={(product) => <PriceRow product={product} onPress={() => setEditedProduct(product)} />}
         emptyState={<NoResults onClear={() => setFilter(NO_FILTER)} />}
       />
@@ -132,7 +135,7 @@ export function PriceListDetailScreen({ route }: ScreenProps<'PriceListDetail'>)
       query={usePriceListContent(route.params.priceListId)}
       skeleton="searchRows"
     >
-      {({ priceList, products }) => (
+      {({ priceList, ...counts }) => (
         <Screen
           title={priceList.name}
           subtitle={
@@ -140,10 +143,10 @@ export function PriceListDetailScreen({ route }: ScreenProps<'PriceListDetail'>)
           }
           actions={<PriceListActions priceList={priceList} />}
         >
-          {products.length === 0 ? (
+          {counts.productCount === 0 ? (
             <ProductEmptyState />
           ) : (
-            <ProductPrices priceList={priceList} products={products} />
+            <ProductPrices priceList={priceList} {...counts} />
           )}
         </Screen>
       )}

@@ -1,6 +1,9 @@
+import type { Reader } from '@carreta/domain/database/store';
+import type { TableQuery } from '@carreta/domain/database/tables';
 import type { PriceList } from '@carreta/domain/models/priceList';
 import type { Decimal } from '@carreta/domain/models/primitives';
 import type { Product } from '@carreta/domain/models/product';
+import { buildSearchFilter } from '@carreta/domain/queries/searchFilter';
 import type { Session } from '../session/session';
 
 export interface PriceListSummary extends PriceList {
@@ -14,8 +17,9 @@ export interface PriceListProduct extends Product {
 
 export interface PriceListContent {
   priceList: PriceList;
-  /** Every active product. */
-  products: PriceListProduct[];
+  /** Of active products. */
+  productCount: number;
+  overrideCount: number;
 }
 
 export function listPriceLists({ reader }: Session): Promise<PriceListSummary[]> {
@@ -43,20 +47,56 @@ export function listPriceLists({ reader }: Session): Promise<PriceListSummary[]>
     .execute();
 }
 
+function selectPriceListProducts(
+  reader: Reader,
+  priceListId: string,
+): TableQuery<'products', PriceListProduct> {
+  return reader
+    .selectFrom('products')
+    .selectAll()
+    .select((eb) =>
+      eb
+        .selectFrom('priceListItems')
+        .select('price')
+        .where('priceListId', '=', priceListId)
+        .whereRef('productId', '=', 'products.id')
+        .as('overridePrice'),
+    )
+    .where('archivedAt', 'is', null);
+}
+
 export async function getPriceListContent(
   { reader }: Session,
   priceListId: string,
 ): Promise<PriceListContent> {
-  const priceList = await reader.getRow('priceLists', priceListId);
-  const products = await reader
-    .selectFrom('products')
-    .leftJoin('priceListItems', (join) =>
-      join.onRef('priceListItems.productId', '=', 'products.id').on('priceListId', '=', priceListId),
-    )
-    .selectAll('products')
-    .select('priceListItems.price as overridePrice')
-    .where('archivedAt', 'is', null)
+  const counts = await reader
+    .selectFrom(selectPriceListProducts(reader, priceListId).as('listedProducts'))
+    .select(({ fn }) => [
+      fn.countAll<number>().as('productCount'),
+      fn.count<number>('overridePrice').as('overrideCount'),
+    ])
+    .executeTakeFirstOrThrow();
+  return { priceList: await reader.getRow('priceLists', priceListId), ...counts };
+}
+
+export interface PriceListProductFilter {
+  priceListId: string;
+  query: string;
+  showsOverridesOnly: boolean;
+}
+
+/** Active products, by name. */
+export function listPriceListProducts(
+  { reader }: Session,
+  { priceListId, query, showsOverridesOnly }: PriceListProductFilter,
+  limit: number,
+): Promise<PriceListProduct[]> {
+  return reader
+    .selectFrom(selectPriceListProducts(reader, priceListId).as('listedProducts'))
+    .selectAll()
+    .where(buildSearchFilter('searchText', query))
+    .$if(showsOverridesOnly, (products) => products.where('overridePrice', 'is not', null))
     .orderBy('searchText')
+    .limit(limit)
     .execute();
-  return { priceList, products };
 }

@@ -78,8 +78,14 @@ test('lists the included products outside the scope', async ({ server }) => {
   expect(await listSkus(admin, { scope: 'none', includedIds: [productId] })).toEqual(['AG-600']);
 });
 
-test('starts the first page with the products in stock', async ({ server }) => {
+test('sorts the products in stock first', async ({ server }) => {
   const { admin, truckId } = await createCatalogScenario(server);
 
-  expect(await listSkus(admin, { locationId: truckId, sortFirst: 'inStock' }, 1)).toEqual(['AG-600']);
+  expect(await listSkus(admin, { locationId: truckId, sortFirst: 'inStock' })).toEqual(['AG-600', 'AC-1']);
+});
+
+test('limits a page to the first products by name', async ({ server }) => {
+  const { admin } = await createCatalogScenario(server);
+
+  expect(await listSkus(admin, {}, 1)).toEqual(['AC-1']);
 });

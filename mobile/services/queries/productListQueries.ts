@@ -13,7 +13,7 @@ const NO_LIMIT = -1;
 type ProductStatus = 'active' | 'lowStock' | 'archived';
 
 /** "inStock" is a quantity other than 0 at the location, and "available" one above 0. */
-export type ProductScope =
+type ProductScope =
   ProductStatus | 'inStock' | 'available' | 'activeOrInStock' | 'activeAndAvailable' | 'all' | 'none';
 
 export interface ProductFilter {
@@ -81,7 +81,9 @@ export function listStockedProducts(
   } else if (sortFirst.length > 0) {
     products = products.orderBy((eb) => eb('id', 'in', sortFirst), 'desc');
   }
-  return products
+  // The subquery limits the lookups of quantity and cost to the page's rows, and SQLite keeps its order.
+  return reader
+    .selectFrom(products.selectAll().orderBy('searchText').limit(limit).as('products'))
     .selectAll()
     .select((eb) => {
       const cost = eb.selectFrom('productCosts').select('unitCost').whereRef('id', '=', 'products.id');
@@ -90,8 +92,6 @@ export function listStockedProducts(
         eb.fn.coalesce(cost, eb.val('0')).as('unitCost'),
       ];
     })
-    .orderBy('searchText')
-    .limit(limit)
     .execute();
 }
 

@@ -7,8 +7,12 @@ import { buildSearchFilter } from '@carreta/domain/queries/searchFilter';
 import { getDayRange } from '@carreta/domain/reports/dateRanges';
 import { buildReportRequest } from '@carreta/domain/reports/reportRequest';
 import { runReport } from '@carreta/domain/reports/runReport';
+import { splitSearchTerms } from '@carreta/domain/utils/search';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Session } from '../session/session';
+
+/** Any part of a document number such as F03-000503, in lower case. */
+const NUMBER_PART_PATTERN = /^[a-z]{0,2}[\d-]*$/;
 
 export interface ListedOrder extends Order {
   /** The credit note that cancelled the whole invoice. */
@@ -56,7 +60,9 @@ function buildDocumentFilter(
     .where(buildSearchFilter('searchText', query));
   // EXISTS is evaluated once, and saves a lookup per document when no customer matches.
   const matchesCustomer = sql`(exists ${customerIds} and customer_id in ${customerIds})`;
-  const matchesQuery = sql`(${buildSearchFilter('number', query)} or ${buildSearchFilter('customerName', query)} or ${matchesCustomer})`;
+  const canMatchNumber = splitSearchTerms(query).every((term) => NUMBER_PART_PATTERN.test(term));
+  const matchesNumber = canMatchNumber ? buildSearchFilter('number', query) : sql`false`;
+  const matchesQuery = sql`(${matchesNumber} or ${buildSearchFilter('customerName', query)} or ${matchesCustomer})`;
   return routeId === null ? sql`${matchesQuery}` : sql`${matchesQuery} and route_id = ${routeId}`;
 }
 

@@ -4,8 +4,8 @@ import type { Quantity } from '@carreta/domain/models/primitives';
 import type { Unit } from '@carreta/domain/models/product';
 import type { Truck } from '@carreta/domain/models/truck';
 import type { Warehouse } from '@carreta/domain/models/warehouse';
-import { summarizeStock, type StockSummary } from '@carreta/domain/rules/stockSummary';
-import { indexById } from '@carreta/domain/utils/collections';
+import type { StockSummary } from '@carreta/domain/rules/stockSummary';
+import { sumBy } from '@carreta/domain/utils/collections';
 import { sql } from 'kysely';
 import { getCurrentOrigin } from './documentOrigin';
 import type { Session } from '../session/session';
@@ -22,25 +22,23 @@ export interface TruckListItem extends TruckWithSeller {
   stock: StockSummary;
 }
 
-/** One JSON text is several times faster to read than a row for each of thousands of products. */
-function selectLevelsJson(
-  reader: Reader,
-  locationIds: string[],
-): TableQuery<'stockLevels', { id: string; levelsJson: string }> {
-  const unitCost = reader
+/** calculateValueCents in integer arithmetic: thousandths of a unit times thousandths of a cent. */
+const LEVEL_VALUE_CENTS = sql<number>`sign(quantity) *
+  cast((abs(quantity) * cast(round(unit_cost * 100000) as integer) + 500000) / 1000000 as integer)`;
+
+/** summarizeStock in SQL, which is several times faster than reading thousands of levels. */
+function selectStockSummary(reader: Reader): TableQuery<'stockLevels', StockSummary> {
+  const valueCents = reader
     .selectFrom('productCosts')
-    .select('unitCost')
+    .select(LEVEL_VALUE_CENTS.as('valueCents'))
     .where('id', '=', sql.ref<string>('productId'));
-  const level = sql`json_object('quantity', quantity, 'unitCost', coalesce(${unitCost}, '0'))`;
   return reader
     .selectFrom('stockLevels')
-    .select(['locationId as id', sql<string>`json_group_array(${level})`.as('levelsJson')])
-    .where('locationId', 'in', locationIds)
-    .groupBy('locationId');
-}
-
-function summarizeLevelsJson(levelsJson = '[]'): StockSummary {
-  return summarizeStock(JSON.parse(levelsJson));
+    .select(({ fn }) => [
+      fn.countAll<number>().as('productCount'),
+      sql<number>`coalesce(sum(${valueCents}), 0)`.as('valueCents'),
+    ])
+    .where('quantity', '!=', 0);
 }
 
 async function addStockSummaries<Location extends { id: string }>(
@@ -48,10 +46,15 @@ async function addStockSummaries<Location extends { id: string }>(
   locations: Location[],
 ): Promise<(Location & { stock: StockSummary })[]> {
   const locationIds = locations.map((location) => location.id);
-  const rowsById = indexById(await selectLevelsJson(reader, locationIds).execute());
+  const rows = await selectStockSummary(reader)
+    .select('locationId')
+    .where('locationId', 'in', locationIds)
+    .groupBy('locationId')
+    .execute();
+  const summaries = new Map(rows.map(({ locationId, ...summary }) => [locationId, summary]));
   return locations.map((location) => ({
     ...location,
-    stock: summarizeLevelsJson(rowsById.get(location.id)?.levelsJson),
+    stock: summaries.get(location.id) ?? { productCount: 0, valueCents: 0 },
   }));
 }
 
@@ -63,17 +66,18 @@ export async function getLocationStockSummary(
   { reader }: Session,
   locationId: string,
 ): Promise<LocationStockSummary> {
-  const unitTotals = await reader
-    .selectFrom('stockLevels')
+  const unitTotals = await selectStockSummary(reader)
     .innerJoin('products', 'products.id', 'stockLevels.productId')
-    .select((eb) => ['unit', eb.fn.sum<number>('quantity').as('quantity')])
+    .select(({ fn }) => ['unit', fn.sum<number>('quantity').as('quantity')])
     .where('locationId', '=', locationId)
-    .where('quantity', '!=', 0)
     .groupBy('unit')
-    .orderBy((eb) => eb.fn.countAll(), 'desc')
+    .orderBy('productCount', 'desc')
     .execute();
-  const levels = await selectLevelsJson(reader, [locationId]).executeTakeFirst();
-  return { ...summarizeLevelsJson(levels?.levelsJson), unitTotals };
+  return {
+    productCount: sumBy(unitTotals, (total) => total.productCount),
+    valueCents: sumBy(unitTotals, (total) => total.valueCents),
+    unitTotals,
+  };
 }
 
 export async function listWarehouses(session: Session): Promise<WarehouseListItem[]> {
