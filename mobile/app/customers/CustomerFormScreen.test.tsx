@@ -4,19 +4,17 @@ import { startMemoryServer } from '@carreta/dev/testing/screens/startMemoryServe
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 let server;
-let app;
 
 beforeAll(async () => {
   server = await startMemoryServer();
 });
 
 beforeEach(async () => {
-  app = await renderApp(server, (await createTestCompany(server)).email);
+  const app = await renderApp(server, (await createTestCompany(server)).email);
+  await act(app.stopSync);
   await userEvent.press(await screen.findByLabelText('Customers'));
   await userEvent.press(await screen.findByLabelText('Add customer'));
 });
-
-afterEach(() => act(app.stopSync));
 
 afterAll(() => server.stop());
 

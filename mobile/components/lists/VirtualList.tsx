@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ListCell } from './ListCell';
 import type { SkeletonLayout } from './Skeleton';
 import type { PagedQuery } from '../../hooks/core/useLocalQuery';
 import { useSyncRefresh } from '../../hooks/sync/useSyncStatus';
@@ -66,6 +67,7 @@ export function VirtualList<Item extends { id: string }>(props: VirtualListProps
     <FlashList
       data={items}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => item.id}
       ListHeaderComponent={
         header ? <Column style={[styles.header, isBelowHero && styles.belowHero]}>{header}</Column> : null

@@ -20,7 +20,7 @@ export const printing = {
     title: 'Printer',
     system: 'The phone’s printing',
     introductionTitle: 'Print receipts on the route',
-    introductionMessage: 'Connect a Bluetooth receipt printer with 58 or 80 mm paper.',
+    introductionMessage: 'Connect a 58 or 80 mm receipt printer over Bluetooth.',
     selectedMessage: 'Your receipts print here, on {{paperWidth}} mm paper.',
     printWith: 'Print with',
     systemDescription: 'Office printers and PDF',
