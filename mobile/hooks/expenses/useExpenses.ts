@@ -3,9 +3,9 @@ import type { ExpenseCategory } from '@carreta/domain/models/expense';
 import { addDays } from '@carreta/domain/utils/dates';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useProfile } from '../../context/SessionContext';
-import { getCurrentOrigin } from '../../services/queries/documentOrigin';
 import {
   getExpenseDetails,
+  getExpenseOrigin,
   listExpenses,
   sumExpensesSince,
   type ExpenseDetails,
@@ -38,7 +38,7 @@ export function useExpenseDetails(expenseId: string): UseQueryResult<ExpenseDeta
 
 /** The truck, route and run that a new expense starts with. */
 export function useExpenseOrigin(): UseQueryResult<DocumentOrigin> {
-  return useLocalQuery(['expenseOrigin'], ({ reader, userId }) => getCurrentOrigin(reader, userId));
+  return useLocalQuery(['expenseOrigin'], getExpenseOrigin);
 }
 
 export function useRecordExpense(): SessionAction<typeof recordExpense> {

@@ -7,6 +7,7 @@ import { createRouteScenario } from '@carreta/dev/testing/routeScenario';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { recordExpense, voidExpense } from './expenseService';
+import { getExpenseOrigin } from '../queries/expenseQueries';
 
 async function createExpenseScenario(server) {
   const scenario = await createRouteScenario(server);
@@ -69,4 +70,10 @@ test.for([
   const outcome = await pushRawCommand(scenario[role], 'voidExpense', { id: scenario.expenseId });
 
   expect(outcome).toMatchObject({ status });
+});
+
+test("offers an administrator the company's only truck", async ({ server }) => {
+  const { admin, truckId } = await createRouteScenario(server);
+
+  expect((await getExpenseOrigin(admin)).truckId).toBe(truckId);
 });

@@ -1,8 +1,11 @@
 import { canVoidExpense } from '@carreta/domain/commands/expenses/voidExpense';
 import type { TableQuery } from '@carreta/domain/database/tables';
+import type { DocumentOrigin } from '@carreta/domain/models/document';
 import type { Expense, ExpenseCategory } from '@carreta/domain/models/expense';
 import type { BusinessDate } from '@carreta/domain/models/primitives';
 import { addAssignmentNames, getAssignmentNames, type AssignmentNames } from './assignmentNames';
+import { getCurrentOrigin } from './documentOrigin';
+import { listNamedRows } from './namedRows';
 import { buildBreakdown, type Breakdown } from './summaryQueries';
 import type { Session } from '../session/session';
 
@@ -77,4 +80,12 @@ export async function getExpenseDetails(
       (await canVoidExpense(reader, await reader.getRow('users', userId), expense, today)),
     isSettled: expense.paidFrom === 'route_cash' && settlement !== null,
   };
+}
+
+/** A user without a truck of their own gets the company's truck, if it has only one. */
+export async function getExpenseOrigin(session: Session): Promise<DocumentOrigin> {
+  const origin = await getCurrentOrigin(session.reader, session.userId);
+  const [firstTruck, ...otherTrucks] = await listNamedRows(session, 'trucks');
+  const onlyTruckId = firstTruck && otherTrucks.length === 0 ? firstTruck.id : null;
+  return { ...origin, truckId: origin.truckId ?? onlyTruckId };
 }
