@@ -1,6 +1,7 @@
 import { addTestUser, synchronizeSessions } from '@carreta/dev/testing/accounts';
 import { buildCustomerFields } from '@carreta/dev/testing/builders';
 import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
+import { changeAccessEndpoint } from '@carreta/domain/api/team';
 import { createCustomer } from '@carreta/mobile/services/entities/customerService';
 import { updateRoute } from '@carreta/mobile/services/entities/routeService';
 import { createTruck } from '@carreta/mobile/services/entities/truckService';
@@ -77,6 +78,25 @@ test("offers the seller's truck for a new route", async ({ phone, server }) => {
   await phone.page.getByRole('combobox', { name: 'Seller' }).selectOption(seller.userId);
 
   await expect(phone.page.getByRole('combobox', { name: 'Truck' })).toHaveValue(truckId);
+});
+
+test('warns of a route without a truck', async ({ phone, server }) => {
+  const { admin, routeId } = await createRouteScenario(server);
+  await updateRoute(admin, routeId, { truckId: null });
+  await synchronizeSessions(admin);
+
+  await openRouteDetail(phone, admin.email);
+
+  await expect(phone.getText('Assign a truck')).toBeVisible();
+});
+
+test('warns of a route whose seller was deactivated', async ({ phone, server }) => {
+  const { admin, seller } = await createRouteScenario(server);
+  await admin.api.sendRequest(changeAccessEndpoint, { userId: seller.userId, isActive: false });
+
+  await openRouteDetail(phone, admin.email);
+
+  await expect(phone.getText('Assign a seller')).toBeVisible();
 });
 
 test('moves a stop up without dragging', async ({ phone, server }) => {

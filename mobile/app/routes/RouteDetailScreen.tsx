@@ -71,12 +71,21 @@ function RouteDetail({ route }: { route: RouteWithStops }): ReactElement {
   );
   const header = (
     <>
-      {route.sellerId === null && route.archivedAt === null && (
+      {!route.hasActiveSeller && route.archivedAt === null && (
         <Banner
           tone="warning"
           icon="account-alert-outline"
           title={t('routes.assignSeller')}
           message={t('routes.assignSellerMessage')}
+          onPress={openForm}
+        />
+      )}
+      {route.hasActiveSeller && route.truckId === null && route.archivedAt === null && (
+        <Banner
+          tone="warning"
+          icon="truck-alert-outline"
+          title={t('routes.assignTruck')}
+          message={t('routes.assignTruckMessage')}
           onPress={openForm}
         />
       )}

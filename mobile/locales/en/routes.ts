@@ -11,6 +11,8 @@ export const routes = {
   noStopsMessage: 'Choose the customers, then drag them into visiting order.',
   assignSeller: 'Assign a seller',
   assignSellerMessage: 'Until then, no seller sees this route.',
+  assignTruck: 'Assign a truck',
+  assignTruckMessage: 'A seller without a truck of their own cannot start this route.',
   noSeller: 'No seller',
   noTruck: 'No truck',
   noWeekdays: 'No fixed day',

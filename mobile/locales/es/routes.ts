@@ -11,6 +11,8 @@ export const routes = {
   noStopsMessage: 'Elija los clientes y arrástrelos al orden de visita.',
   assignSeller: 'Asigne un vendedor',
   assignSellerMessage: 'Mientras tanto, ningún vendedor ve esta ruta.',
+  assignTruck: 'Asigne un camión',
+  assignTruckMessage: 'Un vendedor sin camión propio no puede iniciar esta ruta.',
   noSeller: 'Sin vendedor',
   noTruck: 'Sin camión',
   noWeekdays: 'Sin día fijo',

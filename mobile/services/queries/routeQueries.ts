@@ -57,14 +57,17 @@ export async function listRoutes({ reader }: Session): Promise<RouteListItem[]> 
 }
 
 export interface RouteWithStops extends Route, AssignmentNames {
+  hasActiveSeller: boolean;
   customers: StopCustomer[];
 }
 
 export async function getRouteWithStops({ reader }: Session, routeId: string): Promise<RouteWithStops> {
   const route = await reader.getRow('routes', routeId);
+  const seller = route.sellerId === null ? null : await reader.findRow('users', route.sellerId);
   return {
     ...route,
     ...(await getAssignmentNames(reader, route)),
+    hasActiveSeller: seller !== null && seller.deactivatedAt === null,
     customers: await listRouteCustomers(reader, routeId),
   };
 }
