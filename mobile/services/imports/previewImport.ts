@@ -17,17 +17,29 @@ export type PreviewResult = Result<ImportReview, PreviewFailure>;
 
 type ImportFile = Pick<PickedFile, 'sizeBytes' | 'readBytes'>;
 
+async function uploadFile(session: Session, file: ImportFile, options: ImportOptions): Promise<ImportReview> {
+  const { review, rows } = await session.api.sendRequest(
+    createImportReviewEndpoint,
+    options,
+    await file.readBytes(),
+  );
+  await storeImportRows(session, review.id, rows);
+  return review;
+}
+
+async function downloadPage(session: Session, reviewId: string, pageIndex: number): Promise<void> {
+  const { rows } = await session.api.sendRequest(takeImportPageEndpoint, { reviewId, pageIndex });
+  await storeImportRows(session, reviewId, rows);
+}
+
 async function downloadReview(
   session: Session,
   file: ImportFile,
   options: ImportOptions,
 ): Promise<ImportReview> {
-  const { api } = session;
-  const { review, rows } = await api.sendRequest(createImportReviewEndpoint, options, await file.readBytes());
-  await storeImportRows(session, review.id, rows);
+  const review = await uploadFile(session, file, options);
   for (let pageIndex = 1; pageIndex < review.pageCount; pageIndex++) {
-    const page = await api.sendRequest(takeImportPageEndpoint, { reviewId: review.id, pageIndex });
-    await storeImportRows(session, review.id, page.rows);
+    await downloadPage(session, review.id, pageIndex);
   }
   return review;
 }
