@@ -1,7 +1,11 @@
 import type { Offer, PromotionFields } from '@carreta/domain/models/promotion';
 import { createPromotion } from '@carreta/mobile/services/entities/promotionService';
+import { recordReturn } from '@carreta/mobile/services/entities/returnService';
+import type { Session } from '@carreta/mobile/services/session/session';
 import { synchronizeSessions } from './accounts';
+import { unwrapResult } from './builders';
 import { createRouteScenario, type RouteScenario, type ScenarioOptions } from './routeScenario';
+import { buildReturnLine } from './salesActions';
 import type { ServerHandle } from '../fakes/nodeRuntime';
 
 /** 1 free per 2. */
@@ -44,4 +48,10 @@ export async function createPromotionScenario(
   );
   await synchronizeSessions(scenario.admin, scenario.seller);
   return { ...scenario, promotionId };
+}
+
+/** Returns one unit of the invoice's second line, which holds the free goods. Yields the credit note's id. */
+export async function returnFreeUnit(session: Session, orderId: string): Promise<string> {
+  const lines = [{ ...buildReturnLine(orderId, 1), orderLineId: `${orderId}:1` }];
+  return unwrapResult(await recordReturn(session, { orderId, lines }));
 }

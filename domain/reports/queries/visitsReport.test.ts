@@ -1,11 +1,12 @@
 import { synchronizeSessions } from '@carreta/dev/testing/accounts';
-import { buildCustomerFields } from '@carreta/dev/testing/builders';
+import { buildCustomerFields, unwrapResult } from '@carreta/dev/testing/builders';
 import { test, type TestServer } from '@carreta/dev/testing/fixtures';
 import { runOnBothDatabases, tabulateRows } from '@carreta/dev/testing/reports';
 import { startScenarioRun } from '@carreta/dev/testing/routeRuns';
 import { createRouteScenario, sellUnits } from '@carreta/dev/testing/routeScenario';
-import { preorderUnits } from '@carreta/dev/testing/salesActions';
+import { preorderUnits, returnUnits } from '@carreta/dev/testing/salesActions';
 import { createCustomer } from '@carreta/mobile/services/entities/customerService';
+import { cancelInvoiceByCreditNote } from '@carreta/mobile/services/entities/returnService';
 import { recordVisit } from '@carreta/mobile/services/entities/routeRunService';
 import { expect } from 'vitest';
 
@@ -56,6 +57,27 @@ test('counts each stop under its outcome', async ({ server }) => {
     pendingCount: 1,
     effectivenessPercent: 33.3,
   });
+});
+
+test('counts no sale for an invoice that a credit note cancelled', async ({ server }) => {
+  const scenario = await createRouteScenario(server);
+  await startScenarioRun(scenario);
+  const orderId = await sellUnits(scenario.seller, scenario, 2);
+  unwrapResult(await cancelInvoiceByCreditNote(scenario.seller, orderId, 'Refused'));
+
+  const { totals } = await runOnBothDatabases(scenario.seller, 'visits');
+
+  expect(totals).toMatchObject({ visitedCount: 1, soldCount: 0 });
+});
+
+test('counts a sale for an invoice with a return', async ({ server }) => {
+  const scenario = await createRouteScenario(server);
+  await startScenarioRun(scenario);
+  await returnUnits(scenario.seller, await sellUnits(scenario.seller, scenario, 2), 1);
+
+  const { totals } = await runOnBothDatabases(scenario.seller, 'visits');
+
+  expect(totals.soldCount).toBe(1);
 });
 
 test('counts the reasons of visits without a sale', async ({ server }) => {

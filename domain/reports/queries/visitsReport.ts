@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Reader } from '../../database/store';
-import { getHeaderGroupings, selectInvoices } from '../documentFacts';
+import { getHeaderGroupings, selectCreditNotes, selectInvoices } from '../documentFacts';
 import { buildCount, buildEquality, createFactSource } from '../factSource';
 import { calculatePercent } from '../figures';
 import { buildPeriodReport } from '../periodReport';
@@ -11,10 +11,15 @@ import type { ReportRequest } from '../reportRequest';
 export function getVisitsReport(reader: Reader, request: ReportRequest): Promise<Report> {
   const stops = reader.selectFrom('routeRuns').innerJoin('visits', 'visits.routeRunId', 'routeRuns.id');
   const customerId = sql.ref<string>('visits.customerId');
+  const cancellations = selectCreditNotes(reader)
+    .select('creditNotes.id')
+    .where('creditNotes.orderId', '=', sql.ref<string>('orders.id'))
+    .where('creditNotes.kind', '=', 'cancellation');
   const stopInvoices = selectInvoices(reader)
     .select('orders.kind')
     .where('orders.routeRunId', '=', sql.ref<string>('visits.routeRunId'))
-    .where('orders.customerId', '=', customerId);
+    .where('orders.customerId', '=', customerId)
+    .where((eb) => eb.not(eb.exists(cancellations)));
   const isNoSale = buildEquality('visits.status', 'no_sale');
 
   const visits = createFactSource(stops, {

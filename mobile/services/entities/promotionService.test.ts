@@ -2,7 +2,7 @@ import { synchronizeSessions } from '@carreta/dev/testing/accounts';
 import { unwrapResult } from '@carreta/dev/testing/builders';
 import { test } from '@carreta/dev/testing/fixtures';
 import { createDocumentContext } from '@carreta/dev/testing/printing';
-import { createPromotionScenario, VOLUME_OFFER } from '@carreta/dev/testing/promotions';
+import { createPromotionScenario, returnFreeUnit, VOLUME_OFFER } from '@carreta/dev/testing/promotions';
 import { runOnBothDatabases } from '@carreta/dev/testing/reports';
 import { buildInvoiceInput, getStockUnits, sellUnits } from '@carreta/dev/testing/routeScenario';
 import {
@@ -14,6 +14,7 @@ import {
 import { listOrderLines } from '@carreta/domain/queries/orders';
 import { listUnearnedBonuses } from '@carreta/domain/rules/promotionChecks';
 import { expect } from 'vitest';
+import { voidCreditNote } from './creditNoteService';
 import { issueInvoice, voidInvoice } from './invoiceService';
 import { getOrderEditorData } from '../queries/orderEditorQueries';
 import { updatePromotion } from './promotionService';
@@ -156,6 +157,31 @@ test('takes free goods back without credit', async ({ server }) => {
   expect((await admin.reader.getRow('creditNotes', creditNoteId)).totalCents).toBe(20_00);
   expect(await getStockUnits(admin, scenario.truckId, scenario.productId)).toBe(16);
   expect(await listReviewKinds(admin)).toEqual([]);
+});
+
+test('leaves nothing to apply on a credit note for free goods alone', async ({ server }) => {
+  const scenario = await createPromotionScenario(server);
+  const { admin, seller } = scenario;
+
+  const creditNoteId = await returnFreeUnit(seller, await sellUnits(seller, scenario, 5, 'credit'));
+
+  await synchronizeSessions(seller, admin);
+  expect(await admin.reader.getRow('creditNotes', creditNoteId)).toMatchObject({
+    status: 'applied',
+    totalCents: 0,
+    remainingCents: 0,
+  });
+});
+
+test('takes the goods off the truck again when a credit note of 0 is voided', async ({ server }) => {
+  const scenario = await createPromotionScenario(server);
+  const { admin, seller } = scenario;
+  const creditNoteId = await returnFreeUnit(seller, await sellUnits(seller, scenario, 5));
+
+  unwrapResult(await voidCreditNote(seller, creditNoteId, 'Mistake'));
+
+  await synchronizeSessions(seller, admin);
+  expect(await getStockUnits(admin, scenario.truckId, scenario.productId)).toBe(13);
 });
 
 test("counts the issuer's IVA on free goods as cost", async ({ server }) => {

@@ -10,11 +10,13 @@ import {
 } from '@carreta/dev/testing/eBilling';
 import { test, type TestServer } from '@carreta/dev/testing/fixtures';
 import { runJobsWithRetries } from '@carreta/dev/testing/jobs';
+import { buildPromotionFields, returnFreeUnit } from '@carreta/dev/testing/promotions';
 import { sellUnits } from '@carreta/dev/testing/routeScenario';
 import { returnUnits } from '@carreta/dev/testing/salesActions';
 import { fiscalStatusEndpoint, sendFiscalDocumentEndpoint } from '@carreta/domain/api/eBilling';
 import { getCompany } from '@carreta/domain/queries/company';
 import { issueFiscalDocument } from '@carreta/mobile/services/eBilling/fiscalDocumentService';
+import { createPromotion } from '@carreta/mobile/services/entities/promotionService';
 import { expect } from 'vitest';
 
 async function createSale(server: TestServer) {
@@ -208,3 +210,18 @@ test('a server restore neither loses nor doubles a replaced receipt', async ({ s
   });
   expect(listAcceptedDocuments(server, sale)).toHaveLength(1);
 });
+
+test.for(['cash', 'credit'] as const)(
+  'sends a credit note of 0 for the free goods of a %s invoice',
+  async (terms, { server }) => {
+    const scenario = await createEBillingScenario(server);
+    const { admin, seller } = scenario;
+    await createPromotion(admin, buildPromotionFields(scenario.productId));
+    await synchronizeSessions(admin, seller);
+    const creditNoteId = await returnFreeUnit(seller, await sellUnits(seller, scenario, 2, terms));
+
+    await processDocuments(server, scenario);
+
+    expect(await getFiscalDocument(seller, creditNoteId)).toMatchObject({ status: 'accepted', totalCents: 0 });
+  },
+);
