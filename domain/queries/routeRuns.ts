@@ -1,12 +1,16 @@
-import { getStockByProductId } from './stockLevels';
+import { getCompany } from './company';
+import { getStockByProductId, getStockOfLines } from './stockLevels';
 import type { Reader } from '../database/store';
 import type { Expense } from '../models/expense';
 import type { Payment } from '../models/payment';
-import type { BusinessDate, Instant, Quantity } from '../models/primitives';
+import type { Instant, Quantity } from '../models/primitives';
 import type { RouteRun } from '../models/routeRun';
 import type { CashFlow, StockCount } from '../models/routeSettlement';
 import { calculateCashFlow } from '../rules/routeCash';
+import { calculateStockChange } from '../rules/stockChange';
 import { calculateCountDifference } from '../rules/stockCounts';
+import { groupBy } from '../utils/collections';
+import { getBusinessDate } from '../utils/dates';
 
 export function listRunPayments(reader: Reader, routeRunId: string): Promise<Payment[]> {
   return reader
@@ -60,32 +64,50 @@ export async function getExpectedStock(reader: Reader, truckId: string): Promise
   return stock;
 }
 
-/** getExpectedStock without the moves, counts and approvals that happened after the given time. */
+export interface CountTime {
+  productId: string;
+  occurredAt: Instant;
+}
+
+/** getExpectedStock of each counted product, without the moves, counts and approvals that followed its count. */
 export async function getExpectedStockAt(
   reader: Reader,
-  truckId: string,
-  { occurredAt, businessDate }: { occurredAt: Instant; businessDate: BusinessDate },
+  locationId: string,
+  countTimes: readonly CountTime[],
 ): Promise<Map<string, Quantity>> {
-  const stock = await getStockByProductId(reader, truckId);
-  const laterMoves = await reader
-    .selectFrom('stockMoves')
-    .select(['productId', 'fromLocationId', 'quantity'])
-    .where('businessDate', '>=', businessDate)
-    .where('occurredAt', '>', occurredAt)
-    .where((eb) => eb.or([eb('fromLocationId', '=', truckId), eb('toLocationId', '=', truckId)]))
-    .execute();
-  for (const move of laterMoves) {
-    addQuantity(stock, move.productId, move.fromLocationId === truckId ? move.quantity : -move.quantity);
+  const [startTime] = countTimes.map((count) => count.occurredAt).sort();
+  if (startTime === undefined) {
+    return new Map();
   }
-  const unpostedCounts = await reader
+  const { timeZone } = await getCompany(reader);
+  const stock = await getStockOfLines(reader, locationId, countTimes);
+  const moves = await reader
+    .selectFrom('stockMoves')
+    .select(['productId', 'fromLocationId', 'toLocationId', 'quantity', 'occurredAt'])
+    .where('businessDate', '>=', getBusinessDate(startTime, timeZone))
+    .where('occurredAt', '>', startTime)
+    .where((eb) => eb.or([eb('fromLocationId', '=', locationId), eb('toLocationId', '=', locationId)]))
+    .execute();
+  const counts = await reader
     .selectFrom('stockCounts')
     .selectAll()
-    .where('truckId', '=', truckId)
-    .where('occurredAt', '<=', occurredAt)
-    .where((eb) => eb.or([eb('postedAt', 'is', null), eb('postedAt', '>', occurredAt)]))
+    .where('truckId', '=', locationId)
+    .where((eb) => eb.or([eb('postedAt', 'is', null), eb('postedAt', '>', startTime)]))
     .execute();
-  for (const count of unpostedCounts) {
-    addQuantity(stock, count.productId, calculateCountDifference(count));
+
+  const movesByProductId = groupBy(moves, (move) => move.productId);
+  const countsByProductId = groupBy(counts, (count) => count.productId);
+  for (const { productId, occurredAt } of countTimes) {
+    for (const move of movesByProductId.get(productId) ?? []) {
+      if (move.occurredAt > occurredAt) {
+        addQuantity(stock, productId, -calculateStockChange(move, locationId));
+      }
+    }
+    for (const count of countsByProductId.get(productId) ?? []) {
+      if (count.occurredAt <= occurredAt && (count.postedAt === null || count.postedAt > occurredAt)) {
+        addQuantity(stock, productId, calculateCountDifference(count));
+      }
+    }
   }
   return stock;
 }

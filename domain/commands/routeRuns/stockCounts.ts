@@ -52,7 +52,8 @@ export async function recordStockCounts(
     'products',
     lines.map((line) => line.productId),
   );
-  const expectedStock = await getExpectedStockAt(store, run.truckId, context);
+  const countTimes = lines.filter(hasDifference).map(({ productId }) => ({ productId, occurredAt }));
+  const expectedStock = await getExpectedStockAt(store, run.truckId, countTimes);
   const counts = lines.map((line) => ({
     ...line,
     expectedQuantity: hasDifference(line) ? (expectedStock.get(line.productId) ?? 0) : line.expectedQuantity,
@@ -67,5 +68,5 @@ export async function recordStockCounts(
   }));
   await store.insertRows('stockCounts', counts);
   await offsetRecountedDifferences(context, run.id, counts.filter(hasDifference));
-  await markLevelsCounted(context, run.truckId, lines.filter(hasDifference));
+  await markLevelsCounted(context, run.truckId, countTimes);
 }

@@ -3,7 +3,7 @@ import { test } from '@carreta/dev/testing/fixtures';
 import { closeBalancedRun, startScenarioRun } from '@carreta/dev/testing/routeRuns';
 import { createRouteScenario, getStockUnits, sellUnits } from '@carreta/dev/testing/routeScenario';
 import { approveSettlement } from '@carreta/mobile/services/entities/settlementService';
-import { adjustStock } from '@carreta/mobile/services/entities/stockService';
+import { adjustStock, transferStock } from '@carreta/mobile/services/entities/stockService';
 import { expect } from 'vitest';
 import { QUANTITY_SCALE } from '../../models/primitives';
 
@@ -65,6 +65,22 @@ test('subtracts a sale that was made after the count', async ({ server }) => {
   expect(await getSyncedTruckUnits(scenario)).toBe(13);
 });
 
+test.for(['sale', 'count'])(
+  'subtracts a sale made while a count was unsaved, with the %s arriving first',
+  async (first, { server }) => {
+    const scenario = await createRouteScenario(server, { truckUnits: 20 });
+    const { admin, seller, truckId, productId } = scenario;
+    server.clock.advanceTime(2 * HOUR_MS);
+    await sellUnits(seller, scenario, 5);
+    const lines = [{ productId, quantityChange: -2000, countedQuantity: 18_000, countAgeMs: HOUR_MS }];
+    await adjustStock(admin, { locationId: truckId, reason: 'Count', lines });
+
+    await synchronizeSessions(...(first === 'sale' ? [seller, admin] : [admin, seller]));
+
+    expect(await getSyncedTruckUnits(scenario)).toBe(13);
+  },
+);
+
 test.for(['earlier', 'later'])(
   'posts a difference that two administrators count once, with the %s count first',
   async (first, { server }) => {
@@ -100,9 +116,38 @@ test("subtracts a sale once when it arrives after the next driver's count", asyn
   const countedQuantities = { [productId]: 15 * QUANTITY_SCALE };
   const runId = await startScenarioRun({ ...scenario, seller: admin }, { countedQuantities });
   await closeBalancedRun(admin, runId);
-  await synchronizeSessions(admin, seller, admin);
+
+  await synchronizeSessions(admin, seller);
+
+  expect(await getSyncedTruckUnits(scenario)).toBe(15);
+});
+
+/** The seller reports 30 instead of 20 at the start, before the administrator's load of 10 reaches the server. */
+async function countUnsentLoad(server) {
+  const scenario = await createRouteScenario(server, { truckUnits: 20 });
+  const { admin, seller, productId, warehouseId, truckId } = scenario;
+  const lines = [{ productId, quantity: 10 * QUANTITY_SCALE }];
+  await transferStock(admin, { fromLocationId: warehouseId, toLocationId: truckId, lines });
+  server.clock.advanceTime(HOUR_MS);
+  const runId = await startScenarioRun(scenario, { countedQuantities: { [productId]: 30 * QUANTITY_SCALE } });
+  await synchronizeSessions(seller, admin, seller);
+  return { ...scenario, runId };
+}
+
+test('makes a load available for sale when it arrives after the opening count', async ({ server }) => {
+  const { seller, truckId, productId } = await countUnsentLoad(server);
+
+  expect(await getStockUnits(seller, truckId, productId)).toBe(30);
+});
+
+test('posts no move for an opening difference that a late load explains', async ({ server }) => {
+  const { admin, seller, runId } = await countUnsentLoad(server);
+  await closeBalancedRun(seller, runId);
+  await synchronizeSessions(seller, admin);
 
   await approveSettlement(admin, runId);
 
-  expect(await getSyncedTruckUnits(scenario)).toBe(15);
+  await synchronizeSessions(admin);
+  const moves = await admin.reader.listRows('stockMoves');
+  expect(moves.filter((move) => move.kind === 'adjust')).toEqual([]);
 });

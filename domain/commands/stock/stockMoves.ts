@@ -1,13 +1,17 @@
 import { createCountOffsets } from './countOffsets';
 import type { Reader } from '../../database/store';
+import type { Instant } from '../../models/primitives';
 import { getNegativeStockReviewId } from '../../models/reviewItem';
 import { buildEmptyStockLevel, type LocationType, type StockLevel, type StockMove } from '../../models/stock';
 import type { CommandContext } from '../command';
 
-export type StockMoveInput = Pick<
+export interface StockMoveInput extends Pick<
   StockMove,
   'id' | 'kind' | 'productId' | 'fromLocationId' | 'toLocationId' | 'quantity'
->;
+> {
+  /** The command's time by default. */
+  occurredAt?: Instant;
+}
 
 export type StockMoveReference = Pick<StockMove, 'referenceId' | 'referenceNumber' | 'reason'>;
 
@@ -40,7 +44,7 @@ export function buildMoveRows(
   reference: StockMoveReference,
   moves: readonly StockMoveInput[],
 ): StockMove[] {
-  return moves.map((move) => ({ ...move, ...reference, userId: user.id, occurredAt, businessDate }));
+  return moves.map((move) => ({ occurredAt, ...move, ...reference, userId: user.id, businessDate }));
 }
 
 /**
@@ -84,7 +88,7 @@ export async function postStockMoves(
   await store.upsertRows('stockLevels', levels);
 }
 
-/** Posts moves that happened at the command's time, with offsets for those that a later count has seen. */
+/** Posts moves, with offsets for those that a later count has seen. */
 export async function recordStockMoves(
   context: CommandContext,
   reference: StockMoveReference,

@@ -1,4 +1,3 @@
-import type { AdjustStockPayload } from '@carreta/domain/commands/stock/adjustStock';
 import type { Quantity } from '@carreta/domain/models/primitives';
 import { sumBy } from '@carreta/domain/utils/collections';
 import { useState, type ReactElement } from 'react';
@@ -11,11 +10,13 @@ import { SelectField } from '../../components/forms/Select';
 import { TextField } from '../../components/forms/TextField';
 import { AppText } from '../../components/text/AppText';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useServices } from '../../context/ServicesContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
 import { useQuantityFormatters } from '../../hooks/core/useQuantityFormatters';
 import { useZodForm } from '../../hooks/core/useZodForm';
 import { useStockedProduct } from '../../hooks/products/useProductList';
+import { buildCountLine, type EnteredCount } from '../../hooks/stock/enteredCount';
 import { ADJUSTMENT_REASONS, adjustmentReasonSchema } from '../../hooks/stock/adjustmentReasonSchema';
 import { useProductLines } from '../../hooks/stock/useProductLines';
 import { useAdjustStock, useStockLocations, useUnpostedDifferences } from '../../hooks/stock/useStock';
@@ -23,11 +24,10 @@ import type { StockedProduct } from '../../services/queries/stockQueries';
 import type { ScreenProps } from '../navigation/types';
 import { ProductEmptyState } from '../products/ProductEmptyState';
 
-type AdjustmentLine = Required<AdjustStockPayload['lines'][number]>;
-
 export function StockAdjustmentScreen({ route }: ScreenProps<'StockAdjustment'>): ReactElement {
   const { locationId, productId: initialProductId } = route.params;
   const { t } = useTranslation();
+  const { runtime } = useServices();
   const { showSuccess } = useFeedback();
   const { formatQuantity } = useFormatters();
   const { formatQuantityChange } = useQuantityFormatters();
@@ -35,7 +35,7 @@ export function StockAdjustmentScreen({ route }: ScreenProps<'StockAdjustment'>)
   const adjustStock = useAdjustStock();
   const location = useStockLocations().data?.find(({ id }) => id === locationId);
   const unpostedDifferences = useUnpostedDifferences(locationId).data;
-  const { lines, findLine, setLine } = useProductLines<AdjustmentLine>((line) => line.quantityChange === 0);
+  const { lines, findLine, setLine } = useProductLines<EnteredCount>((line) => line.quantityChange === 0);
   const [editedProductId, setEditedProductId] = useState(initialProductId);
   const editedProduct = useStockedProduct(locationId, editedProductId);
   const { control, handleSubmit } = useZodForm(adjustmentReasonSchema, { reason: '', note: '' });
@@ -52,17 +52,19 @@ export function StockAdjustmentScreen({ route }: ScreenProps<'StockAdjustment'>)
       productId: product.id,
       countedQuantity: count,
       quantityChange: count - getExpectedCount(product),
+      entryTime: runtime.getTime(),
     });
 
   const submitAdjustment = handleSubmit(async ({ reason, note }) => {
     const reasonText = needsNote && note !== null ? note : t(`stock.adjustment.reasons.${reason}`);
     const differences = lines.map(({ productId, quantityChange }) => ({ productId, quantityChange }));
-    await adjustStock({ locationId, reason: reasonText, lines: reason === 'count' ? lines : differences });
+    const counts = lines.map((line) => buildCountLine(line, runtime.getTime()));
+    await adjustStock({ locationId, reason: reasonText, lines: reason === 'count' ? counts : differences });
     navigation.goBack();
     showSuccess(t('stock.adjustment.saved'));
   });
 
-  function formatSubtitle(product: StockedProduct, line: AdjustmentLine | undefined): string {
+  function formatSubtitle(product: StockedProduct, line: EnteredCount | undefined): string {
     if (line) {
       return t('stock.adjustment.difference', {
         change: formatQuantityChange(line.quantityChange),

@@ -222,6 +222,9 @@ test.for(['cash', 'credit'] as const)(
 
     await processDocuments(server, scenario);
 
-    expect(await getFiscalDocument(seller, creditNoteId)).toMatchObject({ status: 'accepted', totalCents: 0 });
+    expect(await getFiscalDocument(seller, creditNoteId)).toMatchObject({
+      status: 'accepted',
+      totalCents: 0,
+    });
   },
 );
