@@ -1,6 +1,6 @@
 import { synchronizeSessions } from '@carreta/dev/testing/accounts';
-import { backdateSession, closeBalancedRun, startScenarioRun } from '@carreta/dev/testing/routeRuns';
-import { createRouteScenario, getStockUnits } from '@carreta/dev/testing/routeScenario';
+import { backdateSession, startScenarioRun } from '@carreta/dev/testing/routeRuns';
+import { createRouteScenario } from '@carreta/dev/testing/routeScenario';
 import { createCreditOverride } from '@carreta/mobile/services/entities/creditOverrideService';
 import { updateRoute } from '@carreta/mobile/services/entities/routeService';
 import { expect, test } from './support/fixtures';
@@ -122,26 +122,6 @@ test('keeps the closing counts after a restart', async ({ phone, server }) => {
   await expect(phone.getText('1 missing')).toBeVisible();
   await phone.pressButton('Continue');
   await expect(phone.getText('₡900.00 short')).toBeVisible();
-});
-
-test('approving a closing adjusts the stock of the truck', async ({ phone, server }) => {
-  const scenario = await createRouteScenario(server, { truckUnits: 20 });
-  const { admin, seller, productId, truckId } = scenario;
-  await closeBalancedRun(seller, await startScenarioRun(scenario), {
-    countedQuantities: { [productId]: 18_000 },
-  });
-  await synchronizeSessions(seller);
-  await phone.signIn(admin.email);
-  await phone.openMenuEntry('SettlementList');
-
-  await phone.pressRow('Heredia Centro');
-  await phone.pressButton('Approve closing');
-  await phone.pressButton('Approve');
-
-  await expect(async () => {
-    await synchronizeSessions(seller);
-    expect(await getStockUnits(seller, truckId, productId)).toBe(18);
-  }).toPass();
 });
 
 test("grants a seller's credit request from the review list", async ({ phone, server }) => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BulkApprovalButton } from './BulkApprovalButton';
 import { useCashResult } from './CashSummary';
 import { Badge } from '../../components/cards/Badge';
 import { SummaryCard } from '../../components/cards/SummaryCard';
@@ -12,7 +13,11 @@ import { AppText } from '../../components/text/AppText';
 import { useProfile } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/core/useAppNavigation';
 import { useFormatters } from '../../hooks/core/useFormatters';
-import { useSettlementList, useUnapprovedCash } from '../../hooks/settlements/useSettlements';
+import {
+  useBalancedSettlementIds,
+  useSettlementList,
+  useUnapprovedCash,
+} from '../../hooks/settlements/useSettlements';
 import type { SettlementListItem } from '../../services/queries/settlementQueries';
 import type { UnapprovedCash } from '../../services/queries/summaryQueries';
 import { tones } from '../../styles/colors';
@@ -67,9 +72,16 @@ function SettlementRow({ settlement }: { settlement: SettlementListItem }): Reac
       subtitle={details.filter(Boolean).join('\n')}
       value={formatShortMoney(settlement.countedCashCents)}
       trailing={
-        <AppText variant="smallStrong" color={tones[tone].foreground}>
-          {label}
-        </AppText>
+        <>
+          <AppText variant="smallStrong" color={tones[tone].foreground}>
+            {label}
+          </AppText>
+          {Boolean(settlement.hasUnpostedDifference) && (
+            <AppText variant="smallStrong" color="warning">
+              {t('settlements.stock.differs')}
+            </AppText>
+          )}
+        </>
       }
       onPress={() => navigation.navigate('SettlementDetail', { settlementId: settlement.id })}
     />
@@ -81,8 +93,13 @@ export function SettlementListScreen(): ReactElement {
   const { formatMonth } = useFormatters();
   const navigation = useAppNavigation();
   const { data: cash } = useUnapprovedCash();
+  const { isAdmin } = useProfile();
+  const { data: balancedIds = [] } = useBalancedSettlementIds();
   return (
-    <Screen title={t('navigation.menu.SettlementList')}>
+    <Screen
+      title={t('navigation.menu.SettlementList')}
+      footer={isAdmin && balancedIds.length > 1 && <BulkApprovalButton settlementIds={balancedIds} />}
+    >
       <PagedList
         list={useSettlementList()}
         skeleton="detail"

@@ -2,13 +2,18 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import {
   getSettlementDetails,
   getSettlementPreview,
+  listBalancedSettlementIds,
   listSettlements,
   type SettlementDetails,
   type SettlementListItem,
   type SettlementPreview,
 } from '../../services/queries/settlementQueries';
 import { sumUnapprovedCash, type UnapprovedCash } from '../../services/queries/summaryQueries';
-import { approveSettlement, closeRouteRun } from '../../services/entities/settlementService';
+import {
+  approveSettlement,
+  approveSettlements,
+  closeRouteRun,
+} from '../../services/entities/settlementService';
 import { useLocalQuery, usePagedQuery, type PagedQuery } from '../core/useLocalQuery';
 import { useSessionAction, type SessionAction } from '../core/useSessionAction';
 import { useDocumentQuery } from '../sync/useHistory';
@@ -19,6 +24,10 @@ export function useSettlementList(): PagedQuery<SettlementListItem> {
 
 export function useUnapprovedCash(): UseQueryResult<UnapprovedCash> {
   return useLocalQuery(['unapprovedCash'], sumUnapprovedCash);
+}
+
+export function useBalancedSettlementIds(): UseQueryResult<string[]> {
+  return useLocalQuery(['balancedSettlementIds'], listBalancedSettlementIds);
 }
 
 export function useSettlementDetails(settlementId: string): UseQueryResult<SettlementDetails> {
@@ -37,4 +46,8 @@ export function useCloseRouteRun(): SessionAction<typeof closeRouteRun> {
 
 export function useApproveSettlement(): SessionAction<typeof approveSettlement> {
   return useSessionAction(approveSettlement);
+}
+
+export function useApproveSettlements(): SessionAction<typeof approveSettlements> {
+  return useSessionAction(approveSettlements);
 }

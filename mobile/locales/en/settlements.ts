@@ -31,6 +31,7 @@ export const settlements = {
     warehouse: 'Warehouse',
     kept: 'Stays on the truck',
     unloadedTo: 'Unload to {{name}}',
+    differs: 'Stock differs',
     noDifferences: 'The count matches',
     differenceCount_one: '{{count}} product with a difference',
     differenceCount_other: '{{count}} products with a difference',
@@ -63,6 +64,11 @@ export const settlements = {
     reference: 'Slip number',
     submit: 'Add deposit',
     remove: 'Remove the deposit of {{amount}}',
+  },
+  bulkApproval: {
+    action: 'Approve the {{total}} that match',
+    title: 'Approve {{total}} closings without differences?',
+    saved: 'Closings approved',
   },
   approval: {
     action: 'Approve closing',

@@ -31,6 +31,7 @@ export const settlements = {
     warehouse: 'Bodega',
     kept: 'Queda en el camión',
     unloadedTo: 'Descarga en {{name}}',
+    differs: 'El conteo no cuadra',
     noDifferences: 'El conteo cuadra',
     differenceCount_one: '{{count}} producto con diferencia',
     differenceCount_other: '{{count}} productos con diferencia',
@@ -63,6 +64,11 @@ export const settlements = {
     reference: 'Número de comprobante',
     submit: 'Agregar depósito',
     remove: 'Quitar el depósito de {{amount}}',
+  },
+  bulkApproval: {
+    action: 'Aprobar las {{total}} que cuadran',
+    title: '¿Aprobar {{total}} liquidaciones sin diferencias?',
+    saved: 'Liquidaciones aprobadas',
   },
   approval: {
     action: 'Aprobar liquidación',

@@ -6,6 +6,7 @@ import type { VisitReason } from '@carreta/domain/models/visit';
 import { getExpectedStock, getRunCashFlow } from '@carreta/domain/queries/routeRuns';
 import { calculateCashDifference, calculateExpectedCash, sumAmounts } from '@carreta/domain/rules/routeCash';
 import { buildStockCountLines, type CountedQuantities } from '@carreta/domain/rules/stockCounts';
+import { mapInSequence } from '@carreta/domain/utils/collections';
 import { getSettlementDraftKey } from './settlementDraft';
 import { listRunStops } from '../queries/stopQueries';
 import { takeDocumentNumber } from '../commands/documentNumbers';
@@ -80,4 +81,8 @@ export function closeRouteRun(session: Session, input: SettlementInput): Promise
 
 export function approveSettlement(session: Session, id: string): Promise<void> {
   return runTransaction(session, (transaction) => submitApproval(transaction, id));
+}
+
+export async function approveSettlements(session: Session, ids: readonly string[]): Promise<void> {
+  await runTransaction(session, (transaction) => mapInSequence(ids, (id) => submitApproval(transaction, id)));
 }

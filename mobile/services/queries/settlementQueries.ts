@@ -18,6 +18,7 @@ import {
 } from '@carreta/domain/queries/routeRuns';
 import { sumBy } from '@carreta/domain/utils/collections';
 import { sumCountDifferences, type StockDifference } from '@carreta/domain/rules/stockCounts';
+import type { SqlBool } from 'kysely';
 import { addAssignmentNames, findName, getAssignmentNames, type AssignmentNames } from './assignmentNames';
 import { listNamedRows, type NamedRow } from './namedRows';
 import { listRunSales } from './routeDayQueries';
@@ -99,16 +100,45 @@ export async function getSettlementDetails(session: Session, id: string): Promis
   };
 }
 
-export type SettlementListItem = RouteSettlement & AssignmentNames;
+export type SettlementListItem = RouteSettlement & AssignmentNames & { hasUnpostedDifference: SqlBool };
 
 /** Those that await approval come first, then the newest. */
 export async function listSettlements({ reader }: Session, limit: number): Promise<SettlementListItem[]> {
   const settlements = await reader
     .selectFrom('routeSettlements')
     .selectAll()
+    .select((eb) => {
+      const differences = eb
+        .selectFrom('stockCounts')
+        .select('stockCounts.id')
+        .whereRef('routeRunId', '=', 'routeSettlements.id')
+        .whereRef('countedQuantity', '!=', 'expectedQuantity');
+      return eb
+        .case()
+        .when('approvedAt', 'is', null)
+        .then(eb.exists(differences))
+        .else(eb.lit(false))
+        .end()
+        .as('hasUnpostedDifference');
+    })
     .orderBy((eb) => eb('approvedAt', 'is not', null))
     .orderBy('occurredAt', 'desc')
     .limit(limit)
     .execute();
   return addAssignmentNames(reader, settlements);
+}
+
+/** The unapproved settlements whose cash and stock counts all match. */
+export async function listBalancedSettlementIds({ reader }: Session): Promise<string[]> {
+  const settlements = await reader
+    .selectFrom('routeSettlements')
+    .leftJoin('stockCounts', (join) =>
+      join.onRef('routeRunId', '=', 'routeSettlements.id').onRef('countedQuantity', '!=', 'expectedQuantity'),
+    )
+    .select('routeSettlements.id')
+    .where('approvedAt', 'is', null)
+    .whereRef('countedCashCents', '=', 'expectedCashCents')
+    .where('stockCounts.id', 'is', null)
+    .execute();
+  return settlements.map((settlement) => settlement.id);
 }
