@@ -32,6 +32,7 @@ import { resolveReviewItem } from '@carreta/mobile/services/entities/reviewServi
 import { saveImport } from '@carreta/mobile/services/imports/saveImport';
 import { buildCustomerFields, buildProductFields } from './builders';
 import type { CompleteScenario } from './completeScenario';
+import { previewFile } from './imports';
 import { buildPromotionFields } from './promotions';
 import { buildExpenseInput, closeBalancedRun, startScenarioRun } from './routeRuns';
 import { buildInvoiceInput, sellUnits } from './routeScenario';
@@ -72,12 +73,10 @@ export const ADMIN_COMMAND_SAMPLES: CommandSamples = {
       supplierReference: null,
       lines: [{ productId, quantity: 1, unitCost: '1' }],
     }),
-  recordOpeningBalance({ admin, customerId }) {
-    const dates = { issueDate: '2027-01-01', dueDate: '2027-01-09' };
-    const balance = { id: admin.runtime.createId(), customerId, amountCents: 1, reference: null, ...dates };
-    return saveImport(admin, 'balances', [
-      { rowNumber: 2, status: 'new', name, values: {}, action: { type: 'recordOpeningBalance', balance } },
-    ]);
+  async recordOpeningBalance({ admin, customerId }) {
+    const customer = await admin.reader.getRow('customers', customerId);
+    const content = `Cliente,Factura,Fecha,Saldo\n${customer.name},${admin.runtime.createId()},2027-01-01,1`;
+    return saveImport(admin, await previewFile(admin, 'balances', content));
   },
   resolveReviewItem: ({ admin, reviewItem }) => resolveReviewItem(admin, reviewItem.id),
   reversePayment: ({ admin, paymentId }) => reversePayment(admin, paymentId, reason),
