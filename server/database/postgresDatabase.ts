@@ -31,7 +31,7 @@ export function createPostgresDatabase(connectionString: string): ServerDatabase
   return {
     connection,
     buildJsonArray: (values) => sql`json_build_array(${sql.join(values)})::text`,
-    readSnapshot: (read) =>
+    readSnapshot: (read, options) =>
       connection
         .transaction()
         .setIsolationLevel('repeatable read')
@@ -39,6 +39,9 @@ export function createPostgresDatabase(connectionString: string): ServerDatabase
         .execute(async (transaction) => {
           // Compiling the many filters of a pull takes PostgreSQL far longer than evaluating them.
           await sql`set local jit = off`.execute(transaction);
+          if (options?.prefersIndexScans) {
+            await sql`set local random_page_cost = 1.1`.execute(transaction);
+          }
           return read(transaction);
         }),
   };

@@ -11,8 +11,9 @@ export function registerReportRoutes(router: Router, { database }: ServerContext
     if (!request) {
       throw new HttpError(403, 'forbidden', `role "${role}" may not read the report of kind "${input.kind}"`);
     }
-    return database.readSnapshot((connection) =>
-      runReport(createCompanyReader(connection, companyId), request),
+    return database.readSnapshot(
+      (connection) => runReport(createCompanyReader(connection, companyId), request),
+      { prefersIndexScans: true },
     );
   });
 }
