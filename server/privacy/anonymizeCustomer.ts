@@ -18,9 +18,8 @@ async function anonymizeDocuments(store: Store, customer: Customer): Promise<voi
     payments: { customerName, reference: null, reversalReason: null },
     creditNotes: { customerName, reason: null, voidReason: null },
     fiscalDocuments: { customerName, correction: null, mailedTo: null, haciendaMessage: null },
-    visits: { note: null },
   };
-  for (const table of ['orders', 'payments', 'creditNotes', 'fiscalDocuments', 'visits'] as const) {
+  for (const table of ['orders', 'payments', 'creditNotes', 'fiscalDocuments'] as const) {
     for (const { id } of await store
       .selectFrom(table)
       .select('id')
@@ -62,6 +61,18 @@ async function clearStockMoveReasons(store: Store, customerId: string): Promise<
   }
 }
 
+async function clearVisitNotes(store: Store, customerId: string): Promise<void> {
+  const visits = await store
+    .selectFrom('visits')
+    .select('id')
+    .where('customerId', '=', customerId)
+    .where('note', 'is not', null)
+    .execute();
+  for (const { id } of visits) {
+    await store.updateRow('visits', id, { note: null });
+  }
+}
+
 export function anonymizeCustomer(
   context: ServerContext,
   companyId: string,
@@ -94,5 +105,6 @@ export function anonymizeCustomer(
     await store.upsertRows('customers', [{ ...anonymousCustomer, searchText: normalizeSearchText(name) }]);
     await anonymizeDocuments(store, anonymousCustomer);
     await clearStockMoveReasons(store, customerId);
+    await clearVisitNotes(store, customerId);
   });
 }

@@ -16,6 +16,7 @@ import { createTrackPointTable } from './005-server-tracking';
 import { createEBillingServerTables } from './007-server-e-billing';
 import { createSnapshotIndexes } from './010-server-snapshots';
 import { createImportPageTable } from './012-server-imports';
+import { createAnonymizationIndexes } from './013-server-anonymization';
 import type { ServerDatabase } from '../serverDatabase';
 
 function createSchemaBuilder({ schema }: Kysely<unknown>): SyncedSchemaBuilder {
@@ -48,6 +49,7 @@ const MIGRATIONS: Migrations = {
   '007-server-e-billing': createEBillingServerTables,
   '010-server-snapshots': createSnapshotIndexes,
   '012-server-imports': createImportPageTable,
+  '013-server-anonymization': createAnonymizationIndexes,
 };
 
 /** Runs the pending migrations. On PostgreSQL they share one transaction and an advisory lock. */
