@@ -20,7 +20,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
-    { name: 'screenshots-en', testDir: 'e2e/screenshots', timeout: 600_000 },
+    { name: 'screenshots-en', testDir: 'e2e/screenshots', timeout: 600_000, use: { locale: 'en-CR' } },
     { name: 'screenshots-es', testDir: 'e2e/screenshots', timeout: 600_000, use: { locale: 'es-CR' } },
   ],
 });

@@ -78,7 +78,7 @@ export class Phone {
   }
 
   getSkeletons() {
-    return this.page.getByRole('progressbar', { name: this.t('common.loading') });
+    return this.page.getByRole('progressbar', { name: this.t('common.loading'), exact: true });
   }
 
   getField(label: string) {

@@ -19,6 +19,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAuthActions } from '../../hooks/auth/useAuthActions';
 import { useObservable } from '../../hooks/core/useObservable';
 import { usePressHandler } from '../../hooks/core/usePressHandler';
+import { useRaisedMessages } from '../../hooks/core/useRaisedMessages';
 import { useZodForm } from '../../hooks/core/useZodForm';
 import { useColors } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
@@ -62,6 +63,8 @@ export function SignInScreen({ navigation }: NativeStackScreenProps<AuthParamLis
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // At its default height a snackbar covers the Sign in button on a small phone.
+  useRaisedMessages(0);
   const { signIn } = useAuthActions();
   const { control, getValues, handleSubmit, setError } = useZodForm(signInEndpoint.input, {
     email: '',

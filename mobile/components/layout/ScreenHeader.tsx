@@ -18,10 +18,11 @@ export interface HeaderProps {
 function Heading({
   title,
   subtitle,
+  actions,
   variant,
 }: HeaderProps & { variant: 'title' | 'headline' }): ReactElement {
   return (
-    <Column gap="none" isFlexible style={styles.heading}>
+    <Column gap="none" isFlexible style={!actions && styles.heading}>
       <AppText variant={variant} role="heading" numberOfLines={variant === 'title' && !subtitle ? 2 : 1}>
         {title}
       </AppText>
@@ -40,7 +41,7 @@ export function ScreenHeader({ title, subtitle, actions }: HeaderProps): ReactEl
   return (
     <Row gap="none" style={[styles.header, { marginTop: useSafeAreaInsets().top }]}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
-      <Heading variant="title" title={title} subtitle={subtitle} />
+      <Heading variant="title" title={title} subtitle={subtitle} actions={actions} />
       {actions}
     </Row>
   );
