@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { findProfile, type Profile } from '../../services/session/profile';
 import type { ActiveSession } from '../../services/session/sessionManager';
-import { createQueryRefresher } from '../core/queryRefresher';
+import { createQueryRefresher, refreshSyncStatus } from '../core/queryRefresher';
 
 function createQueryClient(): QueryClient {
   // SQLite answers offline and within a frame, so nothing is retried or kept after its screen closes.
@@ -22,7 +22,13 @@ export function useSessionLifecycle({ session, syncScheduler, routeTracker }: Ac
   const [queryClient] = useState(createQueryClient);
   const [refreshQueries] = useState(() => createQueryRefresher(queryClient));
 
-  useEffect(() => session.dataChanges.subscribe(() => void refreshQueries()), [session, refreshQueries]);
+  useEffect(
+    () =>
+      session.dataChanges.subscribe(
+        (change) => void (change === 'sync_status' ? refreshSyncStatus(queryClient) : refreshQueries()),
+      ),
+    [session, queryClient, refreshQueries],
+  );
 
   useEffect(() => {
     const unsubscribeFromNetwork = network.subscribe(() => void syncScheduler.requestSync());

@@ -1,6 +1,6 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { expect, test, vi } from 'vitest';
-import { createQueryRefresher } from './queryRefresher';
+import { createQueryRefresher, refreshSyncStatus } from './queryRefresher';
 
 function observeQuery(queryClient, name, { isFocused, loadData }) {
   const observer = new QueryObserver(queryClient, {
@@ -50,4 +50,16 @@ test('holds back hidden screens when a second change restarts the focused one', 
   await firstRefresh;
 
   expect(loadRoute).not.toHaveBeenCalled();
+});
+
+test.for([
+  ['route', false],
+  ['syncStatus', true],
+])('after a sync without changes, the hidden %s query is stale: %s', async ([name, expectedIsStale]) => {
+  const queryClient = new QueryClient();
+  observeQuery(queryClient, name, { isFocused: false, loadData: () => 'current' });
+
+  await refreshSyncStatus(queryClient);
+
+  expect(queryClient.getQueryState(['local', name]).isInvalidated).toBe(expectedIsStale);
 });

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 
 const LOCAL_QUERIES = { queryKey: ['local'] };
 
@@ -22,4 +22,14 @@ export function createQueryRefresher(queryClient: QueryClient): () => Promise<vo
       await queryClient.prefetchQuery({ ...options, queryKey });
     }
   };
+}
+
+/** After a sync without changes, only the sync status and the time are new, so hidden screens keep their data. */
+export async function refreshSyncStatus(queryClient: QueryClient): Promise<void> {
+  const filters: QueryFilters = {
+    ...LOCAL_QUERIES,
+    predicate: (query) => query.isActive() || query.queryKey.includes('syncStatus'),
+  };
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
 }

@@ -29,8 +29,8 @@ export interface Session {
   database: LocalDatabase;
   trackDatabase: TrackDatabase;
   reader: Reader;
-  /** Fires after a transaction that changed what screens show. */
-  dataChanges: Emitter<'command' | 'sync'>;
+  /** Fires after a transaction that changed what screens show. With sync_status, no synced row changed. */
+  dataChanges: Emitter<'command' | 'sync' | 'sync_status'>;
 }
 
 function getDatabaseName(userId: string): string {

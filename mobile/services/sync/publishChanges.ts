@@ -17,6 +17,10 @@ export async function stageChanges(database: LocalDatabase, changes: readonly Ta
   }
 }
 
+export async function hasStagedChanges(database: LocalDatabase): Promise<boolean> {
+  return (await database.selectFrom('stagedChanges').select('position').limit(1).execute()).length > 0;
+}
+
 /** Compares a column's camelCase and snake_case spellings. */
 function normalizeColumnName(name: string): string {
   return name.replaceAll('_', '').toLowerCase();

@@ -62,3 +62,13 @@ test('drops the rows of an interrupted first sync when a new snapshot starts', a
 
   expect(await session.reader.findRow('categories', 'c0')).toBeNull();
 });
+
+test('announces no data change after an empty pull', async ({ server }) => {
+  const admin = await createTestCompany(server);
+  const changes = [];
+  admin.dataChanges.subscribe((change) => changes.push(change));
+
+  await synchronizeSession(admin);
+
+  expect(changes).toEqual(['sync_status']);
+});

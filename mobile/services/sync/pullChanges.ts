@@ -1,7 +1,7 @@
 import { readLocalWrites } from './localWrites';
 import { countCommands, deleteExpiredCommands } from './outbox';
 import { requestPage, type ReceivedPage } from './pageRequest';
-import { importFirstSyncPage, publishChanges, stageChanges } from './publishChanges';
+import { hasStagedChanges, importFirstSyncPage, publishChanges, stageChanges } from './publishChanges';
 import { getSyncState, updateSyncState } from '../database/syncState';
 import type { LocalDatabase } from '../database/tables';
 import type { Session } from '../session/session';
@@ -96,17 +96,18 @@ export async function pullChanges(
 ): Promise<boolean> {
   const state = await getSyncState(session.database);
   const maxPageCount = state.historyStartDate === null ? FIRST_SYNC_PAGES_PER_COMMIT : 1;
-  const commitPages = (page: ReceivedPage): Promise<StoredPages> =>
+  const commitPages = (startPage: ReceivedPage): Promise<StoredPages> =>
     session.database
       .transaction()
-      .execute((transaction) => storePages(session, transaction, page, { maxPageCount, onProgress }));
+      .execute((transaction) => storePages(session, transaction, startPage, { maxPageCount, onProgress }));
 
-  let stored = await commitPages(
-    firstPage ?? (await requestPage(session, state, await readLocalWrites(session))),
-  );
+  const page = firstPage ?? (await requestPage(session, state, await readLocalWrites(session)));
+  const hasEarlierPages = state.historyStartDate === null || (await hasStagedChanges(session.database));
+  const isIdle = page.changes.length === 0 && !page.hasMore && !hasEarlierPages;
+  let stored = await commitPages(page);
   while (stored.nextPage) {
     stored = await commitPages(await stored.nextPage);
   }
-  session.dataChanges.emit('sync');
+  session.dataChanges.emit(isIdle ? 'sync_status' : 'sync');
   return stored.isComplete;
 }

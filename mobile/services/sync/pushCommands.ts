@@ -99,7 +99,7 @@ export async function pushCommands(
     await database
       .transaction()
       .execute((transaction) => storeOutcomes(transaction, entries, response, acknowledgedAt));
-    session.dataChanges.emit('sync');
+    session.dataChanges.emit('sync_status');
 
     deviceNumber = response.deviceNumber;
     batch = await readBatch(database, Math.max(...entries.map((entry) => entry.sequence)));
