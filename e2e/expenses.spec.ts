@@ -26,6 +26,7 @@ test('refuses an expense without a truck or route', async ({ phone, server }) =>
 
   await phone.pressButton('Add expense');
   await phone.fillField('Amount', '15000');
+  await phone.selectOption('Truck', 'None');
   await phone.pressButton('Save expense');
 
   await expect(phone.getText('Choose a truck or a route.')).toBeVisible();
