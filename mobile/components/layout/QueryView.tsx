@@ -15,7 +15,8 @@ interface QueryViewProps<Data> {
 /** Shows a skeleton while the query loads, its error with a retry, or the children with its data. */
 export function QueryView<Data>({ query, skeleton = 'detail', children }: QueryViewProps<Data>): ReactNode {
   const { t } = useTranslation();
-  if (query.isError) {
+  // A failed reload keeps the previous data, so that it does not close a form with typed input.
+  if (query.isLoadingError) {
     const kind = classifyError(query.error);
     return (
       <EmptyState
@@ -32,7 +33,7 @@ export function QueryView<Data>({ query, skeleton = 'detail', children }: QueryV
 
 /** For a screen whose header or footer needs the data: the children render the whole Screen. */
 export function QueryScreen<Data>({ title, ...props }: QueryViewProps<Data> & { title: string }): ReactNode {
-  if (props.query.isSuccess) {
+  if (props.query.isSuccess || props.query.isRefetchError) {
     return props.children(props.query.data);
   }
   return (
