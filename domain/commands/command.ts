@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Store } from '../database/store';
+import type { Reader, Store } from '../database/store';
 import type { BusinessDate, Instant } from '../models/primitives';
 import type { ReviewFlag } from '../models/reviewItem';
 import type { Role, User } from '../models/user';
@@ -20,6 +20,8 @@ export interface CommandContext {
 export type CommandStep<Payload> = (context: CommandContext, payload: Payload) => Promise<void>;
 
 interface CommandSteps<Payload> {
+  /** Server only, once per batch: reads into the cache the rows that the other steps would read one by one. */
+  preload?(reader: Reader, payloads: Payload[]): Promise<void>;
   /** Server only, before apply: rejects what the user may not do and flags what is irregular. */
   verify?: CommandStep<Payload>;
   /** Runs on the phone and on the server. It reads no clock and no random source. */
@@ -51,6 +53,8 @@ export interface Command<Payload = unknown> {
   type: string;
   roles: readonly Role[];
   payloadSchema: z.ZodType<Payload>;
+  /** Skips invalid payloads. */
+  preloadRows(reader: Reader, payloads: unknown[]): Promise<void>;
   /** Validates the payload, checks the role and runs the steps that belong to the context's side. */
   execute(context: CommandContext, payload: unknown): Promise<void>;
 }
@@ -61,6 +65,12 @@ export function defineCommand<Payload>(definition: CommandDefinition<Payload>): 
     type,
     roles,
     payloadSchema,
+    async preloadRows(reader, payloads) {
+      await definition.preload?.(
+        reader,
+        payloads.flatMap((payload) => payloadSchema.safeParse(payload).data ?? []),
+      );
+    },
     async execute(context, uncheckedPayload) {
       if (!roles.includes(context.user.role)) {
         throw new CommandRejectedError(

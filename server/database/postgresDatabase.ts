@@ -24,12 +24,11 @@ export function createPostgresDatabase(connectionString: string): ServerDatabase
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
-  const connection = new Kysely<ServerTables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin()],
-  });
+  const dialect = new PostgresDialect({ pool });
+  const connection = new Kysely<ServerTables>({ dialect, plugins: [new CamelCasePlugin()] });
   return {
     connection,
+    dialect,
     buildJsonArray: (values) => sql`json_build_array(${sql.join(values)})::text`,
     readSnapshot: (read, options) =>
       connection

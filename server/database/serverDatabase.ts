@@ -1,4 +1,4 @@
-import type { Kysely, RawBuilder } from 'kysely';
+import type { Dialect, Kysely, RawBuilder } from 'kysely';
 import type { ServerTables } from './tables';
 
 /** Unscoped access to all companies, or a transaction on it. */
@@ -11,6 +11,7 @@ interface SnapshotOptions {
 
 export interface ServerDatabase {
   connection: Connection;
+  dialect: Dialect;
   /** An SQL expression for the text of a JSON array of the values. */
   buildJsonArray(values: RawBuilder<unknown>[]): RawBuilder<string>;
   /** Runs read in a transaction in which all queries see the same committed state. */

@@ -1,7 +1,7 @@
 import type { CommandEnvelope, CommandOutcome } from '@carreta/domain/api/sync';
 import { CommandRejectedError } from '@carreta/domain/commands/command';
 import { findCommand } from '@carreta/domain/commands/registry';
-import { UnknownReferenceError } from '@carreta/domain/database/store';
+import { UnknownReferenceError, type Store } from '@carreta/domain/database/store';
 import type { Instant } from '@carreta/domain/models/primitives';
 import { createFailure, createSuccess, type Result } from '@carreta/domain/models/result';
 import {
@@ -10,8 +10,9 @@ import {
   type ReviewItem,
 } from '@carreta/domain/models/reviewItem';
 import type { User } from '@carreta/domain/models/user';
-import { indexById, mapInSequence } from '@carreta/domain/utils/collections';
+import { groupBy, indexById, mapInSequence } from '@carreta/domain/utils/collections';
 import { sql } from 'kysely';
+import { createBufferedStore } from '../database/bufferedStore';
 import type { CompanyTransaction } from '../database/companyTransaction';
 import type { ServerContext } from '../serverContext';
 
@@ -48,10 +49,7 @@ function buildReviewItem({ envelope, user }: ReceivedCommand, flag: ReviewFlag, 
   };
 }
 
-async function executeCommand(
-  { store }: CompanyTransaction,
-  received: ReceivedCommand,
-): Promise<CommandOutcome> {
+async function executeCommand(store: Store, received: ReceivedCommand): Promise<CommandOutcome> {
   const { envelope, user, receivedAt } = received;
   const { commandId, type, occurredAt, businessDate, payload } = envelope;
   const command = findCommand(type);
@@ -121,7 +119,7 @@ export async function applyCommand(
   transaction: CompanyTransaction,
   received: ReceivedCommand,
 ): Promise<CommandOutcome> {
-  const result = await runInSavepoint(transaction, () => executeCommand(transaction, received));
+  const result = await runInSavepoint(transaction, () => executeCommand(transaction.store, received));
   if (result.ok) {
     return result.value;
   }
@@ -133,15 +131,24 @@ export async function applyCommand(
   return { commandId, ...failure };
 }
 
-/** Commands rarely fail, so they share one savepoint. After a failure they run again in one each. */
+/** Commands rarely fail, so they share one savepoint and their writes. After a failure each runs by itself. */
 export async function applyCommands(
   context: ServerContext,
   transaction: CompanyTransaction,
   commands: readonly ReceivedCommand[],
 ): Promise<CommandOutcome[]> {
-  const result = await runInSavepoint(transaction, () =>
-    mapInSequence(commands, (command) => executeCommand(transaction, command)),
-  );
+  const result = await runInSavepoint(transaction, async () => {
+    const store = createBufferedStore(context.database, transaction);
+    for (const [type, group] of groupBy(commands, ({ envelope }) => envelope.type)) {
+      await findCommand(type)?.preloadRows(
+        store,
+        group.map(({ envelope }) => envelope.payload),
+      );
+    }
+    const outcomes = await mapInSequence(commands, (command) => executeCommand(store, command));
+    await store.flushWrites();
+    return outcomes;
+  });
   return result.ok
     ? result.value
     : mapInSequence(commands, (command) => applyCommand(context, transaction, command));

@@ -3,8 +3,10 @@ import { calculateFinancedCents, invoicePayloadSchema, type InvoicePayload } fro
 import { buildOrderLineRows, buildOrderRow } from './orderDocument';
 import { allocateCustomerCredit, allocateToInvoices, changeCustomerBalance } from './receivables';
 import { verifyInvoice } from './verifyInvoice';
+import type { Reader } from '../../database/store';
 import type { Order } from '../../models/order';
 import type { Payment } from '../../models/payment';
+import { getStockLevelId } from '../../models/stock';
 import { addDays } from '../../utils/dates';
 import { calculateTotals } from '../../rules/lineAmounts';
 import { defineCommand, type CommandContext } from '../command';
@@ -94,10 +96,29 @@ async function applyInvoice(context: CommandContext, invoice: InvoicePayload): P
   }
 }
 
+async function preloadInvoiceRows(reader: Reader, invoices: InvoicePayload[]): Promise<void> {
+  const lines = invoices.flatMap(({ lines, origin }) =>
+    lines.map(({ productId }) => ({ ...origin, productId })),
+  );
+  await reader.findRows(
+    'customers',
+    invoices.flatMap((invoice) => invoice.customerId ?? []),
+  );
+  await reader.findRows(
+    'products',
+    lines.map((line) => line.productId),
+  );
+  await reader.findRows(
+    'stockLevels',
+    lines.map((line) => getStockLevelId(line.truckId, line.productId)),
+  );
+}
+
 export const issueInvoiceCommand = defineCommand({
   type: 'issueInvoice',
   roles: ['admin', 'seller'],
   payloadSchema: invoicePayloadSchema,
+  preload: preloadInvoiceRows,
   verify: verifyInvoice,
   apply: applyInvoice,
   applyCosts: (context, invoice) => recordMoveCostsAtAverage(context, buildSaleMoves(invoice)),

@@ -6,6 +6,7 @@ import {
   SqliteIntrospector,
   SqliteQueryCompiler,
   type DatabaseConnection,
+  type Dialect,
   type Driver,
 } from 'kysely';
 
@@ -57,14 +58,15 @@ function createDriver(sqlite: SqliteConnection): Driver {
   };
 }
 
+export function createSqliteDialect(sqlite: SqliteConnection): Dialect {
+  return {
+    createAdapter: () => new SqliteAdapter(),
+    createDriver: () => createDriver(sqlite),
+    createIntrospector: (database) => new SqliteIntrospector(database),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+  };
+}
+
 export function createSqliteDatabase<Tables>(sqlite: SqliteConnection): Kysely<Tables> {
-  return new Kysely<Tables>({
-    dialect: {
-      createAdapter: () => new SqliteAdapter(),
-      createDriver: () => createDriver(sqlite),
-      createIntrospector: (database) => new SqliteIntrospector(database),
-      createQueryCompiler: () => new SqliteQueryCompiler(),
-    },
-    plugins: [new CamelCasePlugin()],
-  });
+  return new Kysely<Tables>({ dialect: createSqliteDialect(sqlite), plugins: [new CamelCasePlugin()] });
 }
