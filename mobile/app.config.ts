@@ -10,7 +10,7 @@ const config: ExpoConfig = {
   name: 'Carreta',
   slug: 'carreta',
   scheme: 'carreta',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -1,4 +1,4 @@
-import { CamelCasePlugin, DummyDriver, Kysely, type DatabaseConnection, type Dialect } from 'kysely';
+import { CamelCasePlugin, DummyDriver, Kysely, type CompiledQuery, type DatabaseConnection, type Dialect } from 'kysely';
 import type { Connection } from './serverDatabase';
 
 /** Returns a view of connection that awaits beforeQuery ahead of each query, which a Kysely plugin cannot do. */
@@ -10,9 +10,9 @@ export function interceptQueries(
   class InterceptingDriver extends DummyDriver {
     override async acquireConnection(): Promise<DatabaseConnection> {
       return {
-        async executeQuery(query) {
+        async executeQuery<Row>(query: CompiledQuery) {
           await beforeQuery(query.sql);
-          return connection.withoutPlugins().executeQuery(query);
+          return connection.withoutPlugins().executeQuery<Row>(query);
         },
         streamQuery() {
           throw new Error('an intercepted connection does not support streaming');

@@ -26,7 +26,7 @@ export async function registerOperationRoutes(
     transform: jsonSchemaTransform,
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Carreta', version: '1.0.0' },
+      info: { title: 'Carreta', version: '1.1.0' },
       components: { securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } } },
     },
   });

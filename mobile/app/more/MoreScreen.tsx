@@ -65,6 +65,7 @@ export function MoreScreen(): ReactElement {
                     icon={icon}
                     title={t(`navigation.menu.${screen}`)}
                     trailing={badges[screen] && <Badge {...badges[screen]} />}
+                    hasChevron={!badges[screen]}
                     onPress={() => navigation.navigate(screen)}
                   />
                 ))}
