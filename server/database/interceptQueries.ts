@@ -1,4 +1,11 @@
-import { CamelCasePlugin, DummyDriver, Kysely, type CompiledQuery, type DatabaseConnection, type Dialect } from 'kysely';
+import {
+  CamelCasePlugin,
+  DummyDriver,
+  Kysely,
+  type CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+} from 'kysely';
 import type { Connection } from './serverDatabase';
 
 /** Returns a view of connection that awaits beforeQuery ahead of each query, which a Kysely plugin cannot do. */
