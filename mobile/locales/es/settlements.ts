@@ -31,7 +31,7 @@ export const settlements = {
     warehouse: 'Bodega',
     kept: 'Queda en el camión',
     unloadedTo: 'Descarga en {{name}}',
-    differs: 'El conteo no cuadra',
+    differs: 'Inventario difiere',
     noDifferences: 'El conteo cuadra',
     differenceCount_one: '{{count}} producto con diferencia',
     differenceCount_other: '{{count}} productos con diferencia',
